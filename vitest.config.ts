@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+const timeouts = { testTimeout: 120_000, hookTimeout: 180_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: { name: 'unit', include: ['{packages,content}/**/__tests__/*.test.ts'], ...timeouts },
+      },
+    ],
+  },
+});
