@@ -1,0 +1,8 @@
+export type AccountErrorCode =
+  | 'recipientInvalid'
+  | 'phoneSignInUnavailable'
+  | 'codeRequestedTooSoon'
+  | 'codeLimitReached'
+  | 'codeDeliveryFailed'
+  | 'codeIncorrect'
+  | 'codeExpired';

@@ -1,0 +1,9 @@
+export type WorkErrorCode =
+  | 'audioUnreadable'
+  | 'takeTooLong'
+  | 'lineNotRecordable'
+  | 'speakerUnknown'
+  | 'textNotPronounceable'
+  | 'linesUnrecorded'
+  | 'workAlreadyFinished'
+  | 'idConflict';
