@@ -3,6 +3,8 @@ import type { LearningLanguage } from '@cuebird/domain/languages';
 export interface ExpectedPhoneme {
   /** The id of the sound in its language's phoneme inventory. */
   phoneme: string;
+  /** The sound guide's id where it is finer than the phoneme: AX is schwa, OH is British /ɒ/. */
+  soundId?: string;
   /** The letters that spell it: UTF-16 offsets into the word's reading, or its text in English. */
   startOffset: number;
   endOffset: number;
