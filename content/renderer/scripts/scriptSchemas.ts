@@ -1,0 +1,81 @@
+import { avatarIdSchema } from '@cuebird/domain/accounts/profile';
+import {
+  cefrLevelSchema,
+  localizedTextSchema,
+  translationsSchema,
+} from '@cuebird/domain/languages';
+import { z } from 'zod';
+
+import { renderedEpisodeSchema } from '../../catalogue/renderedCatalogue';
+
+const ambienceSchema = z.enum([
+  'room',
+  'cafe',
+  'kitchen',
+  'office',
+  'street',
+  'market',
+  'station',
+  'train',
+  'harbour',
+  'beach',
+  'park',
+  'night',
+  'rain',
+  'wind',
+]);
+export type Ambience = z.infer<typeof ambienceSchema>;
+
+const expressionSchema = z.enum(['neutral', 'happy', 'sad', 'surprised', 'angry', 'worried']);
+
+/** The name of each cast member in the language of the directory. */
+export const castNamesSchema = z.record(avatarIdSchema, z.string().min(1));
+
+export const spokenLineSchema = z.strictObject({
+  speaker: avatarIdSchema,
+  text: z.string().min(1),
+  translations: translationsSchema,
+  expression: expressionSchema.default('neutral'),
+  /** Kana or tone-marked pinyin that replaces the dictionary's, keyed by the word as written. */
+  readings: z.record(z.string(), z.string()).optional(),
+  /** Silence added before the line, on top of the standard gap. */
+  pauseMs: z.int().min(0).max(3000).default(0),
+});
+export type SpokenLine = z.infer<typeof spokenLineSchema>;
+
+const slugSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+
+const titleFields = { title: z.string().min(1), titleTranslations: translationsSchema };
+
+const itemFields = {
+  ...titleFields,
+  level: cefrLevelSchema,
+  membersOnly: z.boolean().default(false),
+};
+
+const sceneSchema = z.strictObject({
+  ...itemFields,
+  tags: z.array(z.string()).min(1),
+  background: z.string(),
+  ambience: ambienceSchema,
+  /** The characters on screen, from left to right. */
+  cast: z.array(avatarIdSchema).min(1).max(2),
+  lines: z.array(spokenLineSchema).min(1),
+});
+
+export const clipScriptSchema = sceneSchema.extend({ slug: slugSchema });
+
+export const seriesScriptSchema = z.strictObject({
+  slug: slugSchema,
+  ...titleFields,
+  description: localizedTextSchema,
+  episodes: z.array(sceneSchema).min(1),
+});
+
+export const episodeScriptSchema = z.strictObject({
+  slug: slugSchema,
+  ...itemFields,
+  theme: renderedEpisodeSchema.shape.theme.exclude(['songs']),
+  ambience: ambienceSchema.default('room'),
+  lines: z.array(spokenLineSchema).min(1),
+});

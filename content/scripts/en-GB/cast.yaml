@@ -1,0 +1,10 @@
+mia: Mia
+ben: Ben
+leo: Leo
+lin: Lin
+aya: Aya
+sam: Sam
+noor: Noor
+kai: Kai
+rosa: Rosa
+otto: Otto

@@ -1,0 +1,10 @@
+mia: ミア
+ben: ベン
+leo: レオ
+lin: リン
+aya: アヤ
+sam: サム
+noor: ヌール
+kai: カイ
+rosa: ローザ
+otto: オットー

@@ -1,0 +1,10 @@
+mia: 米娅
+ben: 阿本
+leo: 利奥
+lin: 小林
+aya: 小雅
+sam: 山姆
+noor: 努尔
+kai: 小凯
+rosa: 罗奶奶
+otto: 欧爷爷
