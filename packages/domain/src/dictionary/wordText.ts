@@ -1,0 +1,34 @@
+import type { InterfaceLanguage, StudyLanguage, Translations } from '../languages';
+import type { WordSummary } from './word';
+
+const EDGE_PUNCTUATION = /^[\p{P}\p{S}\s]+|[\p{P}\p{S}\s]+$/gu;
+
+/** Applies NFKC and case folding and trims punctuation, so that "Harbour," equals "harbour". */
+export function normalizeWordText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .replace(/\p{C}/gu, '')
+    .replace(EDGE_PUNCTUATION, '');
+}
+
+export function createWordId(studyLanguage: StudyLanguage, headword: string): string {
+  return `${studyLanguage}:${normalizeWordText(headword)}`;
+}
+
+/** Returns IPA between slashes, or the reading; empty when the reading repeats the headword. */
+export function formatPhonetic({
+  id,
+  headword,
+  phonetic,
+}: Pick<WordSummary, 'id' | 'headword' | 'phonetic'>): string {
+  if (id.startsWith('en:')) return phonetic && `/${phonetic}/`;
+  return phonetic === headword ? '' : phonetic;
+}
+
+/** Returns the meaning in interfaceLanguage, or in the other language when that one is absent. */
+export function selectMeaning(meaning: Translations, interfaceLanguage: InterfaceLanguage): string {
+  return meaning[interfaceLanguage] ?? meaning.en ?? meaning.zh ?? '';
+}
