@@ -1,0 +1,40 @@
+import type { AvatarId } from '@cuebird/domain/accounts/profile';
+
+/** Each id names a file in backgrounds/. */
+export const BACKGROUND_IDS = ['blossom', 'cafe', 'harbour', 'night'] as const;
+export type BackgroundId = (typeof BACKGROUND_IDS)[number];
+
+/** Each id names a file in props/. */
+export const PROP_IDS = ['apple'] as const;
+export type PropId = (typeof PROP_IDS)[number];
+
+export const EXPRESSIONS = ['neutral', 'happy', 'surprised', 'sad', 'angry', 'puzzled'] as const;
+export type Expression = (typeof EXPRESSIONS)[number];
+
+/** closed: silence and /m b p/. narrow: other consonants. open: /a/. wide: /i e/. round: /o u/. */
+export type MouthShape = 'closed' | 'narrow' | 'open' | 'wide' | 'round';
+
+export const FRAME_SIZES = {
+  landscape: { width: 1280, height: 720 },
+  portrait: { width: 720, height: 1280 },
+} as const;
+export type Orientation = keyof typeof FRAME_SIZES;
+
+export interface CharacterPose {
+  id: AvatarId;
+  mouth: MouthShape;
+  isBlinking: boolean;
+  expression: Expression;
+}
+
+export type Framing = { kind: 'wide' } | { kind: 'closeUp'; characterId: AvatarId };
+
+export interface Shot {
+  backgroundId: BackgroundId;
+  /** One or two characters, from left to right. */
+  characters: CharacterPose[];
+  framing: Framing;
+  orientation: Orientation;
+  /** Drawn in a badge beside the characters. */
+  propId?: PropId;
+}
