@@ -1,1 +1,1 @@
-export type WordPlanErrorCode = never;
+export type WordPlanErrorCode = 'wordPlanMissing' | 'examDateTooEarly' | 'quickCheckUnavailable';
