@@ -3,8 +3,8 @@ import { fsrs, Rating } from 'ts-fsrs';
 export const GRADES = ['forgot', 'unsure', 'gotIt'] as const;
 export type Grade = (typeof GRADES)[number];
 
-/** A word is due when its probability of recall has fallen to this value. */
-export const TARGET_RETENTION = 0.9;
+/** A word is due at this probability of recall, which gives first intervals of 1 and 3 days. */
+export const TARGET_RETENTION = 0.89;
 
 const FSRS_RATINGS = { forgot: Rating.Again, unsure: Rating.Hard, gotIt: Rating.Good } as const;
 const scheduler = fsrs({ request_retention: TARGET_RETENTION });

@@ -1,0 +1,75 @@
+import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { cefrLevelSchema } from '../languages';
+import { localDateSchema } from '../localDate';
+
+/** The reported week and the weeks before it that its trend charts show. */
+export const REPORT_WEEK_COUNT = 6;
+
+const MIN_SOUND_SAMPLE_COUNT = 3;
+const MIN_IMPROVEMENT_POINTS = 5;
+const MIN_GOOD_SOUND_SCORE = 80;
+const MAX_LISTED_SOUND_COUNT = 4;
+
+const weekTotalsSchema = z.object({
+  weekStart: localDateSchema,
+  minutes: z.int(),
+  /** The mean overall score of the works finished in the week; null without one. */
+  averageScore: z.int().nullable(),
+  learnedWordCount: z.int(),
+});
+export type WeekTotals = z.infer<typeof weekTotalsSchema>;
+
+const soundTrendSchema = z.object({
+  phoneme: z.string(),
+  score: z.int(),
+  previousScore: z.int().nullable(),
+});
+export type SoundTrend = z.infer<typeof soundTrendSchema>;
+
+export const weeklyReportSchema = z.object({
+  /** REPORT_WEEK_COUNT weeks in ascending order, ending with the reported one. */
+  weeks: z.array(weekTotalsSchema),
+  /** Monday to Sunday of the reported week. */
+  days: z.array(z.object({ date: localDateSchema, minutes: z.int(), learnedWordCount: z.int() })),
+  /** The study plan's daily minutes at the end of the week. */
+  targetMin: z.int().nullable(),
+  /** The level changes up to the end of the week, the oldest first. */
+  levelHistory: z.array(z.object({ level: cefrLevelSchema, date: localDateSchema })),
+  improvedSounds: z.array(soundTrendSchema),
+  weakSounds: z.array(soundTrendSchema),
+  hasEarlierWeek: z.boolean(),
+});
+export type WeeklyReport = z.infer<typeof weeklyReportSchema>;
+
+interface SoundAverage {
+  phoneme: string;
+  score: number;
+  sampleCount: number;
+}
+
+/** Lists the sounds that improved and those that need work. Rarely spoken sounds are left out. */
+export function compareSounds(
+  averages: SoundAverage[],
+  previousAverages: SoundAverage[],
+): Pick<WeeklyReport, 'improvedSounds' | 'weakSounds'> {
+  const isReliable = (sound: SoundAverage): boolean => sound.sampleCount >= MIN_SOUND_SAMPLE_COUNT;
+  const previousScores = new Map(
+    previousAverages.filter(isReliable).map(({ phoneme, score }) => [phoneme, score]),
+  );
+  const trends = averages.filter(isReliable).map(({ phoneme, score }) => ({
+    phoneme,
+    score,
+    previousScore: previousScores.get(phoneme) ?? null,
+  }));
+
+  const getGain = ({ score, previousScore }: SoundTrend): number =>
+    score - (previousScore ?? score);
+  const improvedSounds = trends.filter((trend) => getGain(trend) >= MIN_IMPROVEMENT_POINTS);
+  const weakSounds = trends.filter((trend) => trend.score < MIN_GOOD_SOUND_SCORE);
+  return {
+    improvedSounds: sortBy(improvedSounds, [getGain]).reverse().slice(0, MAX_LISTED_SOUND_COUNT),
+    weakSounds: sortBy(weakSounds, ['score']).slice(0, MAX_LISTED_SOUND_COUNT),
+  };
+}
