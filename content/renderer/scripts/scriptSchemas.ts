@@ -6,9 +6,10 @@ import {
 } from '@cuebird/domain/languages';
 import { z } from 'zod';
 
+import { BACKGROUND_IDS, EXPRESSIONS, PROP_IDS } from '../../artwork/shot';
 import { renderedEpisodeSchema } from '../../catalogue/renderedCatalogue';
 
-const ambienceSchema = z.enum([
+export const ambienceSchema = z.enum([
   'room',
   'cafe',
   'kitchen',
@@ -26,8 +27,6 @@ const ambienceSchema = z.enum([
 ]);
 export type Ambience = z.infer<typeof ambienceSchema>;
 
-const expressionSchema = z.enum(['neutral', 'happy', 'sad', 'surprised', 'angry', 'worried']);
-
 /** The name of each cast member in the language of the directory. */
 export const castNamesSchema = z.record(avatarIdSchema, z.string().min(1));
 
@@ -35,7 +34,9 @@ export const spokenLineSchema = z.strictObject({
   speaker: avatarIdSchema,
   text: z.string().min(1),
   translations: translationsSchema,
-  expression: expressionSchema.default('neutral'),
+  expression: z.enum(EXPRESSIONS).default('neutral'),
+  /** Shown beside the characters during the line. */
+  prop: z.enum(PROP_IDS).optional(),
   /** Kana or tone-marked pinyin that replaces the dictionary's, keyed by the word as written. */
   readings: z.record(z.string(), z.string()).optional(),
   /** Silence added before the line, on top of the standard gap. */
@@ -56,7 +57,7 @@ const itemFields = {
 const sceneSchema = z.strictObject({
   ...itemFields,
   tags: z.array(z.string()).min(1),
-  background: z.string(),
+  background: z.enum(BACKGROUND_IDS),
   ambience: ambienceSchema,
   /** The characters on screen, from left to right. */
   cast: z.array(avatarIdSchema).min(1).max(2),
