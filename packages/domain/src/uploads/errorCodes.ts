@@ -1,1 +1,11 @@
-export type UploadErrorCode = never;
+export type UploadErrorCode =
+  | 'subtitlesUnreadable'
+  | 'uploadTooLarge'
+  | 'storageQuotaExceeded'
+  | 'tooManyPages'
+  | 'mediaTooLong'
+  | 'linesPastEnd'
+  | 'coverUnreadable'
+  | 'uploadNotReviewable'
+  | 'uploadEdited'
+  | 'reportsAlreadyResolved';
