@@ -1,14 +1,78 @@
 import type { AvatarId } from '@cuebird/domain/accounts/profile';
 
 /** Each id names a file in backgrounds/. */
-export const BACKGROUND_IDS = ['blossom', 'cafe', 'harbour', 'night'] as const;
+export const BACKGROUND_IDS = [
+  'airport',
+  'beach',
+  'blossom',
+  'cafe',
+  'classroom',
+  'ferry',
+  'garden',
+  'harbour',
+  'kitchen',
+  'library',
+  'livingRoom',
+  'market',
+  'night',
+  'office',
+  'park',
+  'ramenShop',
+  'shrine',
+  'stage',
+  'station',
+  'teahouse',
+] as const;
 export type BackgroundId = (typeof BACKGROUND_IDS)[number];
 
 /** Each id names a file in props/. */
-export const PROP_IDS = ['apple'] as const;
+export const PROP_IDS = [
+  'apple',
+  'boat',
+  'book',
+  'bread',
+  'cake',
+  'car',
+  'cat',
+  'clock',
+  'coffee',
+  'computer',
+  'dog',
+  'egg',
+  'fish',
+  'flower',
+  'gift',
+  'house',
+  'key',
+  'letter',
+  'money',
+  'moon',
+  'noodles',
+  'phone',
+  'photo',
+  'plane',
+  'rain',
+  'rice',
+  'school',
+  'suitcase',
+  'sun',
+  'tea',
+  'ticket',
+  'train',
+  'umbrella',
+  'water',
+] as const;
 export type PropId = (typeof PROP_IDS)[number];
 
-export const EXPRESSIONS = ['neutral', 'happy', 'surprised', 'sad', 'angry', 'puzzled'] as const;
+export const EXPRESSIONS = [
+  'neutral',
+  'happy',
+  'surprised',
+  'sad',
+  'angry',
+  'worried',
+  'puzzled',
+] as const;
 export type Expression = (typeof EXPRESSIONS)[number];
 
 /** closed: silence and /m b p/. narrow: other consonants. open: /a/. wide: /i e/. round: /o u/. */

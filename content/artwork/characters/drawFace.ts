@@ -12,6 +12,7 @@ const EYEBROW_PATHS: Record<Expression, string> = {
   surprised: 'M-23 -11q8 -8 16 -2M19 -13q8 -6 16 2',
   sad: 'M-24 -5q10 0 16 -7M20 -12q6 7 16 7',
   angry: 'M-23 -10l17 6M18 -4l17 -6',
+  worried: 'M-23 -8q9 1 15 -6M20 -14q6 7 15 6',
   puzzled: 'M-23 -5h16M19 -12q8 -7 16 0',
 };
 
@@ -21,6 +22,7 @@ const CLOSED_MOUTH_PATHS: Record<Expression, string> = {
   surprised: 'M3 36q4 -2 8 0',
   sad: 'M-1 37q8 -7 16 0',
   angry: 'M-1 36q8 -3 16 0',
+  worried: 'M-2 36q3 -4 6 -1t6 0t6 1',
   puzzled: 'M0 36q8 0 15 -4',
 };
 
@@ -55,6 +57,8 @@ const CHEEKS_AND_NOSE = `
   <ellipse cx="37" cy="26" rx="8" ry="5" fill="#F0707A59"/>
   ${drawStroke('M5 21q3 2 6 0', '#5A2A1A40', 2)}`;
 
+const SWEAT_DROP = drawShape('M-38 -4q-9 14 0 14t0 -14Z', '#8FD3F4');
+
 function drawEye({ isBlinking, expression }: CharacterPose): string {
   if (isBlinking) {
     return drawStroke(expression === 'happy' ? 'M-7 11q7 -9 14 0' : 'M-7 9q7 5 14 0', INK);
@@ -80,5 +84,6 @@ export function drawFace(pose: CharacterPose, eyebrowColor: string): string {
     ...EYE_X_POSITIONS.map((x) => applyTransform(`translate(${x})`, drawEye(pose))),
     drawStroke(EYEBROW_PATHS[pose.expression], eyebrowColor),
     drawMouth(pose),
+    pose.expression === 'worried' ? SWEAT_DROP : '',
   ].join('');
 }
