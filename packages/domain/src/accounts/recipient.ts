@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/mobile';
+import { isSupportedCountry, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 
 export interface Recipient {
@@ -23,4 +23,8 @@ export function parseRecipient(input: string, defaultCountry?: CountryCode): Rec
   }
   const phoneNumber = parsePhoneNumberFromString(text.replace(/^00/, '+'), defaultCountry);
   return phoneNumber?.isValid() ? { channel: 'phone', address: phoneNumber.number } : null;
+}
+
+export function isPhoneCountry(regionCode: string): regionCode is CountryCode {
+  return isSupportedCountry(regionCode);
 }

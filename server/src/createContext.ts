@@ -1,0 +1,37 @@
+import { createSmtpMailSender } from './accounts/mailSender';
+import { createGatewaySmsSender } from './accounts/smsSender';
+import type { Config } from './config';
+import type { ServerContext } from './context';
+import { connectDatabase } from './database/connection';
+import { FEATURES } from './features';
+import { createLogger } from './logger';
+import { createDirectoryMediaStore } from './media/directoryMediaStore';
+import { createS3MediaStore, getS3Settings } from './media/s3MediaStore';
+import { createPooledScorer } from './scoring/recordingScorer';
+import { createTextPreparer } from './scoring/textPreparer';
+
+export type ContextOverrides = Partial<Omit<ServerContext, 'config' | 'features' | 'database'>>;
+
+/** Creates the production implementation of every dependency that overrides does not supply. */
+export function createContext(config: Config, overrides: ContextOverrides = {}): ServerContext {
+  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
+  const s3Settings = getS3Settings(config);
+  return {
+    config,
+    logger,
+    features: FEATURES,
+    clock: { getNow: () => new Date() },
+    database: connectDatabase(config.DATABASE_URL, logger),
+    mediaStore: s3Settings ? createS3MediaStore(s3Settings) : createDirectoryMediaStore(config.MEDIA_DIRECTORY),
+    mailSender: createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
+    smsSender: config.SMS_GATEWAY_URL ? createGatewaySmsSender(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_TOKEN) : null,
+    purchaseVerifier: null,
+    scorer: createPooledScorer(config.SCORER_THREAD_COUNT),
+    textPreparer: createTextPreparer(),
+    ...overrides,
+  };
+}
+
+export async function closeContext(context: ServerContext): Promise<void> {
+  await Promise.all([context.scorer.close(), context.textPreparer.close(), context.database.$client.end()]);
+}

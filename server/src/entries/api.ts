@@ -1,0 +1,21 @@
+import { importContent } from '../catalogue/importContent';
+import { parseConfig, readEnvironment } from '../config';
+import { closeContext, createContext } from '../createContext';
+import { migrateDatabase } from '../database/migrate';
+import { buildServer } from '../http/buildServer';
+import { startListening } from '../http/listen';
+import { checkDatabase, checkFfmpeg, runMain, waitForShutdownSignal } from './process';
+
+await runMain(async () => {
+  const context = createContext(parseConfig(readEnvironment()));
+  await Promise.all([checkFfmpeg(), checkDatabase(context)]);
+  context.scorer.start();
+  await migrateDatabase(context);
+  await importContent(context);
+  const server = await buildServer(context);
+  await startListening(server, context.config);
+
+  await waitForShutdownSignal();
+  await server.close();
+  await closeContext(context);
+});

@@ -1,0 +1,17 @@
+import { parseConfig, readEnvironment } from '../config';
+import { closeContext, createContext } from '../createContext';
+import { migrateDatabase } from '../database/migrate';
+import { startWorker } from '../jobs/worker';
+import { checkDatabase, checkFfmpeg, runMain, waitForShutdownSignal } from './process';
+
+await runMain(async () => {
+  const context = createContext(parseConfig(readEnvironment()));
+  await Promise.all([checkFfmpeg(), checkDatabase(context)]);
+  await migrateDatabase(context);
+  const worker = await startWorker(context);
+  context.logger.info('Worker started');
+
+  await waitForShutdownSignal();
+  await worker.stop();
+  await closeContext(context);
+});

@@ -1,0 +1,50 @@
+import type { Assessment } from '@cuebird/domain/scoring/assessment';
+import type { LineReference } from '@cuebird/scorer/lineReference';
+import type { ScoringRequest, SpokenText } from '@cuebird/scorer/scorerTypes';
+import { Piscina } from 'piscina';
+
+// Past this backlog a request is rejected at once, which keeps latency and memory bounded.
+const MAX_QUEUED_TASKS_PER_THREAD = 12;
+// While one task waits for ffmpeg, another can use the thread.
+const CONCURRENT_TASKS_PER_THREAD = 2;
+
+export interface RecordingRequest extends Omit<ScoringRequest, 'samples'> {
+  /** The bytes of an audio file. */
+  audio: Uint8Array;
+}
+
+export type RecordingResult =
+  | { status: 'scored'; assessment: Assessment; waveform: number[] }
+  | { status: 'noSpeech' | 'unreadable' | 'tooLong' };
+
+export interface RecordingScorer {
+  /** Starts the threads, so that the first take does not wait for the models to load. */
+  start(): void;
+  /** Rejects when scoring fails or the scorer is overloaded. */
+  scoreRecording(request: RecordingRequest): Promise<RecordingResult>;
+  analyzeReference(original: SpokenText): Promise<LineReference | null>;
+  close(): Promise<void>;
+}
+
+/** Decodes and scores in worker threads, off the event loop. */
+export function createPooledScorer(threadCount: number): RecordingScorer {
+  let pool: Piscina | undefined;
+
+  function getPool(): Piscina {
+    pool ??= new Piscina({
+      filename: new URL('./scorerThreadEntry.mjs', import.meta.url).href,
+      minThreads: threadCount,
+      maxThreads: threadCount,
+      concurrentTasksPerWorker: CONCURRENT_TASKS_PER_THREAD,
+      maxQueue: threadCount * MAX_QUEUED_TASKS_PER_THREAD,
+    });
+    return pool;
+  }
+
+  return {
+    start: getPool,
+    scoreRecording: (request) => getPool().run(request, { name: 'scoreRecording' }),
+    analyzeReference: (original) => getPool().run(original, { name: 'analyzeReference' }),
+    close: async () => pool?.close(),
+  };
+}

@@ -1,0 +1,50 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { MAX_TAKE_DURATION_MS } from '@cuebird/domain/works/work';
+import { decodeAudioFile, UnreadableMediaError } from '@cuebird/scorer/audio/decodeAudioFile';
+import { createScorer } from '@cuebird/scorer/createScorer';
+import type { LineReference } from '@cuebird/scorer/lineReference';
+import { SCORER_SAMPLE_RATE_HZ, type SpokenText } from '@cuebird/scorer/scorerTypes';
+
+import { runInTemporaryDirectory } from '../media/localFiles';
+import type { RecordingRequest, RecordingResult } from './recordingScorer';
+import { createWaveform } from './waveform';
+
+const SAMPLES_PER_MS = SCORER_SAMPLE_RATE_HZ / 1000;
+// Encoders pad a recording by a few frames.
+const CODEC_PADDING_MS = 200;
+
+const scorer = await createScorer();
+
+/** Resolves to null when audio cannot be decoded. Decoding stops just past the duration limit. */
+function decodeRecording(audio: Uint8Array): Promise<Float32Array | null> {
+  return runInTemporaryDirectory(async (directory) => {
+    const filePath = path.join(directory, 'recording');
+    await writeFile(filePath, audio);
+    try {
+      return await decodeAudioFile(filePath, {
+        sampleRateHz: SCORER_SAMPLE_RATE_HZ,
+        maxDurationMs: MAX_TAKE_DURATION_MS + 2 * CODEC_PADDING_MS,
+      });
+    } catch (error) {
+      if (error instanceof UnreadableMediaError) return null;
+      throw error;
+    }
+  });
+}
+
+export async function scoreRecording({ audio, ...request }: RecordingRequest): Promise<RecordingResult> {
+  const samples = await decodeRecording(audio);
+  if (!samples) return { status: 'unreadable' };
+  if (samples.length / SAMPLES_PER_MS > MAX_TAKE_DURATION_MS + CODEC_PADDING_MS) return { status: 'tooLong' };
+
+  const result = await scorer.scoreTake({ ...request, samples });
+  if (result.status === 'noSpeech') return result;
+  const { startMs, endMs } = result.assessment.speechRange;
+  return { ...result, waveform: createWaveform(samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS)) };
+}
+
+export function analyzeReference(original: SpokenText): Promise<LineReference | null> {
+  return scorer.analyzeReference(original);
+}
