@@ -41,6 +41,20 @@ export type EndpointRequest<Definition extends Endpoint, FilePart = Blob> = {
   ? { fields: z.input<Definition['multipart']['fields']>; file: FilePart }
   : unknown);
 
+/** The request argument of a call, which is optional when the endpoint takes no input. */
+export type EndpointArguments<Definition extends Endpoint, FilePart> = keyof EndpointRequest<Definition> extends never
+  ? [request?: undefined]
+  : [request: EndpointRequest<Definition, FilePart>];
+
+/** An EndpointRequest as a transport sees it. */
+export interface UntypedRequest<FilePart = unknown> {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+  fields?: unknown;
+  file?: FilePart;
+}
+
 /** What a route handler receives after validation. */
 export type ValidatedRequest<Definition extends Endpoint, FilePart> = {
   [Part in RequestPart & keyof Definition]: z.output<Definition[Part]>;
@@ -48,22 +62,27 @@ export type ValidatedRequest<Definition extends Endpoint, FilePart> = {
   ? { fields: z.output<Definition['multipart']['fields']>; file: FilePart }
   : unknown);
 
-type UrlValues = Record<string, string | number | boolean | null | undefined>;
+function listDefinedValues(values: unknown): [name: string, value: string][] {
+  return Object.entries(values ?? {})
+    .filter(([, value]) => value !== undefined && value !== null)
+    .map(([name, value]) => [name, String(value)]);
+}
 
 /** Returns the path with its params and query string filled in. */
-export function buildEndpointUrl(
-  endpoint: Endpoint,
-  request: { params?: unknown; query?: unknown },
-): string {
-  const params = (request.params ?? {}) as UrlValues;
-  const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
-    encodeURIComponent(String(params[name])),
-  );
-  const queryString = Object.entries((request.query ?? {}) as UrlValues)
-    .filter(([, value]) => value !== undefined && value !== null)
-    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
+export function buildEndpointUrl(endpoint: Endpoint, request: UntypedRequest): string {
+  const params = Object.fromEntries(listDefinedValues(request.params));
+  const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name]));
+  const queryString = listDefinedValues(request.query)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
     .join('&');
   return queryString ? `${path}?${queryString}` : path;
+}
+
+/** Returns the text parts of a multipart body; the caller appends the file. */
+export function createFieldsForm(fields: unknown): FormData {
+  const form = new FormData();
+  for (const [name, value] of listDefinedValues(fields)) form.append(name, value);
+  return form;
 }
 
 export const uuidParamsSchema = z.object({ id: z.uuid() });

@@ -1,0 +1,8 @@
+import type { ServerContext } from '@cuebird/server/context';
+
+import { seedAccount, TEST_LOGINS } from './testLogins';
+
+/** Creates what is missing of the test logins. */
+export async function seedDemoData(context: ServerContext): Promise<void> {
+  for (const login of Object.values(TEST_LOGINS)) await seedAccount(context, login);
+}

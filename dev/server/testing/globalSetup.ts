@@ -1,0 +1,1 @@
+export { prepareTemplateDatabase as setup } from './templateDatabase';
