@@ -36,10 +36,16 @@ export async function listDatabaseNames(databaseUrl: string): Promise<string[]> 
   return result.rows.map((row) => row.datname);
 }
 
-export async function createDatabaseIfAbsent(databaseUrl: string, templateUrl?: string): Promise<void> {
+export async function createDatabaseIfAbsent(
+  databaseUrl: string,
+  templateUrl?: string,
+): Promise<void> {
   if ((await listDatabaseNames(databaseUrl)).includes(getDatabaseName(databaseUrl))) return;
   const source = templateUrl ? quoteDatabaseName(templateUrl) : "template0 encoding 'UTF8'";
-  await queryServer(databaseUrl, `create database ${quoteDatabaseName(databaseUrl)} template ${source}`);
+  await queryServer(
+    databaseUrl,
+    `create database ${quoteDatabaseName(databaseUrl)} template ${source}`,
+  );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

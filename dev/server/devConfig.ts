@@ -1,4 +1,9 @@
-import { parseConfig, readEnvironment, type Config, type Environment } from '@cuebird/server/config';
+import {
+  parseConfig,
+  readEnvironment,
+  type Config,
+  type Environment,
+} from '@cuebird/server/config';
 
 const DEV_DEFAULTS = {
   DATABASE_URL: 'postgres://cuebird:cuebird@localhost:5432/cuebird',

@@ -35,7 +35,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const httpServer = await buildServer(context);
   // Only the browser preview needs CORS.
-  await httpServer.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: '*', maxAge: 600 });
+  await httpServer.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: '*',
+    maxAge: 600,
+  });
   registerCodeRoute(httpServer, context, codeInbox);
   const port = await startListening(httpServer, config);
 

@@ -10,7 +10,9 @@ import { getDevDatabaseUrl } from './devConfig';
 import { startDevServer } from './devServer';
 
 /** Runs the API and the worker on the development database until waitUntilStopped resolves. */
-export async function runDevServer(waitUntilStopped: (apiUrl: string) => Promise<unknown>): Promise<void> {
+export async function runDevServer(
+  waitUntilStopped: (apiUrl: string) => Promise<unknown>,
+): Promise<void> {
   await checkFfmpeg();
   await createDatabaseIfAbsent(getDevDatabaseUrl());
   const server = await startDevServer({
@@ -26,8 +28,11 @@ export async function runDevServer(waitUntilStopped: (apiUrl: string) => Promise
   const worker = await startWorker(server.context);
 
   console.log(`\nThe Cuebird API is ready at ${server.url}`);
-  console.log('Sign in with any e-mail address or mobile number; each code is printed here. Test logins:');
-  for (const [kind, login] of Object.entries(TEST_LOGINS)) console.log(`  ${kind.padEnd(10)} ${login.recipient}`);
+  console.log(
+    'Sign in with any e-mail address or mobile number; each code is printed here. Test logins:',
+  );
+  for (const [kind, login] of Object.entries(TEST_LOGINS))
+    console.log(`  ${kind.padEnd(10)} ${login.recipient}`);
 
   await waitUntilStopped(server.url);
   await worker.stop();

@@ -15,11 +15,15 @@ async function runExpo(apiUrl: string): Promise<void> {
   console.log(`Browser preview: http://localhost:${expoPort}\n`);
 
   const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const expo = spawn(process.execPath, [expoCliPath, 'start', '--port', expoPort, ...process.argv.slice(2)], {
-    cwd: path.resolve(import.meta.dirname, '..'),
-    env: { ...process.env, EXPO_PUBLIC_API_PORT: new URL(apiUrl).port },
-    stdio: 'inherit',
-  });
+  const expo = spawn(
+    process.execPath,
+    [expoCliPath, 'start', '--port', expoPort, ...process.argv.slice(2)],
+    {
+      cwd: path.resolve(import.meta.dirname, '..'),
+      env: { ...process.env, EXPO_PUBLIC_API_PORT: new URL(apiUrl).port },
+      stdio: 'inherit',
+    },
+  );
   await Promise.race([once(expo, 'exit'), waitForShutdownSignal()]);
   expo.kill();
 }

@@ -22,7 +22,10 @@ const configSchema = z
     MAIL_FROM: z.string().includes('@'),
     SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
     SMS_GATEWAY_TOKEN: z.string().optional(),
-    DEFAULT_PHONE_COUNTRY: z.string().refine(isPhoneCountry, 'must be a country code such as CN').optional(),
+    DEFAULT_PHONE_COUNTRY: z
+      .string()
+      .refine(isPhoneCountry, 'must be a country code such as CN')
+      .optional(),
     MEDIA_DIRECTORY: z.string().default('.data/media'),
     S3_BUCKET: z.string().optional(),
     S3_ENDPOINT: z.url().optional(),
@@ -31,11 +34,19 @@ const configSchema = z
     S3_SECRET_ACCESS_KEY: z.string().optional(),
     SCORER_THREAD_COUNT: positiveIntegerSchema.default(Math.min(availableParallelism(), 4)),
     WORKER_CONCURRENCY: positiveIntegerSchema.default(4),
-    LEADERBOARD_TIME_ZONE: z.string().refine(IANAZone.isValidZone, 'must be an IANA time zone').default('UTC'),
+    LEADERBOARD_TIME_ZONE: z
+      .string()
+      .refine(IANAZone.isValidZone, 'must be an IANA time zone')
+      .default('UTC'),
     UPLOAD_QUOTA_MB: positiveIntegerSchema.default(2000),
   })
   .superRefine((config, refinement) => {
-    const s3Variables = ['S3_BUCKET', 'S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+    const s3Variables = [
+      'S3_BUCKET',
+      'S3_ENDPOINT',
+      'S3_ACCESS_KEY_ID',
+      'S3_SECRET_ACCESS_KEY',
+    ] as const;
     if (s3Variables.every((name) => config[name] === undefined)) return;
     for (const name of s3Variables.filter((variable) => config[variable] === undefined)) {
       refinement.addIssue({ code: 'custom', path: [name], message: 'is required to use S3' });
@@ -56,7 +67,9 @@ export function parseConfig(environment: Environment): Config {
     error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
   });
   if (!result.success) {
-    const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+    const problems = result.error.issues.map(
+      (issue) => `${issue.path.join('.')}: ${issue.message}`,
+    );
     throw new OperatorError(`Invalid configuration. ${problems.join('; ')}`);
   }
   return result.data;

@@ -22,9 +22,13 @@ export function createContext(config: Config, overrides: ContextOverrides = {}):
     features: FEATURES,
     clock: { getNow: () => new Date() },
     database: connectDatabase(config.DATABASE_URL, logger),
-    mediaStore: s3Settings ? createS3MediaStore(s3Settings) : createDirectoryMediaStore(config.MEDIA_DIRECTORY),
+    mediaStore: s3Settings
+      ? createS3MediaStore(s3Settings)
+      : createDirectoryMediaStore(config.MEDIA_DIRECTORY),
     mailSender: createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
-    smsSender: config.SMS_GATEWAY_URL ? createGatewaySmsSender(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_TOKEN) : null,
+    smsSender: config.SMS_GATEWAY_URL
+      ? createGatewaySmsSender(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_TOKEN)
+      : null,
     purchaseVerifier: null,
     scorer: createPooledScorer(config.SCORER_THREAD_COUNT),
     textPreparer: createTextPreparer(),
@@ -33,5 +37,9 @@ export function createContext(config: Config, overrides: ContextOverrides = {}):
 }
 
 export async function closeContext(context: ServerContext): Promise<void> {
-  await Promise.all([context.scorer.close(), context.textPreparer.close(), context.database.$client.end()]);
+  await Promise.all([
+    context.scorer.close(),
+    context.textPreparer.close(),
+    context.database.$client.end(),
+  ]);
 }

@@ -22,9 +22,17 @@ export interface Feature {
   // Each hook below runs inside the transaction of the change that it observes.
 
   /** For what neither a cascading foreign key nor the account's media prefix removes. */
-  beforeAccountDeleted?(context: ServerContext, transaction: Database, userId: string): Promise<void>;
+  beforeAccountDeleted?(
+    context: ServerContext,
+    transaction: Database,
+    userId: string,
+  ): Promise<void>;
   /** Runs after clips were saved, deleted or given another status. */
-  afterClipsChanged?(context: ServerContext, transaction: Database, clipIds: string[]): Promise<void>;
+  afterClipsChanged?(
+    context: ServerContext,
+    transaction: Database,
+    clipIds: string[],
+  ): Promise<void>;
   /** Runs once for a work, when its overall score is first known. */
   afterWorkScored?(context: ServerContext, transaction: Database, work: WorkRow): Promise<void>;
   /** Runs before a work is deleted by its owner or removed by a moderator. */

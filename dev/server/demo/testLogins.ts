@@ -13,15 +13,38 @@ export interface AccountSeed extends Partial<ProfileFields> {
 
 export const TEST_LOGINS = {
   learner: { recipient: 'mia@cuebird.example', displayName: 'Mia', avatarId: 'mia' },
-  member: { recipient: 'member@cuebird.example', displayName: 'Rosa', avatarId: 'rosa', learnLang: 'en-GB', isMember: true },
-  moderator: { recipient: 'moderator@cuebird.example', displayName: 'Otto', avatarId: 'otto', role: 'moderator' },
+  member: {
+    recipient: 'member@cuebird.example',
+    displayName: 'Rosa',
+    avatarId: 'rosa',
+    learnLang: 'en-GB',
+    isMember: true,
+  },
+  moderator: {
+    recipient: 'moderator@cuebird.example',
+    displayName: 'Otto',
+    avatarId: 'otto',
+    role: 'moderator',
+  },
 } satisfies Record<string, AccountSeed>;
 
 /** Creates an account and returns its id, or null when its recipient already has one. */
-export async function seedAccount(context: ServerContext, { isMember, ...columns }: AccountSeed): Promise<string | null> {
+export async function seedAccount(
+  context: ServerContext,
+  { isMember, ...columns }: AccountSeed,
+): Promise<string | null> {
   const now = context.clock.getNow();
-  const [user] = await context.database.insert(users).values({ ...columns, createdAt: now }).onConflictDoNothing().returning();
+  const [user] = await context.database
+    .insert(users)
+    .values({ ...columns, createdAt: now })
+    .onConflictDoNothing()
+    .returning();
   if (!user) return null;
-  if (isMember) await grantMembership(context.database, user.id, new Date(now.getTime() + MEMBERSHIP_DURATION_MS));
+  if (isMember)
+    await grantMembership(
+      context.database,
+      user.id,
+      new Date(now.getTime() + MEMBERSHIP_DURATION_MS),
+    );
   return user.id;
 }

@@ -19,7 +19,8 @@ export function createAudioWithScore(score: number, toneHz = 440): Buffer {
   file.write('data', 36);
   file.writeUInt32LE(sampleCount, 40);
   for (let index = 0; index < sampleCount; index++) {
-    file[WAV_HEADER_BYTES + index] = 128 + 60 * Math.sin((2 * Math.PI * toneHz * index) / SAMPLE_RATE_HZ);
+    file[WAV_HEADER_BYTES + index] =
+      128 + 60 * Math.sin((2 * Math.PI * toneHz * index) / SAMPLE_RATE_HZ);
   }
   return file;
 }
@@ -37,7 +38,13 @@ function createUniformAssessment({ words }: PreparedText, score: number): Assess
       reading,
       score,
       timeRange: SPEECH_RANGE,
-      phonemeScores: pronunciations[0].map(({ phoneme, startOffset, endOffset }) => ({ phoneme, startOffset, endOffset, score, heardAs: null })),
+      phonemeScores: pronunciations[0].map(({ phoneme, startOffset, endOffset }) => ({
+        phoneme,
+        startOffset,
+        endOffset,
+        score,
+        heardAs: null,
+      })),
     })),
     pauses: [],
     intonation: { score, originalCurve: [], takeCurve: [] },

@@ -15,11 +15,17 @@ export interface ControlledTestServer extends TestServer {
 }
 
 /** Starts a test server, with a settable clock and the file-size scorer, for one Vitest file. */
-export async function setUpTestServer({ usesRealScorer = false, ...options }: SetUpOptions = {}): Promise<ControlledTestServer> {
+export async function setUpTestServer({
+  usesRealScorer = false,
+  ...options
+}: SetUpOptions = {}): Promise<ControlledTestServer> {
   const clock = createSettableClock();
   const fileSizeScorer = createFileSizeScorer();
   const standIns = usesRealScorer ? { clock } : { clock, scorer: fileSizeScorer };
-  const server = await startTestServer({ ...options, overrides: { ...standIns, ...options.overrides } });
+  const server = await startTestServer({
+    ...options,
+    overrides: { ...standIns, ...options.overrides },
+  });
   afterAll(() => server.close());
   return { ...server, clock, fileSizeScorer };
 }

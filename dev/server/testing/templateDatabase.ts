@@ -5,11 +5,20 @@ import { importContent } from '@cuebird/server/catalogue/importContent';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '@cuebird/server/database/migrate';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
-import { createDatabaseIfAbsent, dropDatabase, getDatabaseName, listDatabaseNames, replaceDatabaseName } from '../databases';
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getDatabaseName,
+  listDatabaseNames,
+  replaceDatabaseName,
+} from '../databases';
 import { getDevDatabaseUrl } from '../devConfig';
 import { startDevServer } from '../devServer';
 
-export const TEMPLATE_MEDIA_DIRECTORY = path.resolve(import.meta.dirname, '../../../.cache/test-media');
+export const TEMPLATE_MEDIA_DIRECTORY = path.resolve(
+  import.meta.dirname,
+  '../../../.cache/test-media',
+);
 
 /** Keeps a developer's `.env` from directing tests at a real port or media store. */
 export const ISOLATED_ENVIRONMENT = {
@@ -30,7 +39,10 @@ function getTemplatePrefix(): string {
 
 export function getTemplateUrl(): string {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
-  const schemaHash = createHash('sha256').update(JSON.stringify(migrations)).digest('hex').slice(0, 8);
+  const schemaHash = createHash('sha256')
+    .update(JSON.stringify(migrations))
+    .digest('hex')
+    .slice(0, 8);
   return replaceDatabaseName(getDevDatabaseUrl(), getTemplatePrefix() + schemaHash);
 }
 
@@ -48,7 +60,11 @@ export async function prepareTemplateDatabase(): Promise<void> {
   await dropOutdatedTemplates(templateUrl);
   await createDatabaseIfAbsent(templateUrl);
   const server = await startDevServer({
-    environment: { ...ISOLATED_ENVIRONMENT, DATABASE_URL: templateUrl, MEDIA_DIRECTORY: TEMPLATE_MEDIA_DIRECTORY },
+    environment: {
+      ...ISOLATED_ENVIRONMENT,
+      DATABASE_URL: templateUrl,
+      MEDIA_DIRECTORY: TEMPLATE_MEDIA_DIRECTORY,
+    },
     async prepareData(context) {
       await migrateDatabase(context);
       await importContent(context);

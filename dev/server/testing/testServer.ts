@@ -7,7 +7,12 @@ import { createSession } from '@cuebird/server/accounts/sessions';
 import { createRunnerOptions } from '@cuebird/server/jobs/worker';
 import { runOnce } from 'graphile-worker';
 
-import { createDatabaseIfAbsent, dropDatabase, getDatabaseName, replaceDatabaseName } from '../databases';
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getDatabaseName,
+  replaceDatabaseName,
+} from '../databases';
 import { seedAccount, type AccountSeed } from '../demo/testLogins';
 import { getDevDatabaseUrl } from '../devConfig';
 import { startDevServer, type DevServer, type DevServerOptions } from '../devServer';
@@ -38,11 +43,20 @@ export async function startTestServer(options: DevServerOptions = {}): Promise<T
   const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
   await createDatabaseIfAbsent(databaseUrl, getTemplateUrl());
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'cuebird-test-'));
-  await symlink(path.join(TEMPLATE_MEDIA_DIRECTORY, 'catalogue'), path.join(mediaDirectory, 'catalogue'));
+  await symlink(
+    path.join(TEMPLATE_MEDIA_DIRECTORY, 'catalogue'),
+    path.join(mediaDirectory, 'catalogue'),
+  );
 
   const server = await startDevServer({
     ...options,
-    environment: { ...ISOLATED_ENVIRONMENT, SCORER_THREAD_COUNT: '1', DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, ...options.environment },
+    environment: {
+      ...ISOLATED_ENVIRONMENT,
+      SCORER_THREAD_COUNT: '1',
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+      ...options.environment,
+    },
   });
 
   return {

@@ -5,29 +5,30 @@ import { z } from 'zod';
 export const localDateSchema = z.iso.date().regex(/^2\d{3}-/, 'year must be from 2000 to 2999');
 export type LocalDate = z.infer<typeof localDateSchema>;
 
-const DATE_FORMAT = 'yyyy-MM-dd';
-// A device locale can select other digits or another calendar.
-const FORMAT_OPTIONS = { locale: 'en-US' };
+const DAY_MS = 24 * 60 * 60 * 1000;
 
-function parseLocalDate(localDate: LocalDate): DateTime {
-  return DateTime.fromISO(localDate, { zone: 'utc', ...FORMAT_OPTIONS });
+// Date parses YYYY-MM-DD as midnight UTC, where every day has 24 hours.
+function formatUtcDate(timeMs: number): LocalDate {
+  return new Date(timeMs).toISOString().slice(0, 10);
 }
 
 /** Returns the date of instant in timeZone, which defaults to the device's zone. */
 export function getLocalDate(instant: Date, timeZone?: string): LocalDate {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(DATE_FORMAT, FORMAT_OPTIONS);
+  const offsetMin = DateTime.fromJSDate(instant, { zone: timeZone }).offset;
+  return formatUtcDate(instant.getTime() + offsetMin * 60_000);
 }
 
 export function addDays(localDate: LocalDate, dayCount: number): LocalDate {
-  return parseLocalDate(localDate).plus({ days: dayCount }).toFormat(DATE_FORMAT);
+  return formatUtcDate(Date.parse(localDate) + dayCount * DAY_MS);
 }
 
 /** Returns endDate minus startDate in days; negative when endDate is earlier. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return parseLocalDate(endDate).diff(parseLocalDate(startDate), 'days').days;
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** Returns the Monday of the week that contains localDate. */
 export function getWeekStart(localDate: LocalDate): LocalDate {
-  return parseLocalDate(localDate).startOf('week').toFormat(DATE_FORMAT);
+  const daysSinceMonday = (new Date(localDate).getUTCDay() + 6) % 7;
+  return addDays(localDate, -daysSinceMonday);
 }

@@ -11,7 +11,10 @@ import { users, type UserRow } from './tables';
 export async function getUserByRecipient(context: ServerContext, input: string): Promise<UserRow> {
   const address = parseRecipient(input, context.config.DEFAULT_PHONE_COUNTRY)?.address ?? input;
   const [user] = await context.database.select().from(users).where(eq(users.recipient, address));
-  if (!user) throw new OperatorError(`No account has recipient ${address}. The learner must sign in once first.`);
+  if (!user)
+    throw new OperatorError(
+      `No account has recipient ${address}. The learner must sign in once first.`,
+    );
   return user;
 }
 

@@ -12,7 +12,9 @@ export async function deleteAccount(context: ServerContext, learner: Learner): P
     for (const feature of context.features) {
       await feature.beforeAccountDeleted?.(context, transaction, learner.id);
     }
-    await transaction.delete(verificationCodes).where(eq(verificationCodes.recipient, learner.recipient));
+    await transaction
+      .delete(verificationCodes)
+      .where(eq(verificationCodes.recipient, learner.recipient));
     await transaction.delete(users).where(eq(users.id, learner.id));
     await enqueueMediaDeletion(transaction, [getAccountMediaPrefix(learner.id)]);
   });

@@ -3,4 +3,8 @@ import { addAccountCommands } from './adminCommands';
 import { deleteExpiredCredentialsJob } from './jobs';
 import { accountRoutes } from './routes';
 
-export const accountsFeature: Feature = { routes: accountRoutes, jobs: [deleteExpiredCredentialsJob], addAdminCommands: addAccountCommands };
+export const accountsFeature: Feature = {
+  routes: accountRoutes,
+  jobs: [deleteExpiredCredentialsJob],
+  addAdminCommands: addAccountCommands,
+};

@@ -42,7 +42,11 @@ export function convertToProfile({ levels, ...learner }: Learner): Profile {
   };
 }
 
-export async function updateProfile(context: ServerContext, learner: Learner, changes: Partial<ProfileFields>): Promise<Profile> {
+export async function updateProfile(
+  context: ServerContext,
+  learner: Learner,
+  changes: Partial<ProfileFields>,
+): Promise<Profile> {
   if (Object.keys(changes).length > 0) {
     await context.database.update(users).set(changes).where(eq(users.id, learner.id));
   }
@@ -50,8 +54,14 @@ export async function updateProfile(context: ServerContext, learner: Learner, ch
 }
 
 /** Sets the learner's level in one study language and appends it to the level history. */
-export async function saveLevel(transaction: Database, record: typeof levelRecords.$inferInsert): Promise<void> {
+export async function saveLevel(
+  transaction: Database,
+  record: typeof levelRecords.$inferInsert,
+): Promise<void> {
   const levelChange = JSON.stringify({ [record.studyLanguage]: record.level });
-  await transaction.update(users).set({ levels: sql`${users.levels} || ${levelChange}::jsonb` }).where(eq(users.id, record.userId));
+  await transaction
+    .update(users)
+    .set({ levels: sql`${users.levels} || ${levelChange}::jsonb` })
+    .where(eq(users.id, record.userId));
   await transaction.insert(levelRecords).values(record);
 }

@@ -1,10 +1,22 @@
-import { deleteAccountEndpoint, getProfileEndpoint, getSignInOptionsEndpoint, requestCodeEndpoint, signOutEndpoint, updateProfileEndpoint, verifyCodeEndpoint } from '@cuebird/domain/accounts/endpoints';
+import {
+  deleteAccountEndpoint,
+  getProfileEndpoint,
+  getSignInOptionsEndpoint,
+  requestCodeEndpoint,
+  signOutEndpoint,
+  updateProfileEndpoint,
+  verifyCodeEndpoint,
+} from '@cuebird/domain/accounts/endpoints';
 
 import { defineRoute } from '../http/route';
 import { deleteAccount } from './deleteAccount';
 import { convertToProfile, findOrCreateUser, getLearner, updateProfile } from './learners';
 import { createSession, revokeSession } from './sessions';
-import { consumeVerificationCode, requireRecipient, sendVerificationCode } from './verificationCodes';
+import {
+  consumeVerificationCode,
+  requireRecipient,
+  sendVerificationCode,
+} from './verificationCodes';
 
 export const accountRoutes = [
   defineRoute(getSignInOptionsEndpoint, async (context) => ({
@@ -21,6 +33,8 @@ export const accountRoutes = [
   }),
   defineRoute(signOutEndpoint, (context, { sessionToken }) => revokeSession(context, sessionToken)),
   defineRoute(getProfileEndpoint, async (_context, { learner }) => convertToProfile(learner)),
-  defineRoute(updateProfileEndpoint, (context, { learner, body }) => updateProfile(context, learner, body)),
+  defineRoute(updateProfileEndpoint, (context, { learner, body }) =>
+    updateProfile(context, learner, body),
+  ),
   defineRoute(deleteAccountEndpoint, (context, { learner }) => deleteAccount(context, learner)),
 ];

@@ -29,7 +29,9 @@ export function getSessionCutoff(now: Date): Date {
 /** Returns the token of a new session. */
 export async function createSession(context: ServerContext, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await context.database.insert(sessions).values({ tokenHash: hashToken(token), userId, lastUsedAt: context.clock.getNow() });
+  await context.database
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, lastUsedAt: context.clock.getNow() });
   return token;
 }
 
@@ -38,7 +40,10 @@ export async function revokeSession(context: ServerContext, sessionToken: string
 }
 
 /** Resolves an Authorization header to its learner, or throws 401. */
-export async function authenticate(context: ServerContext, authorization: string | undefined): Promise<Authentication> {
+export async function authenticate(
+  context: ServerContext,
+  authorization: string | undefined,
+): Promise<Authentication> {
   const sessionToken = authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
   const now = context.clock.getNow();
   const isSession = eq(sessions.tokenHash, hashToken(sessionToken));
@@ -48,7 +53,8 @@ export async function authenticate(context: ServerContext, authorization: string
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
     .where(and(isSession, gt(sessions.lastUsedAt, getSessionCutoff(now))));
-  if (!row) throw new ApiError(401, 'unauthenticated', 'The bearer token is missing, revoked or expired');
+  if (!row)
+    throw new ApiError(401, 'unauthenticated', 'The bearer token is missing, revoked or expired');
 
   if (now.getTime() - row.lastUsedAt.getTime() > LAST_USED_PRECISION_MS) {
     await context.database.update(sessions).set({ lastUsedAt: now }).where(isSession);

@@ -11,7 +11,10 @@ export function createGatewaySmsSender(gatewayUrl: string, bearerToken?: string)
     async sendSms(message) {
       const response = await fetch(gatewayUrl, {
         method: 'POST',
-        headers: { 'content-type': 'application/json', ...(bearerToken && { authorization: `Bearer ${bearerToken}` }) },
+        headers: {
+          'content-type': 'application/json',
+          ...(bearerToken && { authorization: `Bearer ${bearerToken}` }),
+        },
         body: JSON.stringify(message),
         signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
       });

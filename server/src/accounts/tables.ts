@@ -23,7 +23,9 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     lastUsedAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
@@ -40,7 +42,9 @@ export const levelRecords = pgTable(
   'level_records',
   {
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     studyLanguage: text().$type<StudyLanguage>().notNull(),
     level: text().$type<CefrLevel>().notNull(),
     localDate: date().notNull(),

@@ -8,11 +8,16 @@ export const activityEvents = pgTable(
   'activity_events',
   {
     id: uuid().notNull(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     studyLanguage: text().$type<StudyLanguage>().notNull(),
     kind: text().$type<ActivityKind>().notNull(),
     localDate: date().notNull(),
     durationMs: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.userId, table.localDate)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index().on(table.userId, table.localDate),
+  ],
 );

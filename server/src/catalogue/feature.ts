@@ -11,9 +11,12 @@ export const catalogueFeature: Feature = {
       .description('Add or update the clips, episodes and word books of a rendered catalogue')
       .argument('[directory]', 'defaults to the starter catalogue')
       .action(async (directory?: string) => {
-        if (directory && !existsSync(directory)) throw new OperatorError(`Directory ${directory} does not exist.`);
+        if (directory && !existsSync(directory))
+          throw new OperatorError(`Directory ${directory} does not exist.`);
         const { clips, episodes } = await importContent(getContext(), directory);
-        console.log(`The catalogue's ${clips.length} clips and ${episodes.length} episodes are loaded.`);
+        console.log(
+          `The catalogue's ${clips.length} clips and ${episodes.length} episodes are loaded.`,
+        );
       });
   },
 };

@@ -5,7 +5,10 @@ import type { ServerContext } from '../context';
 import { runWithSetupLock } from '../database/migrate';
 
 /** Loads each feature's content. catalogueDirectory defaults to the starter catalogue. */
-export async function importContent(context: ServerContext, catalogueDirectory?: string): Promise<RenderedCatalogue> {
+export async function importContent(
+  context: ServerContext,
+  catalogueDirectory?: string,
+): Promise<RenderedCatalogue> {
   const catalogue = await loadCatalogue(catalogueDirectory);
   await runWithSetupLock(context, async () => {
     for (const feature of context.features) await feature.importContent?.(context, catalogue);

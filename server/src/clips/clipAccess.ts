@@ -13,15 +13,24 @@ export function isClipLocked(clip: ClipRow, learner: Learner): boolean {
   return clip.membersOnly && !learner.isMember;
 }
 
-export async function getVisibleClipRow(database: Database, learner: Learner, clipId: string): Promise<ClipRow> {
+export async function getVisibleClipRow(
+  database: Database,
+  learner: Learner,
+  clipId: string,
+): Promise<ClipRow> {
   const [clip] = await database.select().from(clips).where(eq(clips.id, clipId));
   if (!clip || !isClipVisible(clip, learner)) throw createNotFoundError('clip', clipId);
   return clip;
 }
 
 /** Returns a clip that learner may start a work on. */
-export async function getUnlockedClipRow(database: Database, learner: Learner, clipId: string): Promise<ClipRow> {
+export async function getUnlockedClipRow(
+  database: Database,
+  learner: Learner,
+  clipId: string,
+): Promise<ClipRow> {
   const clip = await getVisibleClipRow(database, learner, clipId);
-  if (isClipLocked(clip, learner)) throw new ApiError(403, 'membershipRequired', `Clip ${clipId} is members-only`);
+  if (isClipLocked(clip, learner))
+    throw new ApiError(403, 'membershipRequired', `Clip ${clipId} is members-only`);
   return clip;
 }

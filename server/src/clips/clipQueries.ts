@@ -20,9 +20,15 @@ import { clipLines, clips } from './tables';
 
 const sortKeySchema = z.object({ sortOrder: z.int32(), id: z.string() });
 
-export async function listClips(context: ServerContext, learner: Learner, query: ClipListQuery): Promise<Page<ClipSummary>> {
+export async function listClips(
+  context: ServerContext,
+  learner: Learner,
+  query: ClipListQuery,
+): Promise<Page<ClipSummary>> {
   const after = decodeCursor(query.cursor, sortKeySchema);
-  const searchTerms = normalizeSearchText(query.search ?? '').split(' ').filter(Boolean);
+  const searchTerms = normalizeSearchText(query.search ?? '')
+    .split(' ')
+    .filter(Boolean);
   const rows = await context.database
     .select(getClipSummaryColumns(learner))
     .from(clips)
@@ -38,7 +44,12 @@ export async function listClips(context: ServerContext, learner: Learner, query:
     )
     .orderBy(clips.sortOrder, clips.id)
     .limit(query.limit + 1);
-  return createPage(rows, query.limit, (row) => convertToClipSummary(context, learner, row), ({ clip }) => ({ sortOrder: clip.sortOrder, id: clip.id }));
+  return createPage(
+    rows,
+    query.limit,
+    (row) => convertToClipSummary(context, learner, row),
+    ({ clip }) => ({ sortOrder: clip.sortOrder, id: clip.id }),
+  );
 }
 
 export function listClipLines(database: Database, clipId: string): Promise<Line[]> {
@@ -49,14 +60,29 @@ export function listClipLines(database: Database, clipId: string): Promise<Line[
     .orderBy(clipLines.index);
 }
 
-async function hasUnfinishedWork(database: Database, learner: Learner, clipId: string): Promise<boolean> {
-  const isUnfinishedWork = and(eq(works.userId, learner.id), eq(works.clipId, clipId), inArray(works.status, UNFINISHED_STATUSES));
+async function hasUnfinishedWork(
+  database: Database,
+  learner: Learner,
+  clipId: string,
+): Promise<boolean> {
+  const isUnfinishedWork = and(
+    eq(works.userId, learner.id),
+    eq(works.clipId, clipId),
+    inArray(works.status, UNFINISHED_STATUSES),
+  );
   return (await database.$count(works, isUnfinishedWork)) > 0;
 }
 
-export async function getClip(context: ServerContext, learner: Learner, clipId: string): Promise<Clip> {
+export async function getClip(
+  context: ServerContext,
+  learner: Learner,
+  clipId: string,
+): Promise<Clip> {
   const { database } = context;
-  const [row] = await database.select(getClipSummaryColumns(learner)).from(clips).where(eq(clips.id, clipId));
+  const [row] = await database
+    .select(getClipSummaryColumns(learner))
+    .from(clips)
+    .where(eq(clips.id, clipId));
   if (!row || !isClipVisible(row.clip, learner)) throw createNotFoundError('clip', clipId);
 
   const summary = convertToClipSummary(context, learner, row);

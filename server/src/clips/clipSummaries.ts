@@ -16,12 +16,19 @@ export interface ClipSummaryRow {
   bestScore: number | null;
 }
 
-type ClipSummaryColumns = { clip: typeof clips; seriesTitle: SQL<string | null>; bestScore: SQL<number | null> };
+type ClipSummaryColumns = {
+  clip: typeof clips;
+  seriesTitle: SQL<string | null>;
+  bestScore: SQL<number | null>;
+};
 
 /** Returns the selection of a ClipSummaryRow, for any query that includes the clips table. */
 export function getClipSummaryColumns(learner: Learner): ClipSummaryColumns {
   const ownWorks = alias(works, 'own_works');
-  const seriesTitle = new QueryBuilder().select({ title: series.title }).from(series).where(eq(series.id, clips.seriesId));
+  const seriesTitle = new QueryBuilder()
+    .select({ title: series.title })
+    .from(series)
+    .where(eq(series.id, clips.seriesId));
   const bestScore = new QueryBuilder()
     .select({ score: max(ownWorks.overall) })
     .from(ownWorks)
@@ -29,7 +36,11 @@ export function getClipSummaryColumns(learner: Learner): ClipSummaryColumns {
   return { clip: clips, seriesTitle: sql`${seriesTitle}`, bestScore: sql`${bestScore}` };
 }
 
-export function convertToClipSummary(context: ServerContext, learner: Learner, { clip, seriesTitle, bestScore }: ClipSummaryRow): ClipSummary {
+export function convertToClipSummary(
+  context: ServerContext,
+  learner: Learner,
+  { clip, seriesTitle, bestScore }: ClipSummaryRow,
+): ClipSummary {
   const { seriesId, episodeNumber } = clip;
   return {
     ...pick(clip, ['id', 'title', 'titleTranslations', 'lang', 'kind', 'level', 'tags']),
@@ -38,7 +49,10 @@ export function convertToClipSummary(context: ServerContext, learner: Learner, {
     aspectRatio: clip.width / clip.height,
     coverUrl: isClipVisible(clip, learner) ? signOptionalMediaUrl(context, clip.coverKey) : null,
     isLocked: isClipLocked(clip, learner),
-    series: seriesId && seriesTitle && episodeNumber ? { id: seriesId, title: seriesTitle, episodeNumber } : null,
+    series:
+      seriesId && seriesTitle && episodeNumber
+        ? { id: seriesId, title: seriesTitle, episodeNumber }
+        : null,
     bestScore,
   };
 }

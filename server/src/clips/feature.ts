@@ -7,8 +7,12 @@ import { importClips } from './importClips';
 
 export const clipsFeature: Feature = {
   routes: [
-    defineRoute(listClipsEndpoint, (context, { learner, query }) => listClips(context, learner, query)),
-    defineRoute(getClipEndpoint, (context, { learner, params }) => getClip(context, learner, params.id)),
+    defineRoute(listClipsEndpoint, (context, { learner, query }) =>
+      listClips(context, learner, query),
+    ),
+    defineRoute(getClipEndpoint, (context, { learner, params }) =>
+      getClip(context, learner, params.id),
+    ),
   ],
   importContent: importClips,
 };

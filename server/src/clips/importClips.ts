@@ -10,8 +10,13 @@ import { clips, series, type ClipRow } from './tables';
 
 type MediaKeys = Pick<ClipRow, 'mediaKey' | 'coverKey' | 'backgroundKey'>;
 
-async function storeClipMedia(context: ServerContext, catalogue: RenderedCatalogue, clip: RenderedClip): Promise<MediaKeys> {
-  const storeFile = (relativePath: string): Promise<string> => storeCatalogueFile(context.mediaStore, catalogue, clip, relativePath);
+async function storeClipMedia(
+  context: ServerContext,
+  catalogue: RenderedCatalogue,
+  clip: RenderedClip,
+): Promise<MediaKeys> {
+  const storeFile = (relativePath: string): Promise<string> =>
+    storeCatalogueFile(context.mediaStore, catalogue, clip, relativePath);
   return {
     mediaKey: await storeFile(clip.mediaFile),
     coverKey: await storeFile(clip.coverFile),
@@ -19,7 +24,11 @@ async function storeClipMedia(context: ServerContext, catalogue: RenderedCatalog
   };
 }
 
-async function saveCatalogueClip(context: ServerContext, clip: RenderedClip, mediaKeys: MediaKeys): Promise<void> {
+async function saveCatalogueClip(
+  context: ServerContext,
+  clip: RenderedClip,
+  mediaKeys: MediaKeys,
+): Promise<void> {
   const lines = await prepareLines(context.textPreparer, clip.lines, clip.lang);
   const columns = {
     ...omit(clip, ['lines', 'series', 'mediaFile', 'coverFile', 'backgroundFile']),
@@ -31,18 +40,28 @@ async function saveCatalogueClip(context: ServerContext, clip: RenderedClip, med
   await context.database.transaction(async (transaction) => {
     if (clip.series) {
       const seriesColumns = { ...omit(clip.series, ['episodeNumber']), lang: clip.lang };
-      await transaction.insert(series).values(seriesColumns).onConflictDoUpdate({ target: series.id, set: seriesColumns });
+      await transaction
+        .insert(series)
+        .values(seriesColumns)
+        .onConflictDoUpdate({ target: series.id, set: seriesColumns });
     }
     await saveClip(context, transaction, columns, lines);
   });
 }
 
-export async function importClips(context: ServerContext, catalogue: RenderedCatalogue): Promise<void> {
-  const storedClips = await context.database.select({ id: clips.id, contentHash: clips.contentHash }).from(clips).where(isNotNull(clips.contentHash));
+export async function importClips(
+  context: ServerContext,
+  catalogue: RenderedCatalogue,
+): Promise<void> {
+  const storedClips = await context.database
+    .select({ id: clips.id, contentHash: clips.contentHash })
+    .from(clips)
+    .where(isNotNull(clips.contentHash));
   const storedHashes = new Map(storedClips.map((clip) => [clip.id, clip.contentHash]));
   for (const clip of catalogue.clips) {
     // Also for an unchanged clip: the media store can be newer than the database.
     const mediaKeys = await storeClipMedia(context, catalogue, clip);
-    if (storedHashes.get(clip.id) !== clip.contentHash) await saveCatalogueClip(context, clip, mediaKeys);
+    if (storedHashes.get(clip.id) !== clip.contentHash)
+      await saveCatalogueClip(context, clip, mediaKeys);
   }
 }

@@ -1,8 +1,22 @@
 import type { ClipKind, ClipStatus, LineWord, Speaker, Tempo } from '@cuebird/domain/clips/clip';
-import type { CefrLevel, LearningLanguage, LocalizedText, Translations } from '@cuebird/domain/languages';
+import type {
+  CefrLevel,
+  LearningLanguage,
+  LocalizedText,
+  Translations,
+} from '@cuebird/domain/languages';
 import type { LineReference } from '@cuebird/scorer/lineReference';
 import type { PreparedText } from '@cuebird/scorer/text/preparedText';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { users } from '../accounts/tables';
 import { instant } from '../database/columns';
@@ -60,7 +74,9 @@ export type ClipRow = typeof clips.$inferSelect;
 export const clipLines = pgTable(
   'clip_lines',
   {
-    clipId: text().notNull().references(() => clips.id, { onDelete: 'cascade' }),
+    clipId: text()
+      .notNull()
+      .references(() => clips.id, { onDelete: 'cascade' }),
     index: integer().notNull(),
     startMs: integer().notNull(),
     endMs: integer().notNull(),

@@ -17,7 +17,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): PooledData
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without these listeners, a lost connection is an uncaught exception.
-  const logLostConnection = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
+  const logLostConnection = (error: Error): void =>
+    logger.warn({ err: error }, 'Database connection lost');
   pool.on('error', logLostConnection);
   pool.on('connect', (client) => client.on('error', logLostConnection));
   return drizzle({ client: pool, casing: 'snake_case' });

@@ -28,6 +28,8 @@ export async function checkFfmpeg(): Promise<void> {
 
 export async function checkDatabase({ database }: ServerContext): Promise<void> {
   await database.$client.query('select 1').catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`PostgreSQL does not answer at DATABASE_URL: ${error.message || error.code}.`);
+    throw new OperatorError(
+      `PostgreSQL does not answer at DATABASE_URL: ${error.message || error.code}.`,
+    );
   });
 }

@@ -30,7 +30,10 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   });
   server.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
     const route = `${request.method} ${request.routeOptions.url}`;
-    request.log.info({ route, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
+    request.log.info(
+      { route, statusCode, durationMs: Math.round(elapsedTime) },
+      'Request completed',
+    );
   });
 
   await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });

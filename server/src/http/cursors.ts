@@ -4,7 +4,10 @@ import type { z } from 'zod';
 import { ApiError } from './apiError';
 
 /** Returns the sort key that cursor encodes, or undefined for the first page. */
-export function decodeCursor<SortKey>(cursor: string | undefined, schema: z.ZodType<SortKey>): SortKey | undefined {
+export function decodeCursor<SortKey>(
+  cursor: string | undefined,
+  schema: z.ZodType<SortKey>,
+): SortKey | undefined {
   if (cursor === undefined) return undefined;
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -23,6 +26,8 @@ export function createPage<Row, Item>(
   const hasNextPage = rows.length > limit;
   return {
     items: rows.slice(0, limit).map((row) => convertRow(row)),
-    nextCursor: hasNextPage ? Buffer.from(JSON.stringify(getSortKey(rows[limit - 1]))).toString('base64url') : null,
+    nextCursor: hasNextPage
+      ? Buffer.from(JSON.stringify(getSortKey(rows[limit - 1]))).toString('base64url')
+      : null,
   };
 }

@@ -24,7 +24,11 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError(500, 'internalError', 'The server failed to handle the request');
 }
 
-export function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+export function sendError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
   const { statusCode, errorCode, message } = convertToApiError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   return reply.code(statusCode).type('application/json').send({ errorCode, message });

@@ -21,7 +21,12 @@ export async function readMultipartBody(
   if (!request.isMultipart()) {
     throw new ApiError(400, 'invalidRequest', 'Content-Type must be multipart/form-data');
   }
-  const limits = { files: 1, fileSize: definition.maxFileBytes, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES };
+  const limits = {
+    files: 1,
+    fileSize: definition.maxFileBytes,
+    fields: MAX_FIELD_COUNT,
+    fieldSize: MAX_FIELD_BYTES,
+  };
   const values = new Map<string, unknown>();
   let file: UploadedFile | undefined;
   try {
@@ -35,11 +40,16 @@ export async function readMultipartBody(
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError(413, 'payloadTooLarge', `${definition.fileField} exceeds ${definition.maxFileBytes} bytes`);
+      throw new ApiError(
+        413,
+        'payloadTooLarge',
+        `${definition.fileField} exceeds ${definition.maxFileBytes} bytes`,
+      );
     }
     throw new ApiError(400, 'invalidRequest', `Malformed multipart body: ${String(error)}`);
   }
-  if (!file) throw new ApiError(400, 'invalidRequest', `File part ${definition.fileField} is missing`);
+  if (!file)
+    throw new ApiError(400, 'invalidRequest', `File part ${definition.fileField} is missing`);
   const fields = definition.fields.safeParse(Object.fromEntries(values));
   if (!fields.success) throw new ApiError(400, 'invalidRequest', z.prettifyError(fields.error));
   return { fields: fields.data, file };

@@ -11,7 +11,10 @@ declare module 'fastify' {
 }
 
 function describeMultipartBody({ fields, fileField }: MultipartBody): FastifySchema {
-  const { properties, required = [] } = z.toJSONSchema(fields, { io: 'input', target: 'openapi-3.0' });
+  const { properties, required = [] } = z.toJSONSchema(fields, {
+    io: 'input',
+    target: 'openapi-3.0',
+  });
   return {
     consumes: ['multipart/form-data'],
     body: {
@@ -32,7 +35,10 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
     transform(input) {
       const { schema, url } = jsonSchemaTransform(input);
       const multipart = input.route.config?.endpoint?.multipart;
-      return { url, schema: multipart ? { ...schema, ...describeMultipartBody(multipart) } : schema };
+      return {
+        url,
+        schema: multipart ? { ...schema, ...describeMultipartBody(multipart) } : schema,
+      };
     },
   });
   server.get('/openapi.json', () => server.swagger());

@@ -25,7 +25,11 @@ function createRouteSchema(endpoint: Endpoint): FastifySchema {
   );
 }
 
-export function registerRoute(server: FastifyInstance, context: ServerContext, { endpoint, handleRequest }: Route): void {
+export function registerRoute(
+  server: FastifyInstance,
+  context: ServerContext,
+  { endpoint, handleRequest }: Route,
+): void {
   const authentications = new WeakMap<FastifyRequest, Authentication>();
 
   server.route({

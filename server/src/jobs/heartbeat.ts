@@ -18,10 +18,14 @@ export async function recordHeartbeat(database: Database, poolId: string): Promi
       .onConflictDoUpdate({ target: workerHeartbeats.poolId, set: { seenAt: sql`now()` } });
     const stoppedWorkers = await transaction
       .delete(workerHeartbeats)
-      .where(lt(workerHeartbeats.seenAt, sql`now() - make_interval(secs => ${HEARTBEAT_TIMEOUT_SEC})`))
+      .where(
+        lt(workerHeartbeats.seenAt, sql`now() - make_interval(secs => ${HEARTBEAT_TIMEOUT_SEC})`),
+      )
       .returning();
     for (const worker of stoppedWorkers) {
-      await transaction.execute(sql`select graphile_worker.force_unlock_workers(array[${worker.poolId}])`);
+      await transaction.execute(
+        sql`select graphile_worker.force_unlock_workers(array[${worker.poolId}])`,
+      );
     }
   });
 }

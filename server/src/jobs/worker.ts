@@ -1,6 +1,12 @@
 import { EventEmitter } from 'node:events';
 
-import { parseCronItems, run, type RunnerOptions, type Task, type WorkerEvents } from 'graphile-worker';
+import {
+  parseCronItems,
+  run,
+  type RunnerOptions,
+  type Task,
+  type WorkerEvents,
+} from 'graphile-worker';
 
 import type { ServerContext } from '../context';
 import { redactError } from '../logger';
@@ -34,7 +40,9 @@ export function createRunnerOptions(context: ServerContext): RunnerOptions {
     logger: createJobLogger(context.logger),
     concurrency: context.config.WORKER_CONCURRENCY,
     noHandleSignals: true,
-    taskList: Object.fromEntries(listJobs(context).map((job) => [job.name, createTask(context, job)])),
+    taskList: Object.fromEntries(
+      listJobs(context).map((job) => [job.name, createTask(context, job)]),
+    ),
   };
 }
 
@@ -50,8 +58,14 @@ export async function startWorker(context: ServerContext): Promise<RunningWorker
     heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   });
 
-  const cronItems = listJobs(context).flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
-  const runner = await run({ ...createRunnerOptions(context), events, parsedCronItems: parseCronItems(cronItems) });
+  const cronItems = listJobs(context).flatMap(({ name, schedule }) =>
+    schedule ? [{ task: name, match: schedule }] : [],
+  );
+  const runner = await run({
+    ...createRunnerOptions(context),
+    events,
+    parsedCronItems: parseCronItems(cronItems),
+  });
   return {
     async stop() {
       await runner.stop();

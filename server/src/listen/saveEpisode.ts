@@ -4,7 +4,13 @@ import type { Database } from '../database/connection';
 import { episodes } from './tables';
 
 /** Inserts or replaces an episode. Scoring data on its lines is not stored. */
-export async function saveEpisode(transaction: Database, episode: typeof episodes.$inferInsert): Promise<void> {
+export async function saveEpisode(
+  transaction: Database,
+  episode: typeof episodes.$inferInsert,
+): Promise<void> {
   const columns = { ...episode, lines: episode.lines.map((line) => lineSchema.parse(line)) };
-  await transaction.insert(episodes).values(columns).onConflictDoUpdate({ target: episodes.id, set: columns });
+  await transaction
+    .insert(episodes)
+    .values(columns)
+    .onConflictDoUpdate({ target: episodes.id, set: columns });
 }

@@ -9,7 +9,10 @@ export const deleteMediaJob: Job<{ keys: string[] }> = {
 };
 
 /** Deletes the files at or below each key once transaction commits. Null keys are skipped. */
-export async function enqueueMediaDeletion(transaction: Database, optionalKeys: (string | null)[]): Promise<void> {
+export async function enqueueMediaDeletion(
+  transaction: Database,
+  optionalKeys: (string | null)[],
+): Promise<void> {
   const keys = optionalKeys.filter((key) => key !== null);
   if (keys.length > 0) await enqueueJob(transaction, deleteMediaJob, { keys });
 }

@@ -6,7 +6,9 @@ import type { ServerContext } from '../context';
 const URL_PERIOD_SEC = 24 * 60 * 60;
 
 function calculateSignature(context: ServerContext, key: string, expiresAtSec: number): string {
-  return createHmac('sha256', context.config.SIGNING_SECRET).update(`media:${expiresAtSec}:${key}`).digest('base64url');
+  return createHmac('sha256', context.config.SIGNING_SECRET)
+    .update(`media:${expiresAtSec}:${key}`)
+    .digest('base64url');
 }
 
 function getNowSec(context: ServerContext): number {
@@ -23,8 +25,17 @@ export function signOptionalMediaUrl(context: ServerContext, key: string | null)
   return key === null ? null : signMediaUrl(context, key);
 }
 
-export function isMediaUrlValid(context: ServerContext, key: string, expiresAtSec: number, signature: string): boolean {
+export function isMediaUrlValid(
+  context: ServerContext,
+  key: string,
+  expiresAtSec: number,
+  signature: string,
+): boolean {
   const expected = Buffer.from(calculateSignature(context, key, expiresAtSec));
   const actual = Buffer.from(signature);
-  return actual.length === expected.length && timingSafeEqual(actual, expected) && getNowSec(context) < expiresAtSec;
+  return (
+    actual.length === expected.length &&
+    timingSafeEqual(actual, expected) &&
+    getNowSec(context) < expiresAtSec
+  );
 }

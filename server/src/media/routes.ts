@@ -13,7 +13,10 @@ const UNSATISFIABLE_RANGE = -1;
 const schema = {
   summary: 'Download a file, or a byte range of it, through a signed URL',
   params: z.object({ '*': z.string() }),
-  querystring: z.object({ expires: z.coerce.number().default(0), signature: z.string().default('') }),
+  querystring: z.object({
+    expires: z.coerce.number().default(0),
+    signature: z.string().default(''),
+  }),
 };
 
 export function registerMediaRoute(server: FastifyInstance, context: ServerContext): void {

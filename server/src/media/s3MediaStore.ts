@@ -12,7 +12,11 @@ export interface S3Settings extends S3ClientConfig {
 
 /** Returns null when media is kept in MEDIA_DIRECTORY. */
 export function getS3Settings(config: Config): S3Settings | null {
-  const { S3_BUCKET: bucket, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = config;
+  const {
+    S3_BUCKET: bucket,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = config;
   if (!bucket || !accessKeyId || !secretAccessKey) return null;
   return {
     bucket,
@@ -41,13 +45,21 @@ export function createS3MediaStore({ bucket, ...clientConfig }: S3Settings): Med
       }
     },
     async openReadStream(key, range) {
-      const { Body } = await client.getObject({ Bucket: bucket, Key: key, Range: range && `bytes=${range.start}-${range.end}` });
+      const { Body } = await client.getObject({
+        Bucket: bucket,
+        Key: key,
+        Range: range && `bytes=${range.start}-${range.end}`,
+      });
       if (!(Body instanceof Readable)) throw new Error(`S3 returned no body for key ${key}`);
       return Body;
     },
     async deleteRecursively(key) {
-      for await (const page of paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: `${key}/` })) {
-        for (const { Key } of page.Contents ?? []) await client.deleteObject({ Bucket: bucket, Key });
+      for await (const page of paginateListObjectsV2(
+        { client },
+        { Bucket: bucket, Prefix: `${key}/` },
+      )) {
+        for (const { Key } of page.Contents ?? [])
+          await client.deleteObject({ Bucket: bucket, Key });
       }
       await client.deleteObject({ Bucket: bucket, Key: key });
     },

@@ -14,7 +14,14 @@ export function deriveMembership(subscription: SubscriptionRow | null, now: Date
 }
 
 /** Makes userId a member until memberUntil, without a purchase. */
-export async function grantMembership(database: Database, userId: string, memberUntil: Date): Promise<void> {
+export async function grantMembership(
+  database: Database,
+  userId: string,
+  memberUntil: Date,
+): Promise<void> {
   const columns = { productId: 'operator-grant', state: 'active' as const, renewsAt: memberUntil };
-  await database.insert(subscriptions).values({ userId, ...columns }).onConflictDoUpdate({ target: subscriptions.userId, set: columns });
+  await database
+    .insert(subscriptions)
+    .values({ userId, ...columns })
+    .onConflictDoUpdate({ target: subscriptions.userId, set: columns });
 }

@@ -4,7 +4,9 @@ import { users } from '../accounts/tables';
 import { instant } from '../database/columns';
 
 export const subscriptions = pgTable('subscriptions', {
-  userId: uuid().primaryKey().references(() => users.id, { onDelete: 'cascade' }),
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
   productId: text().notNull(),
   state: text().$type<'active' | 'grace' | 'expired'>().notNull(),
   renewsAt: instant().notNull(),

@@ -15,16 +15,26 @@ export interface RateLimit {
 }
 
 function getCounterKey(context: ServerContext, limit: RateLimit, subject: string): string {
-  return createHmac('sha256', context.config.SIGNING_SECRET).update(`limit:${limit.name}:${subject}`).digest('hex');
+  return createHmac('sha256', context.config.SIGNING_SECRET)
+    .update(`limit:${limit.name}:${subject}`)
+    .digest('hex');
 }
 
 /** Counts one use by subject in a fixed window, and throws 429 past limit.maxCount. */
-export async function consumeRateLimit(context: ServerContext, limit: RateLimit, subject: string): Promise<void> {
+export async function consumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   const now = context.clock.getNow();
   const isExpired = sql`${rateLimitCounters.expiresAt} <= ${now}`;
   const [counter] = await context.database
     .insert(rateLimitCounters)
-    .values({ key: getCounterKey(context, limit, subject), count: 1, expiresAt: new Date(now.getTime() + limit.windowSec * 1000) })
+    .values({
+      key: getCounterKey(context, limit, subject),
+      count: 1,
+      expiresAt: new Date(now.getTime() + limit.windowSec * 1000),
+    })
     .onConflictDoUpdate({
       target: rateLimitCounters.key,
       set: {
@@ -34,12 +44,20 @@ export async function consumeRateLimit(context: ServerContext, limit: RateLimit,
     })
     .returning();
   if (counter.count > limit.maxCount) {
-    throw new ApiError(429, limit.errorCode, `${limit.name} is limited to ${limit.maxCount} in ${limit.windowSec} s`);
+    throw new ApiError(
+      429,
+      limit.errorCode,
+      `${limit.name} is limited to ${limit.maxCount} in ${limit.windowSec} s`,
+    );
   }
 }
 
 /** Takes back one use, after an operation failed through no fault of subject. */
-export async function refundRateLimit(context: ServerContext, limit: RateLimit, subject: string): Promise<void> {
+export async function refundRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   await context.database
     .update(rateLimitCounters)
     .set({ count: sql`${rateLimitCounters.count} - 1` })

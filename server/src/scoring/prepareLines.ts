@@ -21,7 +21,10 @@ function getWordTimeRange(line: RenderedLine, word: PreparedWord): TimeRange {
     (timing) => timing.startOffset < word.endOffset && timing.endOffset > word.startOffset,
   );
   if (timings.length > 0) {
-    return { startMs: line.startMs + timings[0].startMs, endMs: line.startMs + timings[timings.length - 1].endMs };
+    return {
+      startMs: line.startMs + timings[0].startMs,
+      endMs: line.startMs + timings[timings.length - 1].endMs,
+    };
   }
   const msPerCharacter = (line.endMs - line.startMs) / line.text.length;
   return {
@@ -31,12 +34,19 @@ function getWordTimeRange(line: RenderedLine, word: PreparedWord): TimeRange {
 }
 
 function createReferenceWaveform({ levelsDb, speechRange }: LineReference): number[] {
-  const speechLevelsDb = levelsDb.slice(Math.floor(speechRange.startMs / REFERENCE_FRAME_MS), Math.ceil(speechRange.endMs / REFERENCE_FRAME_MS));
+  const speechLevelsDb = levelsDb.slice(
+    Math.floor(speechRange.startMs / REFERENCE_FRAME_MS),
+    Math.ceil(speechRange.endMs / REFERENCE_FRAME_MS),
+  );
   return createWaveform(Float32Array.from(speechLevelsDb, (levelDb) => 10 ** (levelDb / 20)));
 }
 
 /** Adds words, readings, word times and pronunciations to the lines of a clip or episode. */
-export function prepareLines(textPreparer: TextPreparer, lines: RenderedLine[], lang: LearningLanguage): Promise<PreparedLine[]> {
+export function prepareLines(
+  textPreparer: TextPreparer,
+  lines: RenderedLine[],
+  lang: LearningLanguage,
+): Promise<PreparedLine[]> {
   return Promise.all(
     lines.map(async ({ readings, ...line }, index) => {
       const preparedText = await textPreparer.prepareText(line.text, lang, readings);

@@ -34,15 +34,22 @@ function decodeRecording(audio: Uint8Array): Promise<Float32Array | null> {
   });
 }
 
-export async function scoreRecording({ audio, ...request }: RecordingRequest): Promise<RecordingResult> {
+export async function scoreRecording({
+  audio,
+  ...request
+}: RecordingRequest): Promise<RecordingResult> {
   const samples = await decodeRecording(audio);
   if (!samples) return { status: 'unreadable' };
-  if (samples.length / SAMPLES_PER_MS > MAX_TAKE_DURATION_MS + CODEC_PADDING_MS) return { status: 'tooLong' };
+  if (samples.length / SAMPLES_PER_MS > MAX_TAKE_DURATION_MS + CODEC_PADDING_MS)
+    return { status: 'tooLong' };
 
   const result = await scorer.scoreTake({ ...request, samples });
   if (result.status === 'noSpeech') return result;
   const { startMs, endMs } = result.assessment.speechRange;
-  return { ...result, waveform: createWaveform(samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS)) };
+  return {
+    ...result,
+    waveform: createWaveform(samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS)),
+  };
 }
 
 export function analyzeReference(original: SpokenText): Promise<LineReference | null> {

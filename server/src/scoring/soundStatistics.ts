@@ -31,12 +31,14 @@ export async function recordSoundScores(
 ): Promise<void> {
   const soundsById = groupBy(listSoundScores(wordScores), (sound) => sound.soundId);
   // A fixed row order keeps concurrent upserts from deadlocking.
-  const rows = Object.keys(soundsById).sort().map((soundId) => ({
-    ...day,
-    soundId,
-    scoreSum: sumBy(soundsById[soundId], (sound) => sound.score),
-    occurrenceCount: soundsById[soundId].length,
-  }));
+  const rows = Object.keys(soundsById)
+    .sort()
+    .map((soundId) => ({
+      ...day,
+      soundId,
+      scoreSum: sumBy(soundsById[soundId], (sound) => sound.score),
+      occurrenceCount: soundsById[soundId].length,
+    }));
   if (rows.length === 0) return;
   const { userId, studyLanguage, localDate, soundId, scoreSum, occurrenceCount } = dailySoundScores;
   await transaction
@@ -44,7 +46,10 @@ export async function recordSoundScores(
     .values(rows)
     .onConflictDoUpdate({
       target: [userId, studyLanguage, localDate, soundId],
-      set: { scoreSum: sql`${scoreSum} + excluded.score_sum`, occurrenceCount: sql`${occurrenceCount} + excluded.occurrence_count` },
+      set: {
+        scoreSum: sql`${scoreSum} + excluded.score_sum`,
+        occurrenceCount: sql`${occurrenceCount} + excluded.occurrence_count`,
+      },
     });
 }
 
@@ -56,15 +61,28 @@ export function listSoundAverages(
   const { userId, studyLanguage, localDate, soundId, scoreSum, occurrenceCount } = dailySoundScores;
   const averageScore = sql<number>`round(sum(${scoreSum})::numeric / sum(${occurrenceCount}))::integer`;
   return database
-    .select({ soundId, averageScore, occurrenceCount: sql<number>`sum(${occurrenceCount})::integer` })
+    .select({
+      soundId,
+      averageScore,
+      occurrenceCount: sql<number>`sum(${occurrenceCount})::integer`,
+    })
     .from(dailySoundScores)
-    .where(and(eq(userId, period.userId), eq(studyLanguage, period.studyLanguage), between(localDate, period.startDate, period.endDate)))
+    .where(
+      and(
+        eq(userId, period.userId),
+        eq(studyLanguage, period.studyLanguage),
+        between(localDate, period.startDate, period.endDate),
+      ),
+    )
     .groupBy(soundId)
     .orderBy(averageScore, soundId);
 }
 
 /** Lists the sounds that averaged below GOOD_SCORE_MIN in the last 30 days, the lowest first. */
-export async function listRecentWeakSounds(context: ServerContext, learnerLanguage: LearnerLanguage): Promise<SoundAverage[]> {
+export async function listRecentWeakSounds(
+  context: ServerContext,
+  learnerLanguage: LearnerLanguage,
+): Promise<SoundAverage[]> {
   const today = getLocalDate(context.clock.getNow(), 'utc');
   const averages = await listSoundAverages(context.database, {
     ...learnerLanguage,

@@ -7,12 +7,19 @@ import { users } from '../accounts/tables';
 export const dailySoundScores = pgTable(
   'daily_sound_scores',
   {
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     studyLanguage: text().$type<StudyLanguage>().notNull(),
     localDate: date().notNull(),
     soundId: text().notNull(),
     scoreSum: integer().notNull(),
     occurrenceCount: integer().notNull(),
   },
-  (table) => [primaryKey({ name: 'daily_sound_scores_pk', columns: [table.userId, table.studyLanguage, table.localDate, table.soundId] })],
+  (table) => [
+    primaryKey({
+      name: 'daily_sound_scores_pk',
+      columns: [table.userId, table.studyLanguage, table.localDate, table.soundId],
+    }),
+  ],
 );

@@ -5,7 +5,11 @@ import { Piscina } from 'piscina';
 const THREAD_IDLE_TIMEOUT_MS = 10 * 60_000;
 
 export interface TextPreparer {
-  prepareText(text: string, lang: LearningLanguage, readings?: Record<string, string>): Promise<PreparedText>;
+  prepareText(
+    text: string,
+    lang: LearningLanguage,
+    readings?: Record<string, string>,
+  ): Promise<PreparedText>;
   close(): Promise<void>;
 }
 

@@ -12,7 +12,9 @@ export function calculateRms(amplitudes: Float32Array): number {
 export function createWaveform(amplitudes: Float32Array): number[] {
   const barLength = amplitudes.length / BAR_COUNT;
   const levels = range(BAR_COUNT).map((barIndex) =>
-    calculateRms(amplitudes.subarray(Math.floor(barIndex * barLength), Math.ceil((barIndex + 1) * barLength))),
+    calculateRms(
+      amplitudes.subarray(Math.floor(barIndex * barLength), Math.ceil((barIndex + 1) * barLength)),
+    ),
   );
   const peakLevel = Math.max(...levels, Number.EPSILON);
   return levels.map((level) => round(level / peakLevel, 2));

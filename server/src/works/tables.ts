@@ -2,7 +2,19 @@ import type { Line } from '@cuebird/domain/clips/clip';
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import type { Assessment } from '@cuebird/domain/scoring/assessment';
 import type { TakeStatus, WorkStatus } from '@cuebird/domain/works/work';
-import { bigint, boolean, date, index, integer, jsonb, pgTable, smallint, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 
 import { users } from '../accounts/tables';
 import { clips } from '../clips/tables';
@@ -12,8 +24,12 @@ export const works = pgTable(
   'works',
   {
     id: uuid().primaryKey(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
-    clipId: text().notNull().references(() => clips.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    clipId: text()
+      .notNull()
+      .references(() => clips.id),
     lang: text().$type<LearningLanguage>().notNull(),
     speaker: text(),
     /** In a joint dub each learner has a work, and each work names the other. */
@@ -46,7 +62,9 @@ export const takes = pgTable(
   'takes',
   {
     id: uuid().primaryKey(),
-    workId: uuid().notNull().references(() => works.id, { onDelete: 'cascade' }),
+    workId: uuid()
+      .notNull()
+      .references(() => works.id, { onDelete: 'cascade' }),
     lineIndex: integer().notNull(),
     /** The line as it was recorded, so that a report outlives a change to the clip. */
     line: jsonb().$type<Line>().notNull(),

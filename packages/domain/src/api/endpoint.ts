@@ -42,7 +42,10 @@ export type EndpointRequest<Definition extends Endpoint, FilePart = Blob> = {
   : unknown);
 
 /** The request argument of a call, which is optional when the endpoint takes no input. */
-export type EndpointArguments<Definition extends Endpoint, FilePart> = keyof EndpointRequest<Definition> extends never
+export type EndpointArguments<
+  Definition extends Endpoint,
+  FilePart,
+> = keyof EndpointRequest<Definition> extends never
   ? [request?: undefined]
   : [request: EndpointRequest<Definition, FilePart>];
 
@@ -71,7 +74,9 @@ function listDefinedValues(values: unknown): [name: string, value: string][] {
 /** Returns the path with its params and query string filled in. */
 export function buildEndpointUrl(endpoint: Endpoint, request: UntypedRequest): string {
   const params = Object.fromEntries(listDefinedValues(request.params));
-  const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name]));
+  const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(params[name]),
+  );
   const queryString = listDefinedValues(request.query)
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
     .join('&');

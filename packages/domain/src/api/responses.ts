@@ -23,12 +23,17 @@ export function readEndpointResponse<Definition extends Endpoint>(
 ): EndpointResponse<Definition> {
   const [, body] = attempt((): unknown => JSON.parse(bodyText));
   const expectedStatusCode = endpoint.response ? 200 : 204;
-  if (statusCode === expectedStatusCode) return endpoint.response?.parse(body) as EndpointResponse<Definition>;
+  if (statusCode === expectedStatusCode)
+    return endpoint.response?.parse(body) as EndpointResponse<Definition>;
 
   const errorResponse = errorResponseSchema.safeParse(body);
   if (errorResponse.success) {
     throw new ApiRefusal(statusCode, errorResponse.data.errorCode, errorResponse.data.message);
   }
   // A proxy or a captive portal answered in place of the API.
-  throw new ApiRefusal(503, 'serviceUnavailable', `${endpoint.path} answered ${statusCode} without an errorCode`);
+  throw new ApiRefusal(
+    503,
+    'serviceUnavailable',
+    `${endpoint.path} answered ${statusCode} without an errorCode`,
+  );
 }

@@ -5,7 +5,13 @@ import { createPageSchema, pageQuerySchema } from '../api/pages';
 import { learningLanguageSchema } from '../languages';
 import { localDateSchema } from '../localDate';
 import { reportSchema } from './report';
-import { MAX_TAKE_BYTES, speechResultSchema, takeSchema, workSchema, workSummarySchema } from './work';
+import {
+  MAX_TAKE_BYTES,
+  speechResultSchema,
+  takeSchema,
+  workSchema,
+  workSummarySchema,
+} from './work';
 
 const MAX_UTTERANCE_LENGTH = 200;
 
@@ -14,7 +20,11 @@ export const createWorkEndpoint = defineEndpoint({
   path: '/works',
   summary: 'Start a work on a clip, for all its lines or those of one speaker',
   access: 'learner',
-  body: z.object({ id: z.uuid(), clipId: slugSchema, speaker: z.string().max(100).nullable().default(null) }),
+  body: z.object({
+    id: z.uuid(),
+    clipId: slugSchema,
+    speaker: z.string().max(100).nullable().default(null),
+  }),
   response: workSchema,
 });
 
@@ -75,7 +85,10 @@ export const submitTakeEndpoint = defineEndpoint({
     fields: z.object({
       id: z.uuid(),
       workId: z.uuid(),
-      lineIndex: z.string().regex(/^\d{1,6}$/, 'must be a non-negative integer').transform(Number),
+      lineIndex: z
+        .string()
+        .regex(/^\d{1,6}$/, 'must be a non-negative integer')
+        .transform(Number),
       localDate: localDateSchema.optional(),
     }),
     fileField: 'audio',

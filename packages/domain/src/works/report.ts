@@ -2,7 +2,14 @@ import { mean, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { lineSchema } from '../clips/clip';
-import { intonationSchema, pauseSchema, scoreSchema, timeRangeSchema, wordScoreSchema, type Assessment } from '../scoring/assessment';
+import {
+  intonationSchema,
+  pauseSchema,
+  scoreSchema,
+  timeRangeSchema,
+  wordScoreSchema,
+  type Assessment,
+} from '../scoring/assessment';
 import { calculateOverall, type SubScores } from '../scoring/scoreRules';
 import { weakPointSchema } from './weakPoints';
 import { workSummarySchema } from './work';
@@ -45,7 +52,10 @@ export function calculateWorkScores(assessments: Assessment[]): WorkScores {
   const wordCount = sumBy(assessments, ({ wordScores }) => wordScores.length);
 
   function calculateWeightedMean(dimension: keyof SubScores): number {
-    const total = sumBy(assessments, (assessment) => assessment[dimension] * assessment.wordScores.length);
+    const total = sumBy(
+      assessments,
+      (assessment) => assessment[dimension] * assessment.wordScores.length,
+    );
     return Math.round(total / wordCount);
   }
 

@@ -2,7 +2,13 @@ import { groupBy, maxBy, meanBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Line } from '../clips/clip';
-import { scoreSchema, timeRangeSchema, type PhonemeScore, type TimeRange, type WordScore } from '../scoring/assessment';
+import {
+  scoreSchema,
+  timeRangeSchema,
+  type PhonemeScore,
+  type TimeRange,
+  type WordScore,
+} from '../scoring/assessment';
 import { GOOD_SCORE_MIN } from '../scoring/scoreRules';
 
 const MAX_EXAMPLE_COUNT = 3;
@@ -43,7 +49,12 @@ export function listSoundScores(wordScores: WordScore[]): SoundScore[] {
     const word = { wordIndex, wordText: text, wordReading: reading, takeRange: timeRange };
     return phonemeScores.flatMap((phonemeScore) => {
       const { startOffset, endOffset } = phonemeScore;
-      return listSoundVerdicts(phonemeScore).map((verdict) => ({ ...word, ...verdict, startOffset, endOffset }));
+      return listSoundVerdicts(phonemeScore).map((verdict) => ({
+        ...word,
+        ...verdict,
+        startOffset,
+        endOffset,
+      }));
     });
   });
 }
@@ -98,7 +109,9 @@ function findCommonestSubstitute(occurrences: WeakOccurrence[]): string | null {
 export function findWeakPoints(scoredLines: ScoredLine[]): WeakPoint[] {
   const occurrences = sortBy(scoredLines.flatMap(listWeakOccurrences), ['score']);
   const groups = Object.values(groupBy(occurrences, (occurrence) => occurrence.soundId));
-  const rankedGroups = sortBy(groups, [(group) => sumBy(group, ({ score }) => score - GOOD_SCORE_MIN)]);
+  const rankedGroups = sortBy(groups, [
+    (group) => sumBy(group, ({ score }) => score - GOOD_SCORE_MIN),
+  ]);
   return rankedGroups.map((group) => ({
     soundId: group[0].soundId,
     score: Math.round(meanBy(group, ({ score }) => score)),

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { clipSummarySchema, type Line } from '../clips/clip';
-import { phonemeScoreSchema, scoreSchema, timeRangeSchema, wordScoreSchema } from '../scoring/assessment';
+import {
+  phonemeScoreSchema,
+  scoreSchema,
+  timeRangeSchema,
+  wordScoreSchema,
+} from '../scoring/assessment';
 
 export const MAX_TAKE_DURATION_MS = 60_000;
 export const MAX_TAKE_BYTES = 10_000_000;
@@ -78,7 +83,9 @@ export function selectRoleLines<RoleLine extends Pick<Line, 'speaker' | 'words'>
   lines: RoleLine[],
   speaker: string | null,
 ): RoleLine[] {
-  return lines.filter((line) => line.words.length > 0 && (speaker === null || line.speaker === speaker));
+  return lines.filter(
+    (line) => line.words.length > 0 && (speaker === null || line.speaker === speaker),
+  );
 }
 
 /** Maps each lineIndex to the take that counts: the last one in takes that is not silent. */

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { createTestApiClient } from '@cuebird/dev/server/testing/apiClient';
 import { setUpTestServer } from '@cuebird/dev/server/testing/setUpTestServer';
-import { getProfileEndpoint, requestCodeEndpoint, signOutEndpoint, updateProfileEndpoint, verifyCodeEndpoint } from '@cuebird/domain/accounts/endpoints';
+import {
+  getProfileEndpoint,
+  requestCodeEndpoint,
+  signOutEndpoint,
+  updateProfileEndpoint,
+  verifyCodeEndpoint,
+} from '@cuebird/domain/accounts/endpoints';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { sessions, verificationCodes } from '../tables';
@@ -39,7 +45,12 @@ describe('verification codes', () => {
   it('creates an account that is not onboarded on the first sign-in', async () => {
     const { profile } = await signIn();
 
-    expect(profile).toMatchObject({ recipient, isOnboarded: false, displayName: '', isMember: false });
+    expect(profile).toMatchObject({
+      recipient,
+      isOnboarded: false,
+      displayName: '',
+      isMember: false,
+    });
   });
 
   it.each([
@@ -54,14 +65,21 @@ describe('verification codes', () => {
     expect(second.profile.id).toBe(first.profile.id);
   });
 
-  it.each(['mia', 'mia@', '12345', 'a@example.com\r\nBcc: b@example.com'])('refuses the recipient %j', async (typedRecipient) => {
-    await expect(requestCode(typedRecipient)).rejects.toMatchObject({ errorCode: 'recipientInvalid' });
-  });
+  it.each(['mia', 'mia@', '12345', 'a@example.com\r\nBcc: b@example.com'])(
+    'refuses the recipient %j',
+    async (typedRecipient) => {
+      await expect(requestCode(typedRecipient)).rejects.toMatchObject({
+        errorCode: 'recipientInvalid',
+      });
+    },
+  );
 
   it('refuses a wrong code', async () => {
     const code = await requestCode();
 
-    await expect(verifyCode(createWrongCode(code))).rejects.toMatchObject({ errorCode: 'codeIncorrect' });
+    await expect(verifyCode(createWrongCode(code))).rejects.toMatchObject({
+      errorCode: 'codeIncorrect',
+    });
   });
 
   it('accepts a code only once', async () => {
@@ -82,7 +100,9 @@ describe('verification codes', () => {
   it('checks only 5 of many concurrent attempts', async () => {
     const wrongCode = createWrongCode(await requestCode());
 
-    const attempts = await Promise.allSettled(Array.from({ length: 12 }, () => verifyCode(wrongCode)));
+    const attempts = await Promise.allSettled(
+      Array.from({ length: 12 }, () => verifyCode(wrongCode)),
+    );
 
     expect(attempts.filter(({ reason }) => reason.errorCode === 'codeIncorrect')).toHaveLength(5);
   });
@@ -92,7 +112,10 @@ describe('verification codes', () => {
 
     clock.advanceTime({ seconds: 29 });
 
-    await expect(requestCode()).rejects.toMatchObject({ statusCode: 429, errorCode: 'codeRequestedTooSoon' });
+    await expect(requestCode()).rejects.toMatchObject({
+      statusCode: 429,
+      errorCode: 'codeRequestedTooSoon',
+    });
   });
 
   it('sends at most 10 codes a day to one recipient', async () => {
@@ -153,9 +176,15 @@ describe('onboarding', () => {
   it('is complete once the profile has a name', async () => {
     const learner = createTestApiClient(server.url, (await signIn()).token);
 
-    await learner.call(updateProfileEndpoint, { body: { displayName: ' Noor ', learnLang: 'en-GB' } });
+    await learner.call(updateProfileEndpoint, {
+      body: { displayName: ' Noor ', learnLang: 'en-GB' },
+    });
 
-    expect(await learner.call(getProfileEndpoint)).toMatchObject({ isOnboarded: true, displayName: 'Noor', learnLang: 'en-GB' });
+    expect(await learner.call(getProfileEndpoint)).toMatchObject({
+      isOnboarded: true,
+      displayName: 'Noor',
+      learnLang: 'en-GB',
+    });
   });
 
   it('refuses a blank name', async () => {
