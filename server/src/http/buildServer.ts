@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from '../context';
@@ -17,7 +17,7 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   const server = Fastify({
     loggerInstance,
     // Fastify's own request log holds the client address and the query string.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.config.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_JSON_BODY_BYTES,
     frameworkErrors: sendError,
