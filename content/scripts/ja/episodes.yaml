@@ -183,7 +183,7 @@
         en: I have not the faintest idea where I was born.
         zh: 生在哪里，我全然不知。
     - speaker: otto
-      text: 何でも薄暗いじめじめした所で、泣いていた事だけは記憶している。
+      text: 何でも薄暗いじめじめした所で、泣いていたことだけは記憶している。
       translations:
         en: All I remember is crying in some dim, damp place.
         zh: 只记得自己在一个阴暗潮湿的地方哭叫。
@@ -327,7 +327,6 @@
       translations:
         en: Shall I heat the lunch?
         zh: 便当要加热吗？
-      readings: { 温め: あたため }
     - speaker: sam
       text: はい、全部お願いします。
       translations:
@@ -339,7 +338,6 @@
         en: Shall I heat the ice cream too?
         zh: 冰淇淋也要加热吗？
       expression: surprised
-      readings: { 温め: あたため }
     - speaker: sam
       text: いいえ、お弁当だけです。
       translations:

@@ -66,7 +66,6 @@
             en: Excuse me, a hundred eggs, please.
             zh: 你好，请给我一百个鸡蛋。
           prop: egg
-          readings: { 百個: ひゃっこ }
         - speaker: aya
           text: そんなに食べるんですか。
           translations:
@@ -167,7 +166,6 @@
             en: Morning. The train comes at nine.
             zh: 早。电车九点到。
           prop: train
-          readings: { 九時: くじ }
         - speaker: leo
           text: 今日はいい天気ですね。
           translations:
@@ -194,7 +192,6 @@
             en: Thank you. But there are two of us.
             zh: 谢谢。不过我们只有两个人呀。
           expression: happy
-          readings: { 二人: ふたり }
         - speaker: leo
           text: アヤさんも食べますか。
           translations:

@@ -60,7 +60,6 @@
     - speaker: otto
       text: 千万要忍住，别对着下面！
       translations: { en: "Hold it in, whatever you do, and don't face down!" }
-      readings: { 着: zhe }
     - speaker: mia
       text: 对不起，我好像把雨变成雪了。
       translations: { en: 'Sorry, I seem to have turned the rain into snow.' }
@@ -89,7 +88,6 @@
     - speaker: lin
       text: 疑是地上霜。
       translations: { en: and I take it for frost on the ground. }
-      readings: { 地: dì }
     - speaker: lin
       text: 举头望明月，
       translations: { en: 'I raise my head to gaze at the moon,' }
@@ -100,7 +98,6 @@
       text: 春眠不觉晓，
       translations: { en: 'Asleep in spring, I did not notice the dawn;' }
       pauseMs: 500
-      readings: { 觉: jué }
     - speaker: otto
       text: 处处闻啼鸟。
       translations: { en: everywhere I hear the birds sing. }
@@ -126,11 +123,9 @@
     - speaker: rosa
       text: 突然，一只兔子跑了过来。
       translations: { en: Suddenly a rabbit came running by. }
-      readings: { 只: zhī }
     - speaker: rosa
       text: 它跑得太快，撞在树上死了。
       translations: { en: It ran so fast that it hit a tree and died. }
-      readings: { 得: de }
     - speaker: rosa
       text: 那个人很开心，把兔子带回了家。
       translations: { en: The man was delighted and took the rabbit home. }
@@ -140,7 +135,6 @@
     - speaker: rosa
       text: 他每天坐在树下，等下一只兔子。
       translations: { en: 'Every day he sat under the tree, waiting for the next rabbit.' }
-      readings: { 只: zhī }
     - speaker: rosa
       text: 可是，兔子再也没有来。
       translations: { en: But no rabbit ever came again. }
@@ -350,7 +344,6 @@
       text: 请不要灰心，也不要急着和别人比较。
       translations:
         en: Do not lose heart, and do not rush to compare yourselves with others.
-      readings: { 着: zhe }
     - speaker: rosa
       text: 把根扎深，春天自然会来。
       translations: { en: 'Send your roots deep, and spring will come by itself.' }

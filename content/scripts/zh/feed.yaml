@@ -16,6 +16,7 @@
       expression: happy
       prop: gift
       pauseMs: 500
+      readings: { 多少: duō shao }
 
 - slug: easy-characters
   title: 汉字不难

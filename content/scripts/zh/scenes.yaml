@@ -53,7 +53,7 @@
       expression: happy
       prop: computer
     - speaker: leo
-      text: 他们只提了一个小小的要求。
+      text: 他们只有一个小小的要求。
       translations: { en: They have just one tiny request. }
     - speaker: aya
       text: 该不会又要换颜色吧？

@@ -17,6 +17,7 @@
           text: 你好，这个杯子多少钱？
           translations: { en: 'Hello, how much is this cup?' }
           expression: happy
+          readings: { 多少: duō shao }
         - speaker: lin
           text: 十块钱一个。
           translations: { en: Ten yuan each. }
@@ -170,7 +171,6 @@
           text: 你看那只猫，它就做得很好。
           translations: { en: Look at that cat. It does it very well. }
           prop: cat
-          readings: { 只: zhī, 得: de }
         - speaker: mia
           text: 可是它一直没有动！
           translations: { en: But it hasn't moved at all! }

@@ -52,7 +52,6 @@
       translations: { en: This little cat is the boss of the family. }
       expression: happy
       prop: cat
-      readings: { 只: zhī }
 
 - slug: getting-there
   title: 怎么去
