@@ -35,12 +35,12 @@
   cast: [aya]
   lines:
     - speaker: aya
-      text: 我家住在北京。
-      translations: { en: My family lives in Beijing. }
+      text: 我家有三个人，住在北京。
+      translations: { en: 'There are three of us, and we live in Beijing.' }
       prop: house
     - speaker: aya
-      text: 这是我的爸爸和妈妈。
-      translations: { en: These are my dad and my mum. }
+      text: 爸爸是医生，他和妈妈都在医院工作。
+      translations: { en: Dad is a doctor. He and Mum both work at the hospital. }
       expression: happy
       prop: photo
     - speaker: aya
@@ -48,8 +48,8 @@
       translations: { en: 'Our dog is three, and his name is Rice.' }
       prop: dog
     - speaker: aya
-      text: 这只小猫是我们家的老大。
-      translations: { en: This little cat is the boss of the family. }
+      text: 大家都听谁的？听这只猫的。
+      translations: { en: And who do we all listen to? This cat. }
       expression: happy
       prop: cat
 
