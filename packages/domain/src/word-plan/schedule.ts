@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '../localDate';
-import { derivePace, type Pace } from './pace';
+import { derivePace, type Pace, type PaceRequest } from './pace';
 
 /** Where a learner stands in one book on one day. */
 export interface BookPosition {
@@ -19,16 +19,20 @@ export function calculateFinishDate(position: BookPosition, dailyCount: number):
  * Derives the pace that finishes on or before finishDate, or today if finishDate has passed.
  * Its adjustment is `loweredToMaximum` when no allowed dailyCount does.
  */
-export function derivePaceForDate(position: BookPosition, finishDate: LocalDate): Pace {
+function derivePaceForDate(position: BookPosition, finishDate: LocalDate): Pace {
   const days = Math.max(countDaysBetween(position.today, finishDate), 0) + 1;
   const wordCount = position.remainingWordCount + position.learnedTodayCount;
   const { dailyCount, adjustment } = derivePace(wordCount, { days });
   return { ...derivePace(position.remainingWordCount, { dailyCount }), adjustment };
 }
 
+export type PlanGoal = PaceRequest | { examDate: LocalDate };
+
 /** A plan for an exam ends on the day before it. */
-export function getLastStudyDate(examDate: LocalDate): LocalDate {
-  return addDays(examDate, -1);
+export function derivePaceForGoal(position: BookPosition, goal: PlanGoal): Pace {
+  return 'examDate' in goal
+    ? derivePaceForDate(position, addDays(goal.examDate, -1))
+    : derivePace(position.remainingWordCount, goal);
 }
 
 interface ScheduledPlan {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { calculateFinishDate, calculateSchedule, derivePaceForDate } from '../schedule';
+import { calculateFinishDate, calculateSchedule, derivePaceForGoal } from '../schedule';
 
 const plan = { dailyCount: 50, startDate: '2027-01-09', targetFinishDate: '2027-03-09' };
 const createPosition = (today, remainingWordCount, learnedTodayCount = 0) => ({
@@ -21,9 +21,9 @@ describe('calculateFinishDate', () => {
   });
 });
 
-describe('derivePaceForDate', () => {
-  it('derives the count that finishes on the date', () => {
-    const pace = derivePaceForDate(createPosition('2027-01-09', 3000), '2027-02-07');
+describe('derivePaceForGoal', () => {
+  it('derives the count that finishes the day before the exam', () => {
+    const pace = derivePaceForGoal(createPosition('2027-01-09', 3000), { examDate: '2027-02-08' });
 
     expect(pace).toMatchObject({ dailyCount: 100, days: 30 });
   });
@@ -31,13 +31,13 @@ describe('derivePaceForDate', () => {
   it('leaves room for the words already learned today', () => {
     const position = createPosition('2027-01-09', 100, 50);
 
-    const { dailyCount } = derivePaceForDate(position, '2027-01-10');
+    const { dailyCount } = derivePaceForGoal(position, { examDate: '2027-01-11' });
 
     expect(calculateFinishDate(position, dailyCount)).toBe('2027-01-10');
   });
 
-  it('reports a date that no allowed count meets', () => {
-    const pace = derivePaceForDate(createPosition('2027-01-09', 3000), '2027-01-12');
+  it('reports an exam date that no allowed count meets', () => {
+    const pace = derivePaceForGoal(createPosition('2027-01-09', 3000), { examDate: '2027-01-12' });
 
     expect(pace).toMatchObject({ dailyCount: 200, days: 15, adjustment: 'loweredToMaximum' });
   });
