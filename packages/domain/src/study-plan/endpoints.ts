@@ -1,4 +1,3 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 import { defineEndpoint } from '../api/endpoint';
@@ -59,18 +58,11 @@ export const listStudyDaysEndpoint = defineEndpoint({
   response: z.object({ days: z.array(studyDaySchema) }),
 });
 
-const weeklyReportQuerySchema = languageQuerySchema.extend({
-  localDate: localDateSchema,
-  /** Assigns works and level changes, which have no local date, to days. */
-  timeZone: z.string().max(64).refine(IANAZone.isValidZone, 'unknown time zone').default('UTC'),
-});
-export type WeeklyReportQuery = z.infer<typeof weeklyReportQuerySchema>;
-
 export const getWeeklyReportEndpoint = defineEndpoint({
   method: 'GET',
   path: '/reports/weekly',
   summary: 'Get the progress report of the week that contains localDate',
   access: 'learner',
-  query: weeklyReportQuerySchema,
+  query: languageQuerySchema.extend({ localDate: localDateSchema }),
   response: weeklyReportSchema,
 });

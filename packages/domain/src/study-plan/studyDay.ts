@@ -38,8 +38,12 @@ export interface Task extends MinuteProgress {
   module: StudyModule;
 }
 
-export function convertToWholeMinutes(durationMs: number): number {
+function convertToWholeMinutes(durationMs: number): number {
   return Math.floor(durationMs / MS_PER_MINUTE);
+}
+
+export function countActiveMinutes(durations: ActiveDurations): number {
+  return convertToWholeMinutes(sum(Object.values(durations)));
 }
 
 export function measureProgress(durationMs: number, targetMin: number): MinuteProgress {

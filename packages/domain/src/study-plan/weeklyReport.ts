@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import { cefrLevelSchema } from '../languages';
 import { localDateSchema } from '../localDate';
+import { GOOD_SCORE_MIN } from '../scoring/scoreRules';
 
 /** The reported week and the weeks before it that its trend charts show. */
 export const REPORT_WEEK_COUNT = 6;
 
-const MIN_SOUND_SAMPLE_COUNT = 3;
+const MIN_SOUND_OCCURRENCE_COUNT = 3;
 const MIN_IMPROVEMENT_POINTS = 5;
-const MIN_GOOD_SOUND_SCORE = 80;
 const MAX_LISTED_SOUND_COUNT = 4;
 
 const weekTotalsSchema = z.object({
@@ -22,7 +22,7 @@ const weekTotalsSchema = z.object({
 export type WeekTotals = z.infer<typeof weekTotalsSchema>;
 
 const soundTrendSchema = z.object({
-  phoneme: z.string(),
+  soundId: z.string(),
   score: z.int(),
   previousScore: z.int().nullable(),
 });
@@ -44,9 +44,9 @@ export const weeklyReportSchema = z.object({
 export type WeeklyReport = z.infer<typeof weeklyReportSchema>;
 
 interface SoundAverage {
-  phoneme: string;
-  score: number;
-  sampleCount: number;
+  soundId: string;
+  averageScore: number;
+  occurrenceCount: number;
 }
 
 /** Lists the sounds that improved and those that need work. Rarely spoken sounds are left out. */
@@ -54,20 +54,21 @@ export function compareSounds(
   averages: SoundAverage[],
   previousAverages: SoundAverage[],
 ): Pick<WeeklyReport, 'improvedSounds' | 'weakSounds'> {
-  const isReliable = (sound: SoundAverage): boolean => sound.sampleCount >= MIN_SOUND_SAMPLE_COUNT;
+  const isReliable = (sound: SoundAverage): boolean =>
+    sound.occurrenceCount >= MIN_SOUND_OCCURRENCE_COUNT;
   const previousScores = new Map(
-    previousAverages.filter(isReliable).map(({ phoneme, score }) => [phoneme, score]),
+    previousAverages.filter(isReliable).map((sound) => [sound.soundId, sound.averageScore]),
   );
-  const trends = averages.filter(isReliable).map(({ phoneme, score }) => ({
-    phoneme,
-    score,
-    previousScore: previousScores.get(phoneme) ?? null,
+  const trends = averages.filter(isReliable).map(({ soundId, averageScore }) => ({
+    soundId,
+    score: averageScore,
+    previousScore: previousScores.get(soundId) ?? null,
   }));
 
   const getGain = ({ score, previousScore }: SoundTrend): number =>
     score - (previousScore ?? score);
   const improvedSounds = trends.filter((trend) => getGain(trend) >= MIN_IMPROVEMENT_POINTS);
-  const weakSounds = trends.filter((trend) => trend.score < MIN_GOOD_SOUND_SCORE);
+  const weakSounds = trends.filter((trend) => trend.score < GOOD_SCORE_MIN);
   return {
     improvedSounds: sortBy(improvedSounds, [getGain]).reverse().slice(0, MAX_LISTED_SOUND_COUNT),
     weakSounds: sortBy(weakSounds, ['score']).slice(0, MAX_LISTED_SOUND_COUNT),

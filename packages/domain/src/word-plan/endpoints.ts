@@ -89,5 +89,4 @@ export const restoreSkippedWordsEndpoint = defineEndpoint({
   path: '/plans/words/skipped',
   summary: "Make the skipped words of the plan's book new again",
   access: 'learner',
-  query: z.object({ localDate: localDateSchema }),
 });

@@ -2,9 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { compareSounds } from '../weeklyReport';
 
-const createAverages = (scores, sampleCount = 10) =>
-  Object.entries(scores).map(([phoneme, score]) => ({ phoneme, score, sampleCount }));
-const getPhonemes = (trends) => trends.map((trend) => trend.phoneme);
+const createAverages = (scores, occurrenceCount = 10) =>
+  Object.entries(scores).map(([soundId, averageScore]) => ({
+    soundId,
+    averageScore,
+    occurrenceCount,
+  }));
+const getSoundIds = (trends) => trends.map((trend) => trend.soundId);
 
 describe('compareSounds', () => {
   it('lists the sounds that gained five points or more, the largest gain first', () => {
@@ -13,13 +17,13 @@ describe('compareSounds', () => {
       createAverages({ θ: 65, r: 70, v: 80 }),
     );
 
-    expect(getPhonemes(improvedSounds)).toEqual(['r', 'θ']);
+    expect(getSoundIds(improvedSounds)).toEqual(['r', 'θ']);
   });
 
   it('lists the sounds below 80, the weakest first', () => {
     const { weakSounds } = compareSounds(createAverages({ θ: 79, r: 80, v: 40 }), []);
 
-    expect(getPhonemes(weakSounds)).toEqual(['v', 'θ']);
+    expect(getSoundIds(weakSounds)).toEqual(['v', 'θ']);
   });
 
   it('leaves out a sound that was spoken only twice', () => {
