@@ -35,3 +35,9 @@ export function convertToBritish(word: string, americanArpabet: string): string 
     arpabet,
   );
 }
+
+/** espeak-ng's conservative accent ends "happy" with /ɪ/, where today's speakers say /i/. */
+export function tenseHappyVowel(word: string, arpabet: string): string {
+  const pattern = /(ie[sd]|e?y'?s)$/.test(word) ? /IH0(?= [ZD]$| [AEIOU])/g : /IH0(?=$| [AEIOU])/g;
+  return arpabet.replace(pattern, 'IY0');
+}

@@ -1,7 +1,7 @@
 import { dictionary } from 'cmu-pronouncing-dictionary';
 import { deburr } from 'es-toolkit';
 import type { EnglishAccent } from './arpabet';
-import { convertToBritish } from './britishRules';
+import { convertToBritish, tenseHappyVowel } from './britishRules';
 import { transcribeWithEspeak } from './espeak';
 
 /** Forms of function words in connected speech, beyond those that CMUdict lists. */
@@ -67,9 +67,12 @@ function splitSymbols(entries: string[]): string[][] {
 export async function listPronunciations(word: string, accent: EnglishAccent): Promise<string[][]> {
   const key = getDictionaryKey(word);
   const entries = convertToAccent(key, listDictionaryEntries(key), accent);
-  if (entries.length === 0) return splitSymbols([await transcribeWithEspeak(deburr(word), accent)]);
-  if (accent === 'en-US') return splitSymbols(entries);
-  return splitSymbols([await transcribeWithEspeak(key, accent), ...entries]);
+  if (accent === 'en-US' && entries.length > 0) return splitSymbols(entries);
+  // Capitals tell espeak-ng that an unknown word may be initials.
+  const transcription = await transcribeWithEspeak(entries.length > 0 ? key : deburr(word), accent);
+  if (accent === 'en-US') return splitSymbols([transcription]);
+  // On its own, espeak-ng reads the article as the name of the letter.
+  return splitSymbols(key === 'a' ? entries : [tenseHappyVowel(key, transcription), ...entries]);
 }
 
 /** Returns the ARPAbet symbols of each reduced form that word may take within a sentence. */

@@ -1,6 +1,5 @@
 import { LATIN_WORD_PATTERN } from '../latinWords';
 import type { OverrideMatch } from '../readingOverrides';
-import { combineVariants, interleaveVariants } from '../variants';
 import {
   getMatchRange,
   hasOverlap,
@@ -10,10 +9,11 @@ import {
   type WordDraft,
 } from '../wordDraft';
 import { QUANTITY_PATTERN, readQuantity } from './counters';
-import { groupMorphemes, isHonorificPrefix, isInflecting } from './groupMorphemes';
-import { KANA_ONLY_PATTERN, pronounceKana } from './kana';
+import { groupMorphemes, isInflecting } from './groupMorphemes';
+import { KANA_ONLY_PATTERN } from './kana';
 import { readLatinWord } from './loanwords';
 import { splitMorphemes, type Morpheme } from './morphemes';
+import { pronounceWord } from './pronounceWord';
 
 const KANA_RUN_PATTERN = /[ぁ-ゖァ-ヶー]+/g;
 /** Kanji, digits, a は or へ that may be a particle, or enough hiragana for several words. */
@@ -121,51 +121,9 @@ async function findMorphemes(text: string, overrides: OverrideMatch[]): Promise<
   return morphemes;
 }
 
-/** One kana of a spoken form, with the range of the written reading that it stands for. */
-interface SpokenKana extends TextRange {
-  kana: string;
-}
-
-function draftWord(morphemes: Morpheme[]): WordDraft {
-  let reading = '';
-  const parts = morphemes.map((morpheme) => {
-    const offset = reading.length;
-    reading += morpheme.reading;
-    return morpheme.spokenForms.map((spokenForm) =>
-      [...spokenForm].map((kana, index): SpokenKana =>
-        spokenForm.length === morpheme.reading.length
-          ? { kana, startOffset: offset + index, endOffset: offset + index + 1 }
-          : { kana, startOffset: offset, endOffset: reading.length },
-      ),
-    );
-  });
-  const variantsByForm = combineVariants(parts).map((spokenKana) =>
-    pronounceKana(spokenKana.map(({ kana }) => kana).join('')).map((phonemes) =>
-      phonemes.map(({ phoneme, startOffset, endOffset }) => ({
-        phoneme,
-        startOffset: spokenKana[startOffset].startOffset,
-        endOffset: spokenKana[endOffset - 1].endOffset,
-      })),
-    ),
-  );
-  return {
-    startOffset: morphemes[0].startOffset,
-    endOffset: morphemes[morphemes.length - 1].endOffset,
-    reading,
-    baseForm: getBaseForm(morphemes),
-    pronunciations: interleaveVariants(variantsByForm),
-  };
-}
-
-function getBaseForm(morphemes: Morpheme[]): string | undefined {
-  const stems = morphemes.filter((morpheme) => !isHonorificPrefix(morpheme));
-  const head = stems.at(0);
-  return head && (stems.length === 1 || isInflecting(head)) ? head.baseForm : undefined;
-}
-
 export async function draftJapaneseWords(
   text: string,
   overrides: OverrideMatch[],
 ): Promise<WordDraft[]> {
-  return groupMorphemes(await findMorphemes(text, overrides)).map(draftWord);
+  return groupMorphemes(await findMorphemes(text, overrides)).map(pronounceWord);
 }

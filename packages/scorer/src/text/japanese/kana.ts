@@ -59,6 +59,7 @@ function parseSyllables(kana: string): Syllable[] {
     const mora = { ...sounds, ...getMatchRange(match) };
     const isExtension =
       previous?.vowel &&
+      previous.endOffset === mora.startOffset &&
       !previous.extension &&
       mora.consonants.length === 0 &&
       (mora.vowel === previous.vowel || MERGING_VOWEL_PAIRS.includes(previous.vowel + mora.vowel));

@@ -62,7 +62,8 @@ function splitSegments(hanText: string): Segment[] {
       characters.length === 1 &&
       knownWord?.index === offset - previous.text.length &&
       !FUNCTION_WORD_PATTERN.test(knownWord.segment);
-    if (previous && (continuesName || text === '儿')) {
+    const isRepeated = previous?.text === text && /^[^的了是不对我你他她]$/.test(text);
+    if (previous && (continuesName || isRepeated || text === '儿')) {
       previous.text += text;
       previous.pinyin.push(text === '儿' ? 'er' : pinyin[0]);
     } else {
@@ -88,7 +89,9 @@ function attachCharacters(text: string, syllables: Syllable[]): Syllable[] {
   const characters = [...text];
   const otherTones = INTERJECTION_PATTERN.test(text) ? ALL_TONES : [];
   const isErhua = (index: number): boolean =>
-    index > 0 && characters[index] === '儿' && syllables[index].tone === NEUTRAL_TONE;
+    index > 0 &&
+    characters[index] === '儿' &&
+    (syllables[index].tone === NEUTRAL_TONE || characters[index - 1] === '孩');
   return syllables
     .map((syllable, index) => ({
       ...syllable,

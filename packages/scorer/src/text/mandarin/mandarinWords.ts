@@ -8,7 +8,7 @@ import { ALL_TONES, parsePinyin } from './pinyin';
 import { pronounceWord } from './pronounceWord';
 
 const HAN_PATTERN = /\p{Script=Han}/u;
-const PINYIN_WORD_PATTERN = /\p{Script=Latin}(?:[\p{Script=Latin}\d]|'(?=\p{Script=Latin}))*/gu;
+const PINYIN_WORD_PATTERN = /\p{Script=Latin}(?:[\p{Script=Latin}\d]|'(?=\p{Script=Latin})| r5)*/gu;
 const TONE_MARK_PATTERN = /[āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ]/i;
 
 /** The nearest Mandarin sound to each English one. */
