@@ -89,12 +89,22 @@ async function pronounceToken(token: Token, accent: EnglishAccent): Promise<Expe
   return variants.map((symbols) => spellPhonemes(word, symbols));
 }
 
-/** British /ɒ/ lies between the acoustic model's AO and AA, so either one is accepted. */
-function addOpenLotVariant(phonemes: ExpectedPhoneme[]): ExpectedPhoneme[][] {
-  return [
-    phonemes,
-    phonemes.map((sound) => (sound.soundId === 'OH' ? { ...sound, phoneme: 'AA' } : sound)),
-  ];
+/**
+ * Accepts AA for AO where native speakers use it: British /ɒ/ lies between the two, and many
+ * Americans say "caught" like "cot".
+ */
+function addOpenVowelVariant(
+  phonemes: ExpectedPhoneme[],
+  accent: EnglishAccent,
+): ExpectedPhoneme[][] {
+  const variant = phonemes.map((sound, index) => {
+    const canOpen =
+      accent === 'en-GB'
+        ? sound.soundId === 'OH'
+        : sound.phoneme === 'AO' && phonemes[index + 1]?.phoneme !== 'R';
+    return canOpen ? { ...sound, phoneme: 'AA' } : sound;
+  });
+  return [phonemes, variant];
 }
 
 function findTokenRanges(text: string): TextRange[] {
@@ -112,7 +122,9 @@ export function draftEnglishWords(text: string, accent: EnglishAccent): Promise<
         textAfter: text.slice(range.endOffset),
         isAlone: ranges.length === 1,
       };
-      const pronunciations = (await pronounceToken(token, accent)).flatMap(addOpenLotVariant);
+      const pronunciations = (await pronounceToken(token, accent)).flatMap((phonemes) =>
+        addOpenVowelVariant(phonemes, accent),
+      );
       return { ...range, reading: null, pronunciations };
     }),
   );

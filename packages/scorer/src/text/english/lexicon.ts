@@ -45,12 +45,12 @@ export function isInDictionary(word: string): boolean {
   return Object.hasOwn(dictionary, getDictionaryKey(word));
 }
 
-/** CMUdict lists variants as "word(1)", "word(2)", and ends some entries with a # comment. */
+/** CMUdict lists variants as "word(2)", "word(3)", and ends some entries with a # comment. */
 function listDictionaryEntries(key: string): string[] {
   const entries: string[] = [];
   for (let entryKey = key; Object.hasOwn(dictionary, entryKey);) {
     entries.push(dictionary[entryKey].split(' #')[0]);
-    entryKey = `${key}(${entries.length})`;
+    entryKey = `${key}(${entries.length + 1})`;
   }
   return entries;
 }
