@@ -8,7 +8,7 @@ import {
 import { lineReferenceSchema } from '@cuebird/scorer/lineReference';
 import { z } from 'zod';
 
-const renderedLineSchema = z.object({
+export const renderedLineSchema = z.object({
   startMs: z.int(),
   endMs: z.int(),
   text: z.string(),

@@ -51,14 +51,15 @@ export function limitPeaks(samples: Float32Array): Float32Array {
   });
 }
 
-/** Removes the leading and trailing frames that are more than rangeDb below the loudest one. */
-export function trimSilence(samples: Float32Array, rangeDb: number): Float32Array {
+/** Removes the leading and trailing frames that are more than the ranges below the loudest one. */
+export function trimSilence(
+  samples: Float32Array,
+  startRangeDb: number,
+  endRangeDb = startRangeDb,
+): Float32Array {
   const levelsDb = measureFrameLevelsDb(samples);
-  const thresholdDb = Math.max(...levelsDb) - rangeDb;
-  const isAudible = (levelDb: number): boolean => levelDb > thresholdDb;
-  return sliceAudio(
-    samples,
-    levelsDb.findIndex(isAudible) * LEVEL_FRAME_MS,
-    (levelsDb.findLastIndex(isAudible) + 1) * LEVEL_FRAME_MS,
-  );
+  const peakDb = Math.max(...levelsDb);
+  const firstIndex = levelsDb.findIndex((levelDb) => levelDb > peakDb - startRangeDb);
+  const lastIndex = levelsDb.findLastIndex((levelDb) => levelDb > peakDb - endRangeDb);
+  return sliceAudio(samples, firstIndex * LEVEL_FRAME_MS, (lastIndex + 1) * LEVEL_FRAME_MS);
 }

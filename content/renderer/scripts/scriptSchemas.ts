@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { BACKGROUND_IDS, EXPRESSIONS, PROP_IDS } from '../../artwork/shot';
 import { renderedEpisodeSchema } from '../../catalogue/renderedCatalogue';
+import { chordsSchema, melodySchema } from '../songs/notation';
 
 export const ambienceSchema = z.enum([
   'room',
@@ -30,15 +31,19 @@ export type Ambience = z.infer<typeof ambienceSchema>;
 /** The name of each cast member in the language of the directory. */
 export const castNamesSchema = z.record(avatarIdSchema, z.string().min(1));
 
-export const spokenLineSchema = z.strictObject({
-  speaker: avatarIdSchema,
+const textFields = {
   text: z.string().min(1),
   translations: translationsSchema,
-  expression: z.enum(EXPRESSIONS).default('neutral'),
-  /** Shown beside the characters during the line. */
-  prop: z.enum(PROP_IDS).optional(),
   /** Kana or tone-marked pinyin that replaces the dictionary's, keyed by the word as written. */
   readings: z.record(z.string(), z.string()).optional(),
+  /** Shown beside the characters during the line. */
+  prop: z.enum(PROP_IDS).optional(),
+};
+
+const spokenLineSchema = z.strictObject({
+  ...textFields,
+  speaker: avatarIdSchema,
+  expression: z.enum(EXPRESSIONS).default('neutral'),
   /** Silence added before the line, on top of the standard gap. */
   pauseMs: z.int().min(0).max(3000).default(0),
 });
@@ -63,6 +68,7 @@ const sceneSchema = z.strictObject({
   cast: z.array(avatarIdSchema).min(1).max(2),
   lines: z.array(spokenLineSchema).min(1),
 });
+export type Scene = z.infer<typeof sceneSchema>;
 
 export const clipScriptSchema = sceneSchema.extend({ slug: slugSchema });
 
@@ -80,3 +86,34 @@ export const episodeScriptSchema = z.strictObject({
   ambience: ambienceSchema.default('room'),
   lines: z.array(spokenLineSchema).min(1),
 });
+
+const songSchema = z.strictObject({
+  /** The authors and dates that put the words and the melody in the public domain. */
+  credit: z.string().min(1),
+  singer: avatarIdSchema,
+  expression: z.enum(EXPRESSIONS).default('happy'),
+  beatsPerMinute: z.int().positive(),
+  beatsPerBar: z.literal([3, 4]),
+  /** The beats before the first note of the melody. */
+  introBeats: z.number().min(4),
+  /** Semitones added to the melody and the chords. */
+  transpose: z.int().default(0),
+  instrument: z.enum(['piano', 'musicBox', 'guitar', 'harp', 'koto']),
+  /** Covers the whole song, with its introduction and final bar. */
+  chords: chordsSchema,
+  lines: z.array(z.strictObject({ ...textFields, melody: melodySchema })).min(1),
+});
+export type Song = z.infer<typeof songSchema>;
+
+export const songScriptSchema = z.strictObject({
+  slug: slugSchema,
+  ...itemFields,
+  tags: sceneSchema.shape.tags,
+  background: sceneSchema.shape.background,
+  song: songSchema,
+});
+
+/** An episode of the songs channel: spoken lines, then the song of songs.yaml with songSlug. */
+export const songEpisodeScriptSchema = episodeScriptSchema
+  .omit({ theme: true, ambience: true })
+  .extend({ songSlug: slugSchema });

@@ -7,6 +7,7 @@ import { temporaryDirectoryTask } from 'tempy';
 import { readAudioFile } from '../audio/audioFiles';
 import { limitPeaks } from '../audio/levels';
 import { getDurationMs, mixAudio, SAMPLE_RATE_HZ } from '../audio/samples';
+import type { CurvePoint } from '../tools/interpolateCurve';
 import { runProgram } from '../tools/runProgram';
 import { shiftPitchHz, type Utterance, type Voice } from './voice';
 
@@ -59,12 +60,10 @@ interface Prosody {
   getPitchHz: (timeMs: number) => number;
 }
 
-type TierPoint = [timeMs: number, value: number];
-
 /** Praat's tiers are indexed by the time of the input. */
-function createTiers({ segments, getPitchHz }: Prosody): Record<string, TierPoint[]> {
-  const pitchPoints: TierPoint[] = [];
-  const durationPoints: TierPoint[] = [];
+function createTiers({ segments, getPitchHz }: Prosody): Record<string, CurvePoint[]> {
+  const pitchPoints: CurvePoint[] = [];
+  const durationPoints: CurvePoint[] = [];
   let sourceStartMs = 0;
   let targetStartMs = 0;
   for (const { sourceMs, targetMs } of segments.filter((segment) => segment.sourceMs > 0)) {
@@ -83,7 +82,7 @@ function createTiers({ segments, getPitchHz }: Prosody): Record<string, TierPoin
 }
 
 /** Returns Praat's short text format. */
-function formatTier(className: string, points: TierPoint[]): string {
+function formatTier(className: string, points: CurvePoint[]): string {
   const rows = points.map(([timeMs, value]) => `${timeMs / 1000} ${value}`);
   const endSec = points[points.length - 1][0] / 1000;
   return ['"ooTextFile"', `"${className}"`, `0 ${endSec} ${points.length}`, ...rows, ''].join('\n');

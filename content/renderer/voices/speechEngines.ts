@@ -11,6 +11,8 @@ export const SLT_VOICE_PATH =
   '/usr/share/festival/voices/us/cmu_us_slt_arctic_hts/hts/cmu_us_slt_arctic_hts.htsvoice';
 const OPEN_JTALK_DICTIONARY_DIRECTORY = '/var/lib/mecab/dic/open-jtalk/naist-jdic';
 const JAPANESE_VOICE_DIRECTORY = '/usr/local/share/hts-voice';
+/** Mei clips at the default gain of 0 dB. */
+export const HTS_GAIN_DB = -6;
 
 export function getJapaneseVoicePath(source: Voice['source']): string {
   const name = source === 'mei' ? 'mei_normal' : 'nitech_jp_atr503_m001';
@@ -89,8 +91,7 @@ const speakWithOpenJtalk: SpeechEngine = (directory, utterance) => {
     utterance.text,
   );
   const voicePath = getJapaneseVoicePath(utterance.source);
-  // The gain of -6 dB stops Mei from clipping.
-  const args = ['-m', voicePath, '-r', utterance.speed, '-g', -6, '-ow', 'source.wav'];
+  const args = ['-m', voicePath, '-r', utterance.speed, '-g', HTS_GAIN_DB, '-ow', 'source.wav'];
   return runOpenJtalk(directory, text, args);
 };
 

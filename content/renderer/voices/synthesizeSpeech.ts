@@ -7,6 +7,7 @@ import { cacheAudio } from '../audio/cacheAudio';
 import { normalizeLoudness, trimSilence } from '../audio/levels';
 import { applyFades } from '../audio/samples';
 import { changeVoice } from './praat';
+import { speakMandarin } from './speakMandarin';
 import { SPEECH_ENGINES } from './speechEngines';
 import { getVoice, type Utterance } from './voice';
 
@@ -20,6 +21,7 @@ const DELIVERIES: Record<Expression, { semitones: number; pitchRange: number; sp
   surprised: { semitones: 1.5, pitchRange: 1.4, speed: 1.02 },
   sad: { semitones: -0.8, pitchRange: 0.9, speed: 0.93 },
   angry: { semitones: 0.3, pitchRange: 1.25, speed: 1.03 },
+  worried: { semitones: 0.6, pitchRange: 1, speed: 1 },
   puzzled: { semitones: 0.4, pitchRange: 1.2, speed: 0.96 },
 };
 
@@ -50,7 +52,7 @@ function createUtterance(request: SpeechRequest): Utterance {
 
 function speakUtterance(utterance: Utterance): Promise<Float32Array> {
   const { source } = utterance;
-  if (source === 'gcin') throw new Error('The gcin source has no engine');
+  if (source === 'gcin') return speakMandarin(utterance);
   return temporaryDirectoryTask(async (directory) => {
     await SPEECH_ENGINES[source](directory, utterance);
     return changeVoice(directory, utterance);
