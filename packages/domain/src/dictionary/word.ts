@@ -46,20 +46,29 @@ export const wordSceneSchema = z.object({
 });
 export type WordScene = z.infer<typeof wordSceneSchema>;
 
-export const wordSummarySchema = z.object({
+const senseSchema = z.object({
+  partOfSpeech: partOfSpeechSchema.nullable(),
+  /** At least one language is present. Both describe the same part of speech. */
+  meaning: translationsSchema,
+});
+export type Sense = z.infer<typeof senseSchema>;
+
+export const wordSummarySchema = senseSchema.extend({
   id: wordIdSchema,
   /** In English, the spelling of the learner's accent. */
   headword: z.string(),
   /** IPA in the learner's accent (without slashes), kana, or tone-marked pinyin. May be empty. */
   phonetic: z.string(),
-  partOfSpeech: partOfSpeechSchema.nullable(),
-  /** At least one language is present. Both describe the same part of speech. */
-  meaning: translationsSchema,
 });
 export type WordSummary = z.infer<typeof wordSummarySchema>;
 
+const exampleSchema = z.object({ text: z.string(), translations: translationsSchema });
+export type Example = z.infer<typeof exampleSchema>;
+
 export const wordSchema = wordSummarySchema.extend({
-  example: z.object({ text: z.string(), translations: translationsSchema }).nullable(),
+  /** A common use as another part of speech, such as the verb "book". */
+  secondSense: senseSchema.optional(),
+  example: exampleSchema.nullable(),
   scene: wordSceneSchema.nullable(),
 });
 export type Word = z.infer<typeof wordSchema>;
