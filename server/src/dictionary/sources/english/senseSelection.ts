@@ -1,0 +1,99 @@
+import type { PartOfSpeech, Sense } from '@cuebird/domain/dictionary/word';
+import { maxBy, sortBy, sumBy } from 'es-toolkit';
+
+import type { GlossGroup } from './chineseGlosses';
+import { measureAgreements, translatesBack } from './glossAgreement';
+import { formatDefinition, isOffensive, isSensitive } from './senseText';
+import type { WordNetSense } from './wordNet';
+
+export interface SelectedSense extends Sense {
+  source: WordNetSense;
+  /** Occurrences of all senses of this part of speech in the sense-tagged corpus. */
+  tagCount: number;
+}
+
+const MAX_GLOSS_COUNT = 3;
+/** ECDICT lists the commonest gloss first, so agreement with a later one counts for less. */
+const GLOSS_WEIGHT_DECAY = 0.6;
+const MAX_COMPARED_GLOSS_COUNT = 8;
+const AGREEMENT_WEIGHT = 0.9;
+const SENSE_NUMBER_PENALTY = 0.7;
+const SENSITIVE_SENSE_PENALTY = 2;
+const FIRST_GROUP_BONUS = 0.8;
+
+function scoreSense(headword: string, sense: WordNetSense, glosses: string[]): number {
+  const agreement = sumBy(
+    measureAgreements(headword, sense, glosses),
+    (value, glossIndex) => value * GLOSS_WEIGHT_DECAY ** glossIndex,
+  );
+  return (
+    Math.log1p(sense.tagCount) +
+    AGREEMENT_WEIGHT * agreement -
+    SENSE_NUMBER_PENALTY * Math.log(sense.senseNumber) -
+    (isSensitive(sense) ? SENSITIVE_SENSE_PENALTY : 0)
+  );
+}
+
+/** Returns the leading glosses, with those that express sense or translate back first. */
+function selectGlosses(headword: string, sense: WordNetSense, glosses: string[]): string[] {
+  const agreements = measureAgreements(headword, sense, glosses);
+  const scoredGlosses = glosses.map((gloss, index) => ({
+    gloss,
+    score:
+      Math.sign(agreements[index] ?? 0) * 0.7 +
+      Number(translatesBack(gloss, headword)) * 0.5 +
+      GLOSS_WEIGHT_DECAY ** index,
+  }));
+  return sortBy(scoredGlosses, [({ score }) => -score])
+    .slice(0, MAX_GLOSS_COUNT)
+    .map(({ gloss }) => gloss);
+}
+
+function matchesPartOfSpeech(sense: WordNetSense, partOfSpeech: PartOfSpeech | null): boolean {
+  if (partOfSpeech === 'number') return sense.partOfSpeech === 'adjective';
+  return partOfSpeech === null || sense.partOfSpeech === partOfSpeech;
+}
+
+/** Prefers senses that are capitalized as headword is, which separates "china" from "China". */
+function filterByCapitalization(headword: string, senses: WordNetSense[]): WordNetSense[] {
+  const exactSenses = senses.filter((sense) => sense.synonyms.includes(headword));
+  return exactSenses.length > 0 ? exactSenses : senses;
+}
+
+/**
+ * Returns one sense for each part of speech that both dictionaries know, the commonest first.
+ * The definition is the one that best combines corpus frequency and agreement with the glosses.
+ */
+export function selectSenses(
+  headword: string,
+  senses: WordNetSense[],
+  glossGroups: GlossGroup[],
+): SelectedSense[] {
+  const usableSenses = filterByCapitalization(headword, senses).filter(
+    (sense) => !isOffensive(sense),
+  );
+  const candidates = glossGroups.flatMap((group, groupIndex) => {
+    const glosses = group.glosses.slice(0, MAX_COMPARED_GLOSS_COUNT);
+    const groupSenses = usableSenses.filter((sense) =>
+      matchesPartOfSpeech(sense, group.partOfSpeech),
+    );
+    const source =
+      groupSenses.length > 1
+        ? maxBy(groupSenses, (sense) => scoreSense(headword, sense, glosses))
+        : groupSenses[0];
+    if (!source) return [];
+    const tagCount = sumBy(groupSenses, (sense) => sense.tagCount);
+    return {
+      partOfSpeech: group.partOfSpeech ?? source.partOfSpeech,
+      meaning: {
+        en: formatDefinition(source.definition),
+        zh: selectGlosses(headword, source, glosses).join('；'),
+      },
+      source,
+      tagCount,
+      isUnmarked: group.partOfSpeech === null,
+      score: Math.log1p(tagCount) + (groupIndex === 0 ? FIRST_GROUP_BONUS : 0),
+    };
+  });
+  return sortBy(candidates, ['isUnmarked', ({ score }) => -score]);
+}
