@@ -1,0 +1,68 @@
+import { createWordId, normalizeWordText } from '@cuebird/domain/dictionary/wordText';
+import type { StudyLanguage } from '@cuebird/domain/languages';
+import { and, getTableColumns, arrayOverlaps, eq, or } from 'drizzle-orm';
+import { pick, uniq } from 'es-toolkit';
+
+import type { Database } from '../database/connection';
+import { words } from './tables';
+import { equalsAny } from './wordQueries';
+
+/** A possessive or a contracted verb, as in "Mia's" and "they'll". */
+const CLITIC_PATTERN = /'(s|d|ll|re|ve|m)$/;
+
+export interface WordMatch {
+  /** The word whose headword is the text. */
+  headwordId: string | undefined;
+  /** The commonest word of which the text is a form. */
+  formOwnerId: string | undefined;
+}
+
+/** Returns a function that gives the matches of each of texts, after one query for all of them. */
+export async function createWordMatcher(
+  database: Database,
+  studyLanguage: StudyLanguage,
+  texts: string[],
+): Promise<(text: string) => WordMatch> {
+  const forms = uniq(texts.map(normalizeWordText));
+  const headwordIds = forms.map((form) => createWordId(studyLanguage, form));
+  const rows = await database
+    .select(pick(getTableColumns(words), ['id', 'forms']))
+    .from(words)
+    .where(
+      and(
+        eq(words.studyLanguage, studyLanguage),
+        or(
+          equalsAny(words.id, headwordIds),
+          forms.length > 0 ? arrayOverlaps(words.forms, forms) : undefined,
+        ),
+      ),
+    )
+    .orderBy(words.frequencyRank, words.id);
+  const storedIds = new Set(rows.map((row) => row.id));
+  const ownerIdsByForm = new Map(
+    rows.toReversed().flatMap((row) => row.forms.map((form) => [form, row.id] as const)),
+  );
+  return (text) => {
+    const headwordId = createWordId(studyLanguage, text);
+    return {
+      headwordId: storedIds.has(headwordId) ? headwordId : undefined,
+      formOwnerId: ownerIdsByForm.get(normalizeWordText(text)),
+    };
+  };
+}
+
+/** Returns the dictionary word that each text of a sentence denotes: "saw" finds "see". */
+export async function findWordIds(
+  database: Database,
+  studyLanguage: StudyLanguage,
+  texts: string[],
+): Promise<(string | undefined)[]> {
+  const stems = texts.map((text) => normalizeWordText(text).replace(CLITIC_PATTERN, ''));
+  const matchText = await createWordMatcher(database, studyLanguage, [...texts, ...stems]);
+  return texts.map((text, index) =>
+    [text, stems[index]]
+      .map(matchText)
+      .map((match) => match.formOwnerId ?? match.headwordId)
+      .find((wordId) => wordId !== undefined),
+  );
+}
