@@ -14,7 +14,7 @@ export const VOWELS: Record<StudyLanguage, string[]> = {
 };
 
 /** In Japanese, `N` is the moraic nasal ん and `Q` is the first half of a doubled consonant, っ. */
-const CONSONANTS: Record<StudyLanguage, string[]> = {
+export const CONSONANTS: Record<StudyLanguage, string[]> = {
   en: 'B CH D DH F G HH JH K L M N NG P R S SH T TH V W Y Z ZH'.split(' '),
   zh: 'b p m f d t n l g k h j q x zh ch sh r z c s y w'.split(' '),
   ja: 'k g s z sh j t d ch ts n h f b p m y r w N Q'.split(' '),

@@ -9,7 +9,7 @@ import englishSounds from './data/english.json';
 import japaneseSounds from './data/japanese.json';
 import mandarinSounds from './data/mandarin.json';
 import { parseExample, type Example } from './example';
-import { isVowel } from './inventories';
+import { CONSONANTS } from './inventories';
 
 export interface SoundConfusion {
   /** The sound that learners say instead. */
@@ -55,7 +55,7 @@ const BRITISH_ONLY_SOUND_ID = 'OH';
 
 function getSoundKind(language: StudyLanguage, soundId: string): SoundGuide['kind'] {
   if (soundId.startsWith('tone')) return 'tone';
-  return isVowel(language, soundId) ? 'vowel' : 'consonant';
+  return CONSONANTS[language].includes(soundId) ? 'consonant' : 'vowel';
 }
 
 const buildSoundGuides = memoize((lang: LearningLanguage): SoundGuide[] => {

@@ -6,7 +6,7 @@ const SPELLINGS: Record<string, string[]> = mapValues(
   {
     AA: 'a o ah aa al au aw ea ow augh ough',
     AE: 'a au ai',
-    AH: 'a e i o u y ou oo oe io ia ai eo ie ah uh iou er or ar ur our re ure r',
+    AH: 'a e i o u y ou oo oe ai eo ah uh er or ar ur our re ure r',
     AO: 'o a au aw al oa oo ou ow augh ough or ar oar oor our ore',
     AW: 'ou ow ough au ao',
     AY: 'i y ie igh eigh eye ye uy ui ai ei ay',

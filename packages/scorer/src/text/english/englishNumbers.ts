@@ -37,7 +37,9 @@ function spellDigits(numeral: string): string[] {
 function spellCardinal(numeral: string, accent: EnglishAccent): string[] {
   if (isDigitSequence(numeral)) return spellDigits(numeral);
   const converters = accent === 'en-GB' ? [british, american] : [american, british];
-  const forms = converters.map(({ toCardinal }) => toCardinal(numeral.replaceAll(',', '')));
+  const [whole, decimals] = numeral.replaceAll(',', '').split('.');
+  const decimalsForm = decimals ? ` point ${spellDigits(decimals)[0]}` : '';
+  const forms = converters.map(({ toCardinal }) => toCardinal(whole) + decimalsForm);
   const informalForms = forms.map((form) =>
     form.replace(/^one (?=hundred|thousand|million)/, 'a ').replace(/^zero point/, 'point'),
   );

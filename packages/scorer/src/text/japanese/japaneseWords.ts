@@ -16,9 +16,9 @@ import { splitMorphemes, type Morpheme } from './morphemes';
 import { pronounceWord } from './pronounceWord';
 
 const KANA_RUN_PATTERN = /[ぁ-ゖァ-ヶー]+/g;
-/** Kanji, digits, a は or へ that may be a particle, or enough hiragana for several words. */
+/** Kanji, digits, or hiragana that may be a particle, an ending or several words. */
 const NEEDS_TOKENIZER_PATTERN =
-  /[\p{Script=Han}\d]|(?<=\S)[はへを]|[ぁ-ゖ]{5}|(?<=[ァ-ヶー])[ぁ-ゖ]/u;
+  /[\p{Script=Han}\d]|(?<=\S)[はへを]|[ぁ-ゖ]{5}|(?<=[ァ-ヶー_])[ぁ-ゖ]/u;
 
 function createMorpheme(text: string, range: TextRange, spokenForms: string[]): Morpheme {
   const wordText = text.slice(range.startOffset, range.endOffset);
