@@ -7,7 +7,7 @@ import { MAX_REASON_LENGTH } from '../uploads/limits';
 export const decisionReasonSchema = createTextSchema(MAX_REASON_LENGTH).min(1, 'reasonRequired');
 
 export const decisionRecordSchema = z.object({
-  id: z.uuid(),
+  id: z.int(),
   decision: z.enum(['approve', 'reject', 'takeDown', 'dismiss']),
   targetKind: z.enum(['upload', 'work', 'clip', 'episode', 'profile']),
   targetId: z.string(),

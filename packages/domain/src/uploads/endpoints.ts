@@ -36,7 +36,18 @@ export const listUploadsEndpoint = defineEndpoint({
   summary: "List the learner's uploads, newest first",
   access: 'learner',
   query: pageQuerySchema,
-  response: createPageSchema(uploadSummarySchema).extend({ usedBytes: z.int() }),
+  response: createPageSchema(uploadSummarySchema),
+});
+
+const storageUsageSchema = z.object({ usedBytes: z.int(), quotaBytes: z.int() });
+export type StorageUsage = z.infer<typeof storageUsageSchema>;
+
+export const getStorageUsageEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/uploads/storage',
+  summary: "Get the total size of the learner's uploads and the quota for them",
+  access: 'learner',
+  response: storageUsageSchema,
 });
 
 export const getUploadEndpoint = defineEndpoint({

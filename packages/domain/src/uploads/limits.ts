@@ -1,7 +1,11 @@
-const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1_000_000;
 
 export const UPLOAD_TYPES = ['video', 'short', 'audio', 'picturebook'] as const;
 export type UploadType = (typeof UPLOAD_TYPES)[number];
+
+export function isVideoType(type: UploadType): boolean {
+  return type === 'video' || type === 'short';
+}
 
 /** The limit on the media file, or on all the pages of a picture book together. */
 export const MAX_UPLOAD_BYTES: Record<UploadType, number> = {
@@ -12,7 +16,6 @@ export const MAX_UPLOAD_BYTES: Record<UploadType, number> = {
 };
 export const MAX_BACKGROUND_BYTES = 100 * MEGABYTE;
 export const MAX_COVER_BYTES = 20 * MEGABYTE;
-export const STORAGE_QUOTA_BYTES = 2000 * MEGABYTE;
 
 export const MAX_MEDIA_DURATION_MS = 60 * 60_000;
 export const MAX_PAGE_COUNT = 100;

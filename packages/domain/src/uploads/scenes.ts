@@ -1,9 +1,6 @@
 import { clamp, maxBy, range } from 'es-toolkit';
 
-interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
+import type { TimeRange } from '../scoring/assessment';
 
 /** A part of a video that becomes one clip. Times are on the timeline of the whole video. */
 export interface Scene<Line> extends TimeRange {

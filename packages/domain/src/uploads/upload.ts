@@ -17,6 +17,10 @@ export const uploadStateSchema = z.enum([
 ]);
 export type UploadState = z.infer<typeof uploadStateSchema>;
 
+export function isProcessed(state: UploadState): boolean {
+  return state === 'pending' || state === 'approved' || state === 'rejected';
+}
+
 /** Why processing failed, with the values that the creator needs to correct it. */
 const uploadFailureSchema = z.discriminatedUnion('code', [
   z.object({

@@ -4,7 +4,7 @@ import { basename, dirname, join } from 'node:path';
 import { FfmpegExitError, getInputArguments, runFfmpeg } from '@cuebird/scorer/audio/ffmpeg';
 import { sumBy } from 'es-toolkit';
 
-import { runFfprobe } from './probeMedia';
+import { probeFrameSize, type FrameSize } from './probeMedia';
 import {
   createFitFilter,
   H264_ARGUMENTS,
@@ -17,11 +17,6 @@ const IMAGE_TIMEOUT_MS = 30_000;
 const MAX_IMAGE_PIXEL_COUNT = 110_000_000;
 const MAX_COVER_SIDE_PX = 960;
 const BOOK_FRAMES_PER_SECOND = 4;
-
-export interface FrameSize {
-  width: number;
-  height: number;
-}
 
 /** Returns the arguments that open filePath as an untrusted JPEG, PNG or WebP image. */
 function getImageInputArguments(filePath: string): string[] {
@@ -58,18 +53,21 @@ export function convertCover(imagePath: string): Promise<Buffer> {
   return encodeOpaqueJpeg(imagePath, createFitFilter(MAX_COVER_SIDE_PX));
 }
 
-/** Returns the frame at timeMs as a JPEG of cover size. */
+/** Returns the frame that is on screen at timeMs as a JPEG of cover size. */
 export function extractCover(videoPath: string, timeMs: number): Promise<Buffer> {
-  const inputArguments = ['-ss', `${timeMs}ms`, ...getInputArguments(videoPath)];
-  return encodeJpeg(inputArguments, createFitFilter(MAX_COVER_SIDE_PX));
+  // An accurate seek finds nothing when the last frame precedes timeMs, as in a slide show.
+  const seekArguments = ['-noaccurate_seek', '-ss', `${timeMs}ms`];
+  return encodeJpeg(
+    [...seekArguments, ...getInputArguments(videoPath)],
+    `tpad=stop=-1:stop_mode=clone,trim=start=0,${createFitFilter(MAX_COVER_SIDE_PX)}`,
+  );
 }
 
 /** Returns the size of a video frame that shows the image upright and whole. */
 export async function measurePageFrame(imagePath: string): Promise<FrameSize> {
   const fittedPath = `${imagePath}-fitted`;
   await writeFile(fittedPath, await encodeOpaqueJpeg(imagePath, createFitFilter()));
-  const { streams } = await runFfprobe(getImageInputArguments(fittedPath));
-  return { width: streams[0].width, height: streams[0].height };
+  return probeFrameSize(getImageInputArguments(fittedPath));
 }
 
 /** Returns the image as a JPEG of exactly the frame's size, centred on white. */

@@ -6,6 +6,8 @@ import { FfmpegExitError, getInputArguments, runFfmpeg } from '@cuebird/scorer/a
 import { z } from 'zod';
 
 const PROBE_TIMEOUT_MS = 60_000;
+/** A measured duration ends where the last packet starts, up to this long before the true end. */
+const LAST_PACKET_MS = 1000;
 
 /** The ISO 639-2 tags with which containers label an audio stream. */
 const LANGUAGE_TAGS: Record<StudyLanguage, string[]> = {
@@ -37,6 +39,11 @@ const probeSchema = z.object({
   }),
 });
 
+export interface FrameSize {
+  width: number;
+  height: number;
+}
+
 export interface MediaInfo {
   filePath: string;
   durationMs: number;
@@ -47,7 +54,7 @@ export interface MediaInfo {
 }
 
 /** Runs ffprobe on the input that inputArguments open. Rejects with FfmpegExitError if it cannot. */
-export async function runFfprobe(inputArguments: string[]): Promise<z.infer<typeof probeSchema>> {
+async function runFfprobe(inputArguments: string[]): Promise<z.infer<typeof probeSchema>> {
   const args = ['-loglevel', 'error', '-of', 'json', '-show_streams', '-show_format'];
   const { stdout } = await promisify(execFile)('ffprobe', [...args, ...inputArguments], {
     timeout: PROBE_TIMEOUT_MS,
@@ -58,10 +65,22 @@ export async function runFfprobe(inputArguments: string[]): Promise<z.infer<type
   return probeSchema.parse(JSON.parse(stdout));
 }
 
-/** Reads every packet, for files whose header has no duration, such as a browser's WebM. */
+/** Returns the size of the first stream of a file that this server wrote: 0 by 0 for audio. */
+export async function probeFrameSize(inputArguments: string[]): Promise<FrameSize> {
+  const { streams } = await runFfprobe(inputArguments);
+  return { width: streams[0].width, height: streams[0].height };
+}
+
+/**
+ * Reads every packet, since the header is not reliable: a browser's WebM states no duration, an
+ * MP3's is an estimate, and a truncated file states that of the whole.
+ */
 async function measureDurationMs(filePath: string): Promise<number> {
   const progress = await runFfmpeg(
-    [...getInputArguments(filePath), '-c', 'copy', '-progress', 'pipe:1', '-f', 'null', '-'],
+    [
+      ...getInputArguments(filePath),
+      ...['-sn', '-c', 'copy', '-progress', 'pipe:1', '-f', 'null', '-'],
+    ],
     { timeoutMs: PROBE_TIMEOUT_MS },
   );
   const lastTimeUs = [...progress.toString().matchAll(/^out_time_us=(\d+)$/gm)].at(-1)?.[1] ?? 0;
@@ -73,11 +92,11 @@ export async function probeMedia(filePath: string): Promise<MediaInfo> {
   const videoStream = streams.find(
     (stream) => stream.codec_type === 'video' && stream.disposition.attached_pic === 0,
   );
+  const statedMs = Math.round((format.duration ?? Infinity) * 1000);
+  const measuredMs = await measureDurationMs(filePath);
   return {
     filePath,
-    durationMs: format.duration
-      ? Math.round(format.duration * 1000)
-      : await measureDurationMs(filePath),
+    durationMs: Math.abs(statedMs - measuredMs) <= LAST_PACKET_MS ? statedMs : measuredMs,
     bitsPerSecond: format.bit_rate ?? null,
     videoStream: videoStream ?? null,
     audioStreams: streams.filter((stream) => stream.codec_type === 'audio'),

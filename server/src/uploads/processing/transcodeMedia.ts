@@ -1,3 +1,4 @@
+import type { TimeRange } from '@cuebird/domain/scoring/assessment';
 import { getInputArguments, runFfmpeg } from '@cuebird/scorer/audio/ffmpeg';
 
 import type { MediaInfo, MediaStream } from './probeMedia';
@@ -14,12 +15,12 @@ export const MP4_OUTPUT_ARGUMENTS = [
   ...['-map_metadata', '-1', '-map_chapters', '-1', '-movflags', '+faststart', '-f', 'mp4'],
 ];
 
-interface TimeRange {
-  startMs: number;
-  endMs: number;
+export interface AudioSource {
+  filePath: string;
+  audioStream: MediaStream;
 }
 
-export interface VideoSource extends MediaInfo {
+interface VideoSource extends MediaInfo {
   videoStream: MediaStream;
   audioStream: MediaStream | null;
 }
@@ -91,8 +92,7 @@ export async function transcodeVideo(
 
 /** Writes range of one audio stream as AAC in an M4A file. */
 export async function transcodeAudio(
-  filePath: string,
-  audioStream: MediaStream,
+  { filePath, audioStream }: AudioSource,
   range: TimeRange,
   outputPath: string,
 ): Promise<void> {

@@ -7,9 +7,17 @@ import {
   createFixturePath,
   createImage,
   createVideo,
+  getToneInput,
   readBrightChannels,
+  renderFixture,
 } from '../../__tests__/mediaFixtures';
-import { convertCover, convertPage, measurePageFrame, renderBookVideo } from '../convertImages';
+import {
+  convertCover,
+  convertPage,
+  extractCover,
+  measurePageFrame,
+  renderBookVideo,
+} from '../convertImages';
 
 /** An Exif segment whose only tag is orientation 6: rotate 90 degrees clockwise. */
 const ROTATED_EXIF_SEGMENT = Buffer.from(
@@ -60,4 +68,23 @@ it('shows each page of a book for its duration', async () => {
 
   const channels = [2500, 3000, 6500].map((timeMs) => readBrightChannels(videoPath, timeMs));
   expect(await Promise.all(channels)).toEqual(['r', 'b', 'b']);
+});
+
+it.each([
+  [500, 'r'],
+  [1500, 'b'],
+  [3500, 'b'],
+])('takes the frame that is on screen at %i ms as the cover', async (timeMs, expectedChannels) => {
+  const picture = 'color=red:d=1:s=64x36[a];color=blue:d=1:s=64x36[b];[a][b]concat';
+  const videoPath = await renderFixture('slides.mp4', [
+    '-f',
+    'lavfi',
+    '-i',
+    picture,
+    ...getToneInput(4),
+  ]);
+
+  const cover = await extractCover(videoPath, timeMs);
+
+  expect(await readBrightChannels(await writeFixture(cover))).toBe(expectedChannels);
 });

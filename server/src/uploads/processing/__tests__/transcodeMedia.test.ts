@@ -70,7 +70,11 @@ it('gives a video without audio a silent track', async () => {
 });
 
 it('removes the metadata of the source', async () => {
-  const filePath = await renderFixture('home.mp4', [...INPUTS, '-metadata', 'comment=12 Pier Road']);
+  const filePath = await renderFixture('home.mp4', [
+    ...INPUTS,
+    '-metadata',
+    'comment=12 Pier Road',
+  ]);
 
   const output = await transcodeWhole(filePath);
 

@@ -1,0 +1,34 @@
+import { sortLines } from '@cuebird/domain/subtitles/lineEditing';
+import type { SubtitleLine } from '@cuebird/domain/subtitles/subtitleLine';
+import { MAX_MEDIA_DURATION_MS } from '@cuebird/domain/uploads/limits';
+import { createPageLines } from '@cuebird/domain/uploads/pageLines';
+import type { UploadFields } from '@cuebird/domain/uploads/upload';
+
+import { ApiError } from '../http/apiError';
+import type { UploadRow } from './tables';
+
+/** Returns the lines to store for an upload, or throws when they cannot belong to its files. */
+export function arrangeLines(
+  upload: Pick<UploadRow, 'type' | 'fileSizesBytes' | 'durationMs'>,
+  { lines, lang }: UploadFields,
+): SubtitleLine[] {
+  if (upload.type === 'picturebook') {
+    const pageCount = upload.fileSizesBytes.length;
+    if (lines.length !== pageCount) {
+      const message = `lines must have one entry for each of ${pageCount} pages, got ${lines.length}`;
+      throw new ApiError(400, 'invalidRequest', message);
+    }
+    return createPageLines(lines, lang);
+  }
+
+  const lastStartMs = Math.max(...lines.map((line) => line.startMs));
+  if (lastStartMs >= MAX_MEDIA_DURATION_MS) {
+    const message = `A line starts at ${lastStartMs} ms; media is limited to ${MAX_MEDIA_DURATION_MS} ms`;
+    throw new ApiError(422, 'mediaTooLong', message);
+  }
+  if (upload.durationMs !== null && lastStartMs >= upload.durationMs) {
+    const message = `A line starts at ${lastStartMs} ms; the media ends at ${upload.durationMs} ms`;
+    throw new ApiError(422, 'linesPastEnd', message);
+  }
+  return sortLines(lines);
+}
