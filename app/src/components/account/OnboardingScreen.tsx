@@ -1,0 +1,105 @@
+import { MAX_DISPLAY_NAME_LENGTH, profileFieldsSchema, type ProfileFields } from '@cuebird/domain/accounts/profile';
+import { getStudyLanguage } from '@cuebird/domain/languages';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { Mascot } from '@/components/ui/Mascot';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useUpdateProfileMutation } from '@/data/profile';
+import { useAccount } from '@/hooks/useAccount';
+import { signOut } from '@/services/session';
+import { createTheme, ThemeContext, useTheme } from '@/theme/theme';
+
+import { AvatarPicker } from './AvatarPicker';
+import { GoalPicker } from './GoalPicker';
+import { IdentityPicker } from './IdentityPicker';
+import { LanguagePicker } from './LanguagePicker';
+
+const STEPS = ['language', 'name', 'identity', 'goal', 'level'] as const;
+type Step = (typeof STEPS)[number];
+
+type Answers = Partial<ProfileFields> & Pick<ProfileFields, 'learnLang' | 'displayName' | 'avatarId'>;
+
+function isStepAnswered(step: Step, answers: Answers): boolean {
+  if (step === 'name') return profileFieldsSchema.shape.displayName.safeParse(answers.displayName).success;
+  if (step === 'identity' || step === 'goal') return answers[step] !== undefined;
+  return true;
+}
+
+export function OnboardingScreen({ onLevelTestChosen }: { onLevelTestChosen(isChosen: boolean): void }): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const account = useAccount();
+  const updateProfile = useUpdateProfileMutation();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [answers, setAnswers] = useState<Answers>({ learnLang: 'en-US', displayName: '', avatarId: 'mia' });
+  const { scheme } = useTheme();
+  const previewTheme = useMemo(() => createTheme(scheme, answers.learnLang), [scheme, answers.learnLang]);
+
+  useEffect(() => {
+    if (stepIndex === 0) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
+
+  function changeAnswers(changes: Partial<Answers>): void {
+    setAnswers({ ...answers, ...changes });
+  }
+
+  function completeOnboarding(takesLevelTest: boolean): void {
+    onLevelTestChosen(takesLevelTest);
+    updateProfile.mutate({ body: answers });
+  }
+
+  const step = STEPS[stepIndex];
+  const stepLabel = t('onboarding.step', { step: stepIndex + 1, total: STEPS.length });
+  const isEnglish = getStudyLanguage(answers.learnLang) === 'en';
+  const footer =
+    step === 'level' ? (
+      <>
+        <Button label={t(isEnglish ? 'onboarding.takeLevelTest' : 'onboarding.chooseLevel')} isLoading={updateProfile.isPending} onPress={() => completeOnboarding(true)} />
+        <Button label={t('onboarding.skip')} variant="soft" isDisabled={updateProfile.isPending} onPress={() => completeOnboarding(false)} />
+      </>
+    ) : (
+      <Button label={t('common:continue')} isDisabled={!isStepAnswered(step, answers)} onPress={() => setStepIndex(stepIndex + 1)} />
+    );
+
+  return (
+    <ThemeContext value={previewTheme}>
+      <Screen
+        contentWidth="narrow"
+        headerCenter={<ProgressBar label={stepLabel} progress={(stepIndex + 1) / STEPS.length} />}
+        headerRight={<Badge label={stepLabel} />}
+        onLeave={() => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : signOut(account))}
+        footer={footer}
+      >
+        <Text role="heading" variant="title">{t(`onboarding.${step}.title`)}</Text>
+        <Text color="muted">{t(`onboarding.${step}.subtitle`)}</Text>
+        {step === 'language' && <LanguagePicker value={answers.learnLang} onChange={(learnLang) => changeAnswers({ learnLang })} />}
+        {step === 'name' && (
+          <>
+            <TextField label={t('nameLabel')} autoComplete="nickname" maxLength={MAX_DISPLAY_NAME_LENGTH} value={answers.displayName} onChangeText={(displayName) => changeAnswers({ displayName })} />
+            <AvatarPicker value={answers.avatarId} onChange={(avatarId) => changeAnswers({ avatarId })} />
+          </>
+        )}
+        {step === 'identity' && <IdentityPicker value={answers.identity ?? null} onChange={(identity) => changeAnswers({ identity })} />}
+        {step === 'goal' && <GoalPicker value={answers.goal ?? null} onChange={(goal) => changeAnswers({ goal })} />}
+        {step === 'level' && (
+          <Column fill gap="xl" align="center" justify="center">
+            <Mascot pose="reading" size={200} />
+            <Badge icon="time-outline" label={t(isEnglish ? 'onboarding.levelTestFacts' : 'onboarding.selfAssessmentFacts')} />
+          </Column>
+        )}
+      </Screen>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,61 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { createStylesHook } from '@/theme/theme';
+import { CONTENT_WIDTHS, SPACING } from '@/theme/tokens';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface Props extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Fixed below the content: a summary and the primary action. */
+  footer?: ReactNode;
+  /** Set to false when the content is a list or fills the screen. It then has no padding. */
+  isScrollable?: boolean;
+  contentWidth?: keyof typeof CONTENT_WIDTHS;
+  onRefresh?(): unknown;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** A header, content and an optional footer, clear of the safe areas and the keyboard. */
+export function Screen({ children, footer, isScrollable = true, contentWidth = 'regular', onRefresh, scrollRef, ...headerProps }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
+  const column = [styles.column, { maxWidth: CONTENT_WIDTHS[contentWidth] }];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={column}>
+        <ScreenHeader {...headerProps} />
+      </View>
+      {isScrollable ? (
+        <ScrollView ref={scrollRef} refreshControl={refreshControl} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.scrollContent, { paddingBottom: contentInset + SPACING.lg }]}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fixedContent, { paddingBottom: contentInset }]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', alignSelf: 'center' },
+  scrollContent: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  fixedContent: { flex: 1 },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,3 @@
+export function useUnreadInboxCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+import type { MembershipErrorCode } from '@cuebird/domain/membership/errorCodes';
+import type { LocalizedText } from '@cuebird/domain/languages';
+
+export const membershipErrors: Record<MembershipErrorCode, LocalizedText> = {};

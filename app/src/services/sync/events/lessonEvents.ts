@@ -1,0 +1,3 @@
+import type { EventType } from '../outboxEvent';
+
+export const LESSON_EVENT_TYPES: EventType[] = [];

@@ -1,0 +1,3 @@
+import type { EventType } from '../outboxEvent';
+
+export const LISTEN_EVENT_TYPES: EventType[] = [];

@@ -1,0 +1,3 @@
+import type { EventType } from '../outboxEvent';
+
+export const NOTEBOOK_EVENT_TYPES: EventType[] = [];

@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import flowConfig from './playwright.config';
+
+export default defineConfig({ ...flowConfig, testDir: './screens', timeout: 900_000 });
