@@ -101,7 +101,10 @@ export default defineConfig(
     },
   },
   // Playwright reads a fixture's dependencies from its first parameter's pattern.
-  { files: ['e2e/**/*.ts'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+  {
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   forbidImports('app', ['dev', 'server', 'scorer', 'content']),
   forbidImports('server', ['dev', 'app']),
   forbidImports('content', ['dev', 'app', 'server']),

@@ -13,8 +13,12 @@ export const browserAdapters = {
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
   fileStore: browserFileStore,
-  openSystemSettings: async () => showToast({ message: "In the preview, use the browser's site settings." }),
+  openSystemSettings: async () =>
+    showToast({ message: "In the preview, use the browser's site settings." }),
   async shareVideo(fileUri) {
-    Object.assign(document.createElement('a'), { href: fileUri, download: 'cuebird-dub.mp4' }).click();
+    Object.assign(document.createElement('a'), {
+      href: fileUri,
+      download: 'cuebird-dub.mp4',
+    }).click();
   },
 } satisfies Partial<AppServices>;

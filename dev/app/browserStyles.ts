@@ -8,7 +8,9 @@ const BOLD_CJK_FONTS = ['PingFang SC Semibold', 'Noto Sans CJK SC Bold', 'Micros
 export function addBrowserStyles(): void {
   const fontFaces = Object.values(FONTS).map((family) => {
     const isRegular = family === FONTS.regular || family === FONTS.medium;
-    const sources = (isRegular ? REGULAR_CJK_FONTS : BOLD_CJK_FONTS).map((name) => `local("${name}")`);
+    const sources = (isRegular ? REGULAR_CJK_FONTS : BOLD_CJK_FONTS).map(
+      (name) => `local("${name}")`,
+    );
     return `@font-face { font-family: ${family}; src: ${sources.join()}; unicode-range: ${CJK_UNICODE_RANGE}; }`;
   });
   const style = document.createElement('style');

@@ -13,6 +13,8 @@ test('sign-in and onboarding', async ({ openApp, server }) => {
   await captureScreen(page, 'code-refused');
 
   await page.getByLabel('Verification code').fill(code);
-  await answerOnboarding(page, 'British English', (step) => captureScreen(page, `onboarding-${step}`));
+  await answerOnboarding(page, 'British English', (step) =>
+    captureScreen(page, `onboarding-${step}`),
+  );
   await captureScreen(page, 'onboarding-level');
 });

@@ -24,16 +24,21 @@ const SAMPLE_VARIANTS: Variant[] = [
 ];
 
 const ALL_VARIANTS = SAMPLE_VARIANTS.flatMap(({ viewport }) =>
-  (['light', 'dark'] as const).flatMap((colorScheme) => (['en', 'zh'] as const).map((language) => ({ viewport, colorScheme, language }))),
+  (['light', 'dark'] as const).flatMap((colorScheme) =>
+    (['en', 'zh'] as const).map((language) => ({ viewport, colorScheme, language })),
+  ),
 );
 
 async function applyVariant(page: Page, { viewport, colorScheme, language }: Variant) {
   await page.setViewportSize(VIEWPORTS[viewport]);
   await page.emulateMedia({ colorScheme });
-  await page.evaluate((languageTag) => {
-    Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
-    dispatchEvent(new Event('languagechange'));
-  }, language === 'zh' ? 'zh-CN' : 'en-US');
+  await page.evaluate(
+    (languageTag) => {
+      Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
+      dispatchEvent(new Event('languagechange'));
+    },
+    language === 'zh' ? 'zh-CN' : 'en-US',
+  );
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
@@ -42,7 +47,9 @@ export async function captureScreen(page: Page, name: string) {
   const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
   for (const variant of process.env.SCREENSHOTS === 'sample' ? SAMPLE_VARIANTS : ALL_VARIANTS) {
     await applyVariant(page, variant);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${Object.values(variant).join('.')}.png`) });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}.${Object.values(variant).join('.')}.png`),
+    });
   }
   await applyVariant(page, DEFAULT_VARIANT);
   await page.setViewportSize(initialViewport);

@@ -20,7 +20,10 @@ const apiUrlsByPage = new WeakMap<Page, string>();
 function disableVoiceProcessing() {
   const { mediaDevices } = navigator;
   const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
-  mediaDevices.getUserMedia = () => getUserMedia({ audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false } });
+  mediaDevices.getUserMedia = () =>
+    getUserMedia({
+      audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
+    });
 }
 
 async function createSessionEntries(learner: DeviceOptions['learner']) {
@@ -36,7 +39,10 @@ async function createSessionEntries(learner: DeviceOptions['learner']) {
 export async function openDevice(browser: Browser, apiUrl: string, options: DeviceOptions) {
   const { learner, path = '/', viewport = 'phone', hasMicrophonePermission = true } = options;
   const origin = String(process.env.PREVIEW_URL);
-  const localStorage = [{ name: 'dev/apiUrl', value: apiUrl }, ...(await createSessionEntries(learner))];
+  const localStorage = [
+    { name: 'dev/apiUrl', value: apiUrl },
+    ...(await createSessionEntries(learner)),
+  ];
   const context = await browser.newContext({
     baseURL: origin,
     viewport: VIEWPORTS[viewport],

@@ -40,7 +40,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       }),
     { scope: 'worker' },
   ],
-  launchOptions: [({ microphone }, use) => use(createLaunchOptions(microphone.filePath)), { scope: 'worker' }],
+  launchOptions: [
+    ({ microphone }, use) => use(createLaunchOptions(microphone.filePath)),
+    { scope: 'worker' },
+  ],
   async openApp({ browser, server }, use) {
     const pageErrors: Error[] = [];
     await use((options = {}) =>

@@ -10,7 +10,9 @@ const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const WEB_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
 
 async function serveWebBuild() {
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], { cwd: path.join(ROOT_DIRECTORY, 'dev') });
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
+  });
   const server = Fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: WEB_BUILD_DIRECTORY });
   server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
@@ -20,6 +22,9 @@ async function serveWebBuild() {
 
 /** Builds and serves the dev entry for the web, unless PREVIEW_URL names a running preview. */
 export default async function setUpPreview() {
-  const [, webServer] = await Promise.all([prepareTemplateDatabase(), process.env.PREVIEW_URL ? undefined : serveWebBuild()]);
+  const [, webServer] = await Promise.all([
+    prepareTemplateDatabase(),
+    process.env.PREVIEW_URL ? undefined : serveWebBuild(),
+  ]);
   return () => webServer?.close();
 }

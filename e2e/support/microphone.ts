@@ -8,7 +8,10 @@ export function createMicrophone(filePath: string) {
     filePath,
     /** The next recordings hear a line of a catalogue clip. */
     async feedLine(clipId: string, lineIndex: number, leadInMs = 1000) {
-      await writeFile(filePath, await createLineAudio(clipId, lineIndex, { format: 'wav', leadInMs }));
+      await writeFile(
+        filePath,
+        await createLineAudio(clipId, lineIndex, { format: 'wav', leadInMs }),
+      );
     },
     async feedSilence() {
       await writeFile(filePath, await createSilence(1000));

@@ -14,7 +14,11 @@ export function createWrongCode(code: string) {
 }
 
 /** Answers every onboarding step, calling afterAnswer with the step's name before leaving it. */
-export async function answerOnboarding(page: Page, languageName: string, afterAnswer?: (step: string) => Promise<void>) {
+export async function answerOnboarding(
+  page: Page,
+  languageName: string,
+  afterAnswer?: (step: string) => Promise<void>,
+) {
   const answers = {
     language: () => page.getByRole('radio', { name: languageName }).click(),
     name: () => page.getByLabel('Your name').fill('Noor'),

@@ -1,4 +1,11 @@
-import { buildEndpointUrl, createFieldsForm, type Endpoint, type EndpointArguments, type EndpointResponse, type UntypedRequest } from '@cuebird/domain/api/endpoint';
+import {
+  buildEndpointUrl,
+  createFieldsForm,
+  type Endpoint,
+  type EndpointArguments,
+  type EndpointResponse,
+  type UntypedRequest,
+} from '@cuebird/domain/api/endpoint';
 import { readEndpointResponse } from '@cuebird/domain/api/responses';
 
 import type { AppServices } from '@/services/appServices';
@@ -12,7 +19,10 @@ export class ConnectionError extends Error {}
 
 export interface ApiClient {
   /** Rejects with ConnectionError or ApiRefusal. */
-  call<Definition extends Endpoint>(endpoint: Definition, ...request: EndpointArguments<Definition, Blob>): Promise<EndpointResponse<Definition>>;
+  call<Definition extends Endpoint>(
+    endpoint: Definition,
+    ...request: EndpointArguments<Definition, Blob>
+  ): Promise<EndpointResponse<Definition>>;
   /** Makes a relative URL from the server absolute. */
   resolveUrl(relativeUrl: string): string;
   /** For a transfer that does not go through call. */
@@ -24,7 +34,10 @@ export interface Credentials {
   onExpired(): void;
 }
 
-function createBody(endpoint: Endpoint, { body, fields, file }: UntypedRequest<Blob>): string | FormData | undefined {
+function createBody(
+  endpoint: Endpoint,
+  { body, fields, file }: UntypedRequest<Blob>,
+): string | FormData | undefined {
   if (endpoint.body) return JSON.stringify(body);
   if (!endpoint.multipart || !file) return undefined;
   const form = createFieldsForm(fields);
@@ -33,22 +46,35 @@ function createBody(endpoint: Endpoint, { body, fields, file }: UntypedRequest<B
 }
 
 export function createApiClient(services: AppServices, credentials?: Credentials): ApiClient {
-  const authorizationHeaders: Record<string, string> = credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
+  const authorizationHeaders: Record<string, string> = credentials
+    ? { Authorization: `Bearer ${credentials.token}` }
+    : {};
 
-  async function sendRequest(endpoint: Endpoint, request: UntypedRequest<Blob>): Promise<{ status: number; text: string }> {
+  async function sendRequest(
+    endpoint: Endpoint,
+    request: UntypedRequest<Blob>,
+  ): Promise<{ status: number; text: string }> {
     const body = createBody(endpoint, request);
     const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), endpoint.multipart ? MULTIPART_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => abortController.abort(),
+      endpoint.multipart ? MULTIPART_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    );
     try {
       const response = await services.fetch(services.apiUrl + buildEndpointUrl(endpoint, request), {
         method: endpoint.method,
-        headers: { ...authorizationHeaders, ...(endpoint.body && { 'Content-Type': 'application/json' }) },
+        headers: {
+          ...authorizationHeaders,
+          ...(endpoint.body && { 'Content-Type': 'application/json' }),
+        },
         body,
         signal: abortController.signal,
       });
       return { status: response.status, text: await response.text() };
     } catch (error) {
-      throw new ConnectionError(`${endpoint.method} ${endpoint.path} got no response`, { cause: error });
+      throw new ConnectionError(`${endpoint.method} ${endpoint.path} got no response`, {
+        cause: error,
+      });
     } finally {
       clearTimeout(timer);
     }

@@ -1,14 +1,33 @@
-import type { Endpoint, EndpointArguments, EndpointRequest, EndpointResponse } from '@cuebird/domain/api/endpoint';
+import type {
+  Endpoint,
+  EndpointArguments,
+  EndpointRequest,
+  EndpointResponse,
+} from '@cuebird/domain/api/endpoint';
 import type { Page } from '@cuebird/domain/api/pages';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, type QueryClient, type QueryKey, type UseInfiniteQueryResult, type UseMutationResult, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/useAccount';
 import { showErrorToast } from '@/services/toasts';
 
 import type { ApiClient } from './apiClient';
 
-type RequestOf<Definition extends Endpoint> = keyof EndpointRequest<Definition> extends never ? void : EndpointRequest<Definition>;
-type PageItem<Definition extends Endpoint> = EndpointResponse<Definition> extends Page<infer Item> ? Item : never;
+type RequestOf<Definition extends Endpoint> = keyof EndpointRequest<Definition> extends never
+  ? void
+  : EndpointRequest<Definition>;
+type PageItem<Definition extends Endpoint> =
+  EndpointResponse<Definition> extends Page<infer Item> ? Item : never;
 
 interface CacheOptions {
   /** Keeps the response on the device, so that it shows offline and after a restart. */
@@ -21,20 +40,36 @@ interface CacheOptions {
 
 type QueryOptions<Response> = CacheOptions & Pick<UseQueryOptions<Response>, 'refetchInterval'>;
 
-export function getQueryKey<Definition extends Endpoint>(endpoint: Definition, request: RequestOf<Definition>): QueryKey {
+export function getQueryKey<Definition extends Endpoint>(
+  endpoint: Definition,
+  request: RequestOf<Definition>,
+): QueryKey {
   return [endpoint.path, request ?? null];
 }
 
 /** Refetches the mounted queries of these endpoints, and marks the others as stale. */
-export async function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): Promise<void> {
-  await Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+export async function invalidateEndpoints(
+  queryClient: QueryClient,
+  endpoints: Endpoint[],
+): Promise<void> {
+  await Promise.all(
+    endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })),
+  );
 }
 
-function callEndpoint<Definition extends Endpoint>(api: ApiClient, endpoint: Definition, request: unknown): Promise<EndpointResponse<Definition>> {
+function callEndpoint<Definition extends Endpoint>(
+  api: ApiClient,
+  endpoint: Definition,
+  request: unknown,
+): Promise<EndpointResponse<Definition>> {
   return api.call(endpoint, ...([request] as EndpointArguments<Definition, Blob>));
 }
 
-function convertCacheOptions({ isPersisted = false, keepsPreviousData, ...options }: CacheOptions): object {
+function convertCacheOptions({
+  isPersisted = false,
+  keepsPreviousData,
+  ...options
+}: CacheOptions): object {
   return {
     ...options,
     meta: { isPersisted },
@@ -67,7 +102,9 @@ export function useEndpointPages<Definition extends Endpoint>(
     queryKey: [endpoint.path, request, 'pages'],
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor }) =>
-      callEndpoint(api, endpoint, { ...request, query: { ...request.query, cursor } }) as Promise<Page<PageItem<Definition>>>,
+      callEndpoint(api, endpoint, { ...request, query: { ...request.query, cursor } }) as Promise<
+        Page<PageItem<Definition>>
+      >,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     ...convertCacheOptions(options),
@@ -82,14 +119,18 @@ interface MutationOptions<Definition extends Endpoint> {
   showsErrorToast?: boolean;
 }
 
-export type EndpointMutation<Definition extends Endpoint> = UseMutationResult<EndpointResponse<Definition>, Error, RequestOf<Definition>>;
+export type EndpointMutation<Definition extends Endpoint> = UseMutationResult<
+  EndpointResponse<Definition>,
+  Error,
+  RequestOf<Definition>
+>;
 
 export function useEndpointMutation<Definition extends Endpoint>(
   endpoint: Definition,
   { invalidates = [], onSuccess, showsErrorToast = true }: MutationOptions<Definition> = {},
 ): EndpointMutation<Definition> {
   const { api, queryClient } = useAccount();
-  return useMutation({
+  return useMutation<EndpointResponse<Definition>, Error, RequestOf<Definition>>({
     mutationFn: (request: RequestOf<Definition>) => callEndpoint(api, endpoint, request),
     onSuccess,
     onError: showsErrorToast ? showErrorToast : undefined,

@@ -5,7 +5,12 @@ import { useEffect } from 'react';
 import { useAccount } from '@/hooks/useAccount';
 import { useProfileStore } from '@/storage/deviceStores';
 
-import { getQueryKey, useEndpointMutation, useEndpointQuery, type EndpointMutation } from './endpointHooks';
+import {
+  getQueryKey,
+  useEndpointMutation,
+  useEndpointQuery,
+  type EndpointMutation,
+} from './endpointHooks';
 
 /** Returns the signed-in profile. Invalidate getProfileEndpoint to refresh it. */
 export function useProfile(): Profile {
@@ -31,6 +36,7 @@ export function useProfileSync(): void {
 export function useUpdateProfileMutation(): EndpointMutation<typeof updateProfileEndpoint> {
   const { queryClient } = useAccount();
   return useEndpointMutation(updateProfileEndpoint, {
-    onSuccess: (profile) => queryClient.setQueryData(getQueryKey(getProfileEndpoint, undefined), profile),
+    onSuccess: (profile) =>
+      queryClient.setQueryData(getQueryKey(getProfileEndpoint, undefined), profile),
   });
 }

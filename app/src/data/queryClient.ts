@@ -2,7 +2,11 @@ import { ApiRefusal } from '@cuebird/domain/api/responses';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistedClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 import { orderBy } from 'es-toolkit';
 import Constants from 'expo-constants';
 
@@ -20,8 +24,15 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 /** Keeps the most recently fetched queries that fit in MAX_CACHE_LENGTH. */
 function serializeCache(client: PersistedClient): string {
   let totalLength = 0;
-  const queries = orderBy(client.clientState.queries, [(query) => query.state.dataUpdatedAt], ['desc'])
-    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }))
+  const queries = orderBy(
+    client.clientState.queries,
+    [(query) => query.state.dataUpdatedAt],
+    ['desc'],
+  )
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
     .filter((query) => {
       totalLength += JSON.stringify(query).length;
       return totalLength <= MAX_CACHE_LENGTH;
@@ -30,11 +41,18 @@ function serializeCache(client: PersistedClient): string {
 }
 
 /** Creates a query client whose `isPersisted` queries are restored from and saved to storageKey. */
-export async function openQueryClient(storageKey: string): Promise<{ queryClient: QueryClient; close(): void }> {
+export async function openQueryClient(
+  storageKey: string,
+): Promise<{ queryClient: QueryClient; close(): void }> {
   const queryClient = new QueryClient({
     defaultOptions: {
       // In the default network mode an offline request waits for ever, and its screen with it.
-      queries: { networkMode: 'always', refetchOnReconnect: true, staleTime: STALE_TIME_MS, retry: shouldRetry },
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        staleTime: STALE_TIME_MS,
+        retry: shouldRetry,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
@@ -51,10 +69,17 @@ export async function openQueryClient(storageKey: string): Promise<{ queryClient
     // Responses can change shape between releases; the cache holds nothing that the server lacks.
     buster: Constants.expoConfig?.version,
   };
-  await persistQueryClientRestore({ ...options, maxAge: Infinity, hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } } }).catch(reportStorageError);
+  await persistQueryClientRestore({
+    ...options,
+    maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  }).catch(reportStorageError);
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+    },
   });
   return {
     queryClient,

@@ -14,6 +14,9 @@ export function useAccount(): Account {
 }
 
 /** Selects from a store of the signed-in account. Results are compared shallowly. */
-export function useAccountStore<State, Selection>(definition: AccountStoreDefinition<State>, select: (state: State) => Selection): Selection {
+export function useAccountStore<State, Selection>(
+  definition: AccountStoreDefinition<State>,
+  select: (state: State) => Selection,
+): Selection {
   return useStore(useAccount().getStore(definition), useShallow(select));
 }

@@ -16,6 +16,8 @@ export function useActivityTimer(kind: ActivityKind): void {
   const isScreenActive = useIsScreenActive();
   useEffect(() => {
     if (!isScreenActive) return undefined;
-    return startActivityTimer((durationMs) => outbox.addEvent(activityEvent, { kind, studyLanguage, durationMs }));
+    return startActivityTimer((durationMs) =>
+      outbox.addEvent(activityEvent, { kind, studyLanguage, durationMs }),
+    );
   }, [isScreenActive, kind, outbox, studyLanguage]);
 }

@@ -12,7 +12,12 @@ export function useAnimatedNumber(target: number): number {
   useEffect(() => {
     if (isMotionReduced) return undefined;
     const listenerId = animatedValue.addListener(({ value }) => setCurrentValue(value));
-    const animation = Animated.timing(animatedValue, { toValue: target, duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic), useNativeDriver: false });
+    const animation = Animated.timing(animatedValue, {
+      toValue: target,
+      duration: ANIMATION_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
     animation.start();
     return () => {
       animation.stop();

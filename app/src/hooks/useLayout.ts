@@ -14,5 +14,9 @@ interface Layout {
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
-  return { isTablet: width >= TABLET_MIN_WIDTH, isSplit: width >= SPLIT_MIN_WIDTH, isShort: height <= SHORT_MAX_HEIGHT };
+  return {
+    isTablet: width >= TABLET_MIN_WIDTH,
+    isSplit: width >= SPLIT_MIN_WIDTH,
+    isShort: height <= SHORT_MAX_HEIGHT,
+  };
 }

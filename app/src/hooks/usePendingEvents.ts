@@ -8,5 +8,8 @@ import { useAccount } from './useAccount';
 
 /** Returns the unsent events of one type, to lay over the server's data. */
 export function usePendingEvents<Payload>(eventType: EventType<Payload>): OutboxEvent<Payload>[] {
-  return useStore(useAccount().outbox.store, useShallow((state) => selectPendingEvents(state, eventType)));
+  return useStore(
+    useAccount().outbox.store,
+    useShallow((state) => selectPendingEvents(state, eventType)),
+  );
 }

@@ -4,7 +4,9 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '@/theme/theme';
 
 /** Returns a `refreshControl` that spins only for a refresh that the learner pulled. */
-export function usePullToRefresh(onRefresh: (() => unknown) | undefined): ReactElement<RefreshControlProps> | undefined {
+export function usePullToRefresh(
+  onRefresh: (() => unknown) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -18,5 +20,13 @@ export function usePullToRefresh(onRefresh: (() => unknown) | undefined): ReactE
   }
 
   if (!onRefresh) return undefined;
-  return <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.card} />;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
 }

@@ -6,7 +6,9 @@ import { ERROR_MESSAGES } from './errorMessages';
 import { i18n } from './i18n';
 
 export function describeErrorCode(errorCode: string): string {
-  return ERROR_MESSAGES[errorCode]?.[i18n.language === 'zh' ? 'zh' : 'en'] ?? i18n.t('unknownError');
+  return (
+    ERROR_MESSAGES[errorCode]?.[i18n.language === 'zh' ? 'zh' : 'en'] ?? i18n.t('unknownError')
+  );
 }
 
 /** Returns the cause of error in the learner's words. */

@@ -15,16 +15,16 @@ import { wordPlanErrors } from './errors/wordPlanErrors';
 import { workErrors } from './errors/workErrors';
 
 export const ERROR_MESSAGES: Partial<Record<string, LocalizedText>> = {
-...accountErrors,
-...commonErrors,
-...communityErrors,
-...discoveryErrors,
-...lessonErrors,
-...listenErrors,
-...membershipErrors,
-...studyPlanErrors,
-...uploadErrors,
-...wordBookErrors,
-...wordPlanErrors,
-...workErrors,
+  ...accountErrors,
+  ...commonErrors,
+  ...communityErrors,
+  ...discoveryErrors,
+  ...lessonErrors,
+  ...listenErrors,
+  ...membershipErrors,
+  ...studyPlanErrors,
+  ...uploadErrors,
+  ...wordBookErrors,
+  ...wordPlanErrors,
+  ...workErrors,
 } satisfies Record<ErrorCode, LocalizedText>;

@@ -13,7 +13,9 @@ interface StringTree {
   [key: string]: string | StringTree;
 }
 
-type Resources<Tree> = { [Key in keyof Tree]: Tree[Key] extends LocalizedText ? string : Resources<Tree[Key]> };
+type Resources<Tree> = {
+  [Key in keyof Tree]: Tree[Key] extends LocalizedText ? string : Resources<Tree[Key]>;
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -27,7 +29,9 @@ function isLocalizedText(node: LocalizedText | LocalizedTree): node is Localized
 }
 
 function selectLanguage(tree: LocalizedTree, language: InterfaceLanguage): StringTree {
-  return mapValues(tree, (node) => (isLocalizedText(node) ? node[language] : selectLanguage(node, language)));
+  return mapValues(tree, (node) =>
+    isLocalizedText(node) ? node[language] : selectLanguage(node, language),
+  );
 }
 
 export const i18n = createInstance();

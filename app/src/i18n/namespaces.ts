@@ -20,4 +20,25 @@ import { wordPlan } from './strings/wordPlan';
 import { wordTests } from './strings/wordTests';
 
 /** One namespace a feature. Each string is written in both languages, side by side. */
-export const NAMESPACES = { account,cards,common,community,discovery,lessons,levelTest,listen,me,membership,moderation,notebook,progress,report,studio,studyPlan,uploads,wordBooks,wordPlan,wordTests, };
+export const NAMESPACES = {
+  account,
+  cards,
+  common,
+  community,
+  discovery,
+  lessons,
+  levelTest,
+  listen,
+  me,
+  membership,
+  moderation,
+  notebook,
+  progress,
+  report,
+  studio,
+  studyPlan,
+  uploads,
+  wordBooks,
+  wordPlan,
+  wordTests,
+};

@@ -29,7 +29,10 @@ function createFormat(language: InterfaceLanguage): Format {
   const t = i18n.getFixedT(language);
 
   function formatDate(localDate: LocalDate, options = SHORT_DATE): string {
-    return new Date(localDate).toLocaleDateString(LOCALES[language], { ...options, timeZone: 'UTC' });
+    return new Date(localDate).toLocaleDateString(LOCALES[language], {
+      ...options,
+      timeZone: 'UTC',
+    });
   }
 
   return {

@@ -11,7 +11,9 @@ import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const HOME_STATE: InitialState = { routes: [{ name: 'Tabs' }] };
-const LEVEL_TEST_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'LevelTest', params: { isOnboarding: true } }] };
+const LEVEL_TEST_STATE: InitialState = {
+  routes: [{ name: 'Tabs' }, { name: 'LevelTest', params: { isOnboarding: true } }],
+};
 
 const Stack = createNativeStackNavigator();
 
@@ -29,17 +31,33 @@ export function SignedInNavigator({ ignoresInitialUrl }: Props): ReactElement {
 
   if (!isOnboarded) {
     return (
-      <NavigationContainer key="onboarding" theme={navigationTheme} documentTitle={{ enabled: false }}>
-        <OnboardingScreen onLevelTestChosen={(isChosen) => setInitialState(isChosen ? LEVEL_TEST_STATE : undefined)} />
+      <NavigationContainer
+        key="onboarding"
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+      >
+        <OnboardingScreen
+          onLevelTestChosen={(isChosen) => setInitialState(isChosen ? LEVEL_TEST_STATE : undefined)}
+        />
       </NavigationContainer>
     );
   }
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking} initialState={initialState} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            options={options}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

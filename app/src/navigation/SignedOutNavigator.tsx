@@ -10,7 +10,10 @@ import type { AppServices } from '@/services/appServices';
 import type { RootParams } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 
-type SignedOutParams = Pick<RootParams, 'Legal'> & { SignIn: undefined; CodeEntry: { recipient: string } };
+type SignedOutParams = Pick<RootParams, 'Legal'> & {
+  SignIn: undefined;
+  CodeEntry: { recipient: string };
+};
 
 const Stack = createNativeStackNavigator<SignedOutParams>();
 
@@ -25,10 +28,18 @@ export function SignedOutNavigator({ services, hasSessionExpired }: Props): Reac
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn">
           {({ navigation }) => (
-            <SignInScreen services={services} hasSessionExpired={hasSessionExpired} onCodeSent={(recipient) => navigation.navigate('CodeEntry', { recipient })} />
+            <SignInScreen
+              services={services}
+              hasSessionExpired={hasSessionExpired}
+              onCodeSent={(recipient) => navigation.navigate('CodeEntry', { recipient })}
+            />
           )}
         </Stack.Screen>
-        <Stack.Screen name="CodeEntry">{({ route }) => <CodeEntryScreen services={services} recipient={route.params.recipient} />}</Stack.Screen>
+        <Stack.Screen name="CodeEntry">
+          {({ route }) => (
+            <CodeEntryScreen services={services} recipient={route.params.recipient} />
+          )}
+        </Stack.Screen>
         <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -18,7 +18,13 @@ import { CONTENT_WIDTHS, FONTS, TEXT_VARIANTS } from '@/theme/tokens';
 import type { TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
-const TAB_ICONS = { Home: 'home', Listen: 'headset', Words: 'book', Community: 'people', Me: 'person' } as const;
+const TAB_ICONS = {
+  Home: 'home',
+  Listen: 'headset',
+  Words: 'book',
+  Community: 'people',
+  Me: 'person',
+} as const;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -45,14 +51,27 @@ export function TabNavigator(): ReactElement {
         tabBarLabelStyle: TEXT_VARIANTS.micro,
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: { fontFamily: FONTS.semibold, fontSize: 11, color: colors.onPrimary },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: Math.max(0, (width - CONTENT_WIDTHS.narrow) / 2) },
-        tabBarIcon: ({ focused }) => <Icon name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={focused ? 'primary' : 'muted'} size={24} />,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingHorizontal: Math.max(0, (width - CONTENT_WIDTHS.narrow) / 2),
+        },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+            color={focused ? 'primary' : 'muted'}
+            size={24}
+          />
+        ),
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Listen" component={ListenScreen} />
       <Tab.Screen name="Words" component={WordsScreen} />
-      <Tab.Screen name="Community" component={CommunityScreen} options={{ tabBarBadge: unreadCount > 0 ? unreadCount : undefined }} />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={{ tabBarBadge: unreadCount > 0 ? unreadCount : undefined }}
+      />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { CommunityParams } from './screens/communityScreens';
@@ -13,20 +16,24 @@ import type { UploadParams } from './screens/uploadScreens';
 import type { WordBookParams } from './screens/wordBookScreens';
 import type { WordPlanParams } from './screens/wordPlanScreens';
 
-export type TabParams = { Home: undefined; Listen: undefined; Words: undefined; Community: { section?: string } | undefined; Me: undefined };
+export type TabParams = {
+  Home: undefined;
+  Listen: undefined;
+  Words: undefined;
+  Community: { section?: string } | undefined;
+  Me: undefined;
+};
 
-export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
-& CommunityParams
-& DiscoveryParams
-& LessonParams
-& ListenParams
-& MeParams
-& StudioParams
-& StudyPlanParams
-& UploadParams
-& WordBookParams
-& WordPlanParams
-;
+export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & CommunityParams &
+  DiscoveryParams &
+  LessonParams &
+  ListenParams &
+  MeParams &
+  StudioParams &
+  StudyPlanParams &
+  UploadParams &
+  WordBookParams &
+  WordPlanParams;
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 
@@ -39,7 +46,9 @@ export interface ScreenDefinition<Name extends keyof RootParams> {
   options?: NativeStackNavigationOptions;
 }
 
-export type ScreenDefinitions<Params> = { [Name in keyof Params & keyof RootParams]?: ScreenDefinition<Name> };
+export type ScreenDefinitions<Params> = {
+  [Name in keyof Params & keyof RootParams]?: ScreenDefinition<Name>;
+};
 
 declare global {
   namespace ReactNavigation {

@@ -12,14 +12,14 @@ import { wordPlanScreens } from './screens/wordPlanScreens';
 
 /** Every screen of the root stack, above the tabs. */
 export const STACK_SCREENS: ScreenDefinitions<Omit<RootParams, 'Tabs'>> = {
-...communityScreens,
-...discoveryScreens,
-...lessonScreens,
-...listenScreens,
-...meScreens,
-...studioScreens,
-...studyPlanScreens,
-...uploadScreens,
-...wordBookScreens,
-...wordPlanScreens,
+  ...communityScreens,
+  ...discoveryScreens,
+  ...lessonScreens,
+  ...listenScreens,
+  ...meScreens,
+  ...studioScreens,
+  ...studyPlanScreens,
+  ...uploadScreens,
+  ...wordBookScreens,
+  ...wordPlanScreens,
 };

@@ -7,6 +7,10 @@ export function useNavigationTheme(): NavigationTheme {
   const { colors, scheme } = useTheme();
   return useMemo(() => {
     const { primary, page, card, text, border, weak } = colors;
-    return { ...DefaultTheme, dark: scheme === 'dark', colors: { primary, background: page, card, text, border, notification: weak } };
+    return {
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { primary, background: page, card, text, border, notification: weak },
+    };
   }, [colors, scheme]);
 }

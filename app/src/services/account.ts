@@ -33,7 +33,11 @@ export interface Account {
   close(): void;
 }
 
-export async function openAccount(services: AppServices, profile: Profile, credentials: Credentials): Promise<Account> {
+export async function openAccount(
+  services: AppServices,
+  profile: Profile,
+  credentials: Credentials,
+): Promise<Account> {
   const [stores, queryCache, storedEvents] = await Promise.all([
     loadAccountStores(profile.id),
     openQueryClient(`${getAccountPrefix(profile.id)}/queries`),
@@ -53,7 +57,8 @@ export async function openAccount(services: AppServices, profile: Profile, crede
     outbox,
     getStore: stores.getStore,
     getService<Service extends AccountService>(createService: (account: Account) => Service) {
-      if (!runningServices.has(createService)) runningServices.set(createService, createService(account));
+      if (!runningServices.has(createService))
+        runningServices.set(createService, createService(account));
       return runningServices.get(createService) as Service;
     },
     close() {

@@ -16,6 +16,9 @@ export function subscribeToReconnect(listener: () => void): () => void {
   const handleChange = (isAvailable: boolean): void => {
     if (isAvailable) listener();
   };
-  const unsubscribeFunctions = [onlineManager.subscribe(handleChange), focusManager.subscribe(handleChange)];
+  const unsubscribeFunctions = [
+    onlineManager.subscribe(handleChange),
+    focusManager.subscribe(handleChange),
+  ];
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -8,7 +8,10 @@ import { deleteStoredValues, reportStorageError } from '@/storage/storedValues';
 import { openAccount, type Account } from './account';
 import type { AppServices } from './appServices';
 
-type Session = { status: 'loading' } | { status: 'signedOut'; hasExpired: boolean } | { status: 'signedIn'; account: Account };
+type Session =
+  | { status: 'loading' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; account: Account };
 
 export const useSessionStore = create<Session>(() => ({ status: 'loading' }));
 
@@ -27,7 +30,10 @@ async function endSession(account: Account, hasExpired: boolean): Promise<void> 
 }
 
 async function startSession(services: AppServices, token: string, profile: Profile): Promise<void> {
-  const account: Account = await openAccount(services, profile, { token, onExpired: () => void endSession(account, true) });
+  const account: Account = await openAccount(services, profile, {
+    token,
+    onExpired: () => void endSession(account, true),
+  });
   useProfileStore.setState({ profile });
   useSessionStore.setState({ status: 'signedIn', account }, true);
 }
@@ -47,7 +53,11 @@ export function suspendSession(): void {
   useSessionStore.setState({ status: 'loading' }, true);
 }
 
-export async function signIn(services: AppServices, token: string, profile: Profile): Promise<void> {
+export async function signIn(
+  services: AppServices,
+  token: string,
+  profile: Profile,
+): Promise<void> {
   await services.tokenStore.writeToken(token);
   await startSession(services, token, profile);
 }
@@ -55,11 +65,16 @@ export async function signIn(services: AppServices, token: string, profile: Prof
 export async function signOut(account: Account): Promise<void> {
   await endSession(account, false);
   // Offline, the deleted token stays valid on the server until it expires.
-  await account.api.call(signOutEndpoint).catch((error) => console.warn('Token revocation failed', error));
+  await account.api
+    .call(signOutEndpoint)
+    .catch((error) => console.warn('Token revocation failed', error));
 }
 
 export async function deleteAccount(account: Account): Promise<void> {
   await account.api.call(deleteAccountEndpoint);
   await endSession(account, false);
-  await Promise.all([deleteStoredValues(account.directory), account.services.fileStore.deleteRecursively(account.directory)]);
+  await Promise.all([
+    deleteStoredValues(account.directory),
+    account.services.fileStore.deleteRecursively(account.directory),
+  ]);
 }

@@ -11,6 +11,9 @@ export interface TokenStore {
 export const secureTokenStore: TokenStore = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
   // Background playback sends progress while the phone is locked.
-  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK }),
+  writeToken: (token) =>
+    SecureStore.setItemAsync(TOKEN_KEY, token, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
+    }),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 };

@@ -36,18 +36,27 @@ export async function readStoredTexts(keyPrefix: string): Promise<Map<string, st
 }
 
 /** Migrates and validates a stored text. Returns undefined if it is corrupt or from a later release. */
-export function parseStoredValue<Value>(format: StoredFormat<Value>, text: string): Value | undefined {
+export function parseStoredValue<Value>(
+  format: StoredFormat<Value>,
+  text: string,
+): Value | undefined {
   try {
     const { version, value } = envelopeSchema.parse(JSON.parse(text));
     if (version > getCurrentVersion(format)) return undefined;
     const pendingMigrations = format.migrations?.slice(version - 1) ?? [];
-    return format.schema.parse(pendingMigrations.reduce((current, migrate) => migrate(current), value));
+    return format.schema.parse(
+      pendingMigrations.reduce((current, migrate) => migrate(current), value),
+    );
   } catch {
     return undefined;
   }
 }
 
-export function writeStoredValue<Value>(key: string, format: StoredFormat<Value>, value: Value): Promise<void> {
+export function writeStoredValue<Value>(
+  key: string,
+  format: StoredFormat<Value>,
+  value: Value,
+): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify({ version: getCurrentVersion(format), value }));
 }
 

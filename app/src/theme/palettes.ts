@@ -11,7 +11,12 @@ export interface Tint {
 
 export type Hue = 'indigo' | 'blue' | 'purple' | 'teal' | 'green' | 'amber' | 'red' | 'rose';
 
-export const LANGUAGE_HUES: Record<LearningLanguage, Hue> = { 'en-US': 'indigo', 'en-GB': 'blue', ja: 'purple', zh: 'teal' };
+export const LANGUAGE_HUES: Record<LearningLanguage, Hue> = {
+  'en-US': 'indigo',
+  'en-GB': 'blue',
+  ja: 'purple',
+  zh: 'teal',
+};
 
 export const HUE_TINTS: Record<ColorScheme, Record<Hue, Tint>> = {
   light: {
@@ -37,8 +42,26 @@ export const HUE_TINTS: Record<ColorScheme, Record<Hue, Tint>> = {
 };
 
 export const NEUTRAL_COLORS = {
-  light: { page: '#F3F3F6', card: '#FFFFFF', inset: '#F3F3F6', text: '#191A23', muted: '#5F6273', faint: '#B4B7C6', border: '#E2E3EA', onPrimary: '#FFFFFF' },
-  dark: { page: '#111219', card: '#1D1E29', inset: '#282A38', text: '#F3F3F6', muted: '#A2A5B6', faint: '#5F6273', border: '#2F3140', onPrimary: '#111219' },
+  light: {
+    page: '#F3F3F6',
+    card: '#FFFFFF',
+    inset: '#F3F3F6',
+    text: '#191A23',
+    muted: '#5F6273',
+    faint: '#B4B7C6',
+    border: '#E2E3EA',
+    onPrimary: '#FFFFFF',
+  },
+  dark: {
+    page: '#111219',
+    card: '#1D1E29',
+    inset: '#282A38',
+    text: '#F3F3F6',
+    muted: '#A2A5B6',
+    faint: '#5F6273',
+    border: '#2F3140',
+    onPrimary: '#111219',
+  },
 };
 
 /** Colours that are the same in both schemes, mostly for use over video and artwork. */

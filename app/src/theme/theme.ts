@@ -3,9 +3,23 @@ import type { ScoreGrade } from '@cuebird/domain/scoring/scoreRules';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FIXED_COLORS, HUE_TINTS, LANGUAGE_HUES, NEUTRAL_COLORS, type ColorScheme, type Hue, type Tint } from './palettes';
+import {
+  FIXED_COLORS,
+  HUE_TINTS,
+  LANGUAGE_HUES,
+  NEUTRAL_COLORS,
+  type ColorScheme,
+  type Hue,
+  type Tint,
+} from './palettes';
 
-export type ColorName = keyof typeof NEUTRAL_COLORS.light | keyof typeof FIXED_COLORS | 'primary' | 'soft' | 'accent' | ScoreGrade;
+export type ColorName =
+  | keyof typeof NEUTRAL_COLORS.light
+  | keyof typeof FIXED_COLORS
+  | 'primary'
+  | 'soft'
+  | 'accent'
+  | ScoreGrade;
 export type TintName = Hue | ScoreGrade | 'primary' | 'neutral';
 
 export interface Theme {
@@ -48,7 +62,9 @@ export function useTheme(): Theme {
 }
 
 /** Returns a hook that gives the style sheet of the current theme, created once for each theme. */
-export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(createStyles: (theme: Theme) => Styles): () => Styles {
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
   const stylesByTheme = new WeakMap<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();

@@ -28,7 +28,13 @@ export const TEXT_VARIANTS = {
   row: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
-  label: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
+  label: {
+    fontFamily: FONTS.semibold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   micro: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 15 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;

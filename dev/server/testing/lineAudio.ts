@@ -21,7 +21,10 @@ const loadStarterCatalogue = once(() => loadCatalogue());
 export function encodeAudio(inputArguments: string[], format: AudioFormat): Promise<Buffer> {
   return runInTemporaryDirectory(async (directory) => {
     const outputPath = path.join(directory, `audio.${format}`);
-    await runFfmpeg([...inputArguments, '-vn', '-ac', '1', ...CODEC_ARGUMENTS[format], outputPath], { timeoutMs: FFMPEG_TIMEOUT_MS });
+    await runFfmpeg(
+      [...inputArguments, '-vn', '-ac', '1', ...CODEC_ARGUMENTS[format], outputPath],
+      { timeoutMs: FFMPEG_TIMEOUT_MS },
+    );
     return readFile(outputPath);
   });
 }
@@ -36,7 +39,11 @@ interface LineAudioOptions {
 }
 
 /** Returns a take made from the original voice of a line in the starter catalogue. */
-export async function createLineAudio(clipId: string, lineIndex: number, options: LineAudioOptions = {}): Promise<Buffer> {
+export async function createLineAudio(
+  clipId: string,
+  lineIndex: number,
+  options: LineAudioOptions = {},
+): Promise<Buffer> {
   const { format = 'm4a', leadInMs = 500, tempo = 0.92, filters = [] } = options;
   const catalogue = await loadStarterCatalogue();
   const clip = catalogue.clips.find(({ id }) => id === clipId);
@@ -46,7 +53,10 @@ export async function createLineAudio(clipId: string, lineIndex: number, options
     [
       ...['-ss', `${line.startMs}ms`, '-to', `${line.endMs}ms`],
       ...getInputArguments(path.join(catalogue.directory, clip.mediaFile)),
-      ...['-af', [`atempo=${tempo}`, ...filters, `adelay=${leadInMs}:all=1`, 'apad=pad_dur=0.5'].join()],
+      ...[
+        '-af',
+        [`atempo=${tempo}`, ...filters, `adelay=${leadInMs}:all=1`, 'apad=pad_dur=0.5'].join(),
+      ],
     ],
     format,
   );

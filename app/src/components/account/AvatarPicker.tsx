@@ -25,7 +25,14 @@ export function AvatarPicker({ value, onChange }: Props): ReactElement {
       </Column>
       <Grid columnCount={5} gap="xs">
         {AVATAR_IDS.map((avatarId, index) => (
-          <Touchable key={avatarId} role="radio" aria-checked={avatarId === value} label={t('avatarLabel', { number: index + 1 })} onPress={() => onChange(avatarId)} style={[styles.option, avatarId === value && styles.selected]}>
+          <Touchable
+            key={avatarId}
+            role="radio"
+            aria-checked={avatarId === value}
+            label={t('avatarLabel', { number: index + 1 })}
+            onPress={() => onChange(avatarId)}
+            style={[styles.option, avatarId === value && styles.selected]}
+          >
             <Avatar avatarId={avatarId} size={46} />
           </Touchable>
         ))}
@@ -35,6 +42,12 @@ export function AvatarPicker({ value, onChange }: Props): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  option: { alignSelf: 'center', padding: 2, borderWidth: 3, borderRadius: RADIUS.pill, borderColor: colors.card },
+  option: {
+    alignSelf: 'center',
+    padding: 2,
+    borderWidth: 3,
+    borderRadius: RADIUS.pill,
+    borderColor: colors.card,
+  },
   selected: { borderColor: colors.primary },
 }));

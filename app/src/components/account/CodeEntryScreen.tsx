@@ -1,4 +1,7 @@
-import { CODE_RESEND_INTERVAL_SEC, VERIFICATION_CODE_LENGTH } from '@cuebird/domain/accounts/endpoints';
+import {
+  CODE_RESEND_INTERVAL_SEC,
+  VERIFICATION_CODE_LENGTH,
+} from '@cuebird/domain/accounts/endpoints';
 import { ApiRefusal } from '@cuebird/domain/api/responses';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -58,14 +61,25 @@ export function CodeEntryScreen({ services, recipient }: Props): ReactElement {
 
   return (
     <Screen contentWidth="narrow">
-      <Text role="heading" variant="title">{t('code.title')}</Text>
+      <Text role="heading" variant="title">
+        {t('code.title')}
+      </Text>
       <Text color="muted">{t('code.sentTo', { recipient })}</Text>
       <CodeInput code={code} isInvalid={verifyCode.isError} onChange={changeCode} />
-      {verifyCode.isError && <Notice tint="weak" icon="alert-circle" message={describeError(verifyCode.error)} />}
-      <Button label={t('code.submit')} isDisabled={code.length < VERIFICATION_CODE_LENGTH} isLoading={verifyCode.isPending} onPress={() => submitCode(code)} />
+      {verifyCode.isError && (
+        <Notice tint="weak" icon="alert-circle" message={describeError(verifyCode.error)} />
+      )}
+      <Button
+        label={t('code.submit')}
+        isDisabled={code.length < VERIFICATION_CODE_LENGTH}
+        isLoading={verifyCode.isPending}
+        onPress={() => submitCode(code)}
+      />
       <Button
         variant="plain"
-        label={resendWaitSec > 0 ? t('code.resendIn', { seconds: resendWaitSec }) : t('code.resend')}
+        label={
+          resendWaitSec > 0 ? t('code.resendIn', { seconds: resendWaitSec }) : t('code.resend')
+        }
         isDisabled={resendWaitSec > 0}
         isLoading={requestCode.isPending}
         onPress={resendCode}

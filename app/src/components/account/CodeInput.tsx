@@ -23,8 +23,17 @@ export function CodeInput({ code, isInvalid, onChange }: Props): ReactElement {
     <View>
       <Row gap="sm" aria-hidden>
         {range(VERIFICATION_CODE_LENGTH).map((index) => (
-          <View key={index} style={[styles.box, isInvalid && styles.invalidBox, index === code.length && styles.activeBox]}>
-            <Text variant="headline" isTabular>{code[index]}</Text>
+          <View
+            key={index}
+            style={[
+              styles.box,
+              isInvalid && styles.invalidBox,
+              index === code.length && styles.activeBox,
+            ]}
+          >
+            <Text variant="headline" isTabular>
+              {code[index]}
+            </Text>
           </View>
         ))}
       </Row>
@@ -35,7 +44,9 @@ export function CodeInput({ code, isInvalid, onChange }: Props): ReactElement {
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}
-        onChangeText={(text) => onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, VERIFICATION_CODE_LENGTH))}
+        onChangeText={(text) =>
+          onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, VERIFICATION_CODE_LENGTH))
+        }
         style={styles.input}
       />
     </View>
@@ -43,7 +54,16 @@ export function CodeInput({ code, isInvalid, onChange }: Props): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  box: { flex: 1, height: 62, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: RADIUS.card, borderColor: colors.border, backgroundColor: colors.card },
+  box: {
+    flex: 1,
+    height: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   activeBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.weak },
   // iOS sends no touches to a view with an opacity of 0.01 or less.

@@ -5,9 +5,23 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { OptionList } from '@/components/ui/OptionList';
 
-const ICONS: Record<Goal, IconName> = { conversation: 'chatbubbles', exams: 'ribbon', travel: 'airplane', work: 'business', entertainment: 'film' };
+const ICONS: Record<Goal, IconName> = {
+  conversation: 'chatbubbles',
+  exams: 'ribbon',
+  travel: 'airplane',
+  work: 'business',
+  entertainment: 'film',
+};
 
-export function GoalPicker(props: { value: Goal | null; onChange(goal: Goal): void }): ReactElement {
+export function GoalPicker(props: {
+  value: Goal | null;
+  onChange(goal: Goal): void;
+}): ReactElement {
   const { t } = useTranslation('account');
-  return <OptionList options={GOALS.map((value) => ({ value, title: t(`goals.${value}`), icon: ICONS[value] }))} {...props} />;
+  return (
+    <OptionList
+      options={GOALS.map((value) => ({ value, title: t(`goals.${value}`), icon: ICONS[value] }))}
+      {...props}
+    />
+  );
 }

@@ -5,9 +5,27 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { OptionList } from '@/components/ui/OptionList';
 
-const ICONS: Record<Identity, IconName> = { primarySchool: 'balloon', middleSchool: 'pencil', highSchool: 'library', university: 'school', workingAdult: 'briefcase' };
+const ICONS: Record<Identity, IconName> = {
+  primarySchool: 'balloon',
+  middleSchool: 'pencil',
+  highSchool: 'library',
+  university: 'school',
+  workingAdult: 'briefcase',
+};
 
-export function IdentityPicker(props: { value: Identity | null; onChange(identity: Identity): void }): ReactElement {
+export function IdentityPicker(props: {
+  value: Identity | null;
+  onChange(identity: Identity): void;
+}): ReactElement {
   const { t } = useTranslation('account');
-  return <OptionList options={IDENTITIES.map((value) => ({ value, title: t(`identities.${value}`), icon: ICONS[value] }))} {...props} />;
+  return (
+    <OptionList
+      options={IDENTITIES.map((value) => ({
+        value,
+        title: t(`identities.${value}`),
+        icon: ICONS[value],
+      }))}
+      {...props}
+    />
+  );
 }

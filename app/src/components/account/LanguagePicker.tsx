@@ -13,8 +13,14 @@ import { LANGUAGE_HUES } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
-const GREETINGS: Record<LearningLanguage, string> = { 'en-US': 'Hi!', 'en-GB': 'Hello', ja: 'やあ', zh: '你好' };
-const BUBBLE_PATH = 'M16 2h76a14 14 0 0 1 14 14v44a14 14 0 0 1-14 14H46L24 94V74h-8A14 14 0 0 1 2 60V16A14 14 0 0 1 16 2z';
+const GREETINGS: Record<LearningLanguage, string> = {
+  'en-US': 'Hi!',
+  'en-GB': 'Hello',
+  ja: 'やあ',
+  zh: '你好',
+};
+const BUBBLE_PATH =
+  'M16 2h76a14 14 0 0 1 14 14v44a14 14 0 0 1-14 14H46L24 94V74h-8A14 14 0 0 1 2 60V16A14 14 0 0 1 16 2z';
 
 interface Props {
   value: LearningLanguage | null;
@@ -37,16 +43,41 @@ export function LanguagePicker({ value, onChange }: Props): ReactElement {
             aria-checked={isSelected}
             label={t(`common:languages.${lang}`)}
             onPress={() => onChange(lang)}
-            style={[styles.card, { paddingVertical, backgroundColor: tint.soft, borderColor: isSelected ? tint.solid : tint.soft }]}
+            style={[
+              styles.card,
+              {
+                paddingVertical,
+                backgroundColor: tint.soft,
+                borderColor: isSelected ? tint.solid : tint.soft,
+              },
+            ]}
           >
             <View style={styles.bubble}>
               <Svg width={108} height={96}>
-                <Path d={BUBBLE_PATH} fill={colors.card} stroke={tint.solid} strokeWidth={2.5} strokeLinejoin="round" />
+                <Path
+                  d={BUBBLE_PATH}
+                  fill={colors.card}
+                  stroke={tint.solid}
+                  strokeWidth={2.5}
+                  strokeLinejoin="round"
+                />
               </Svg>
-              <Text variant="headline" weight="extrabold" align="center" allowFontScaling={false} style={[styles.greeting, { color: tint.solid }]}>{GREETINGS[lang]}</Text>
+              <Text
+                variant="headline"
+                weight="extrabold"
+                align="center"
+                allowFontScaling={false}
+                style={[styles.greeting, { color: tint.solid }]}
+              >
+                {GREETINGS[lang]}
+              </Text>
             </View>
-            <Text variant="label" style={{ color: tint.text }}>{t(`languageCards.${lang}.variety`)}</Text>
-            <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>{t(`languageCards.${lang}.name`)}</Text>
+            <Text variant="label" style={{ color: tint.text }}>
+              {t(`languageCards.${lang}.variety`)}
+            </Text>
+            <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`languageCards.${lang}.name`)}
+            </Text>
             {isSelected && (
               <View style={styles.checkmark}>
                 <Icon name="checkmark-circle" tint={LANGUAGE_HUES[lang]} size={24} />

@@ -1,4 +1,8 @@
-import { MAX_DISPLAY_NAME_LENGTH, profileFieldsSchema, type ProfileFields } from '@cuebird/domain/accounts/profile';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  profileFieldsSchema,
+  type ProfileFields,
+} from '@cuebird/domain/accounts/profile';
 import { getStudyLanguage } from '@cuebird/domain/languages';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,22 +29,35 @@ import { LanguagePicker } from './LanguagePicker';
 const STEPS = ['language', 'name', 'identity', 'goal', 'level'] as const;
 type Step = (typeof STEPS)[number];
 
-type Answers = Partial<ProfileFields> & Pick<ProfileFields, 'learnLang' | 'displayName' | 'avatarId'>;
+type Answers = Partial<ProfileFields> &
+  Pick<ProfileFields, 'learnLang' | 'displayName' | 'avatarId'>;
 
 function isStepAnswered(step: Step, answers: Answers): boolean {
-  if (step === 'name') return profileFieldsSchema.shape.displayName.safeParse(answers.displayName).success;
+  if (step === 'name')
+    return profileFieldsSchema.shape.displayName.safeParse(answers.displayName).success;
   if (step === 'identity' || step === 'goal') return answers[step] !== undefined;
   return true;
 }
 
-export function OnboardingScreen({ onLevelTestChosen }: { onLevelTestChosen(isChosen: boolean): void }): ReactElement {
+export function OnboardingScreen({
+  onLevelTestChosen,
+}: {
+  onLevelTestChosen(isChosen: boolean): void;
+}): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const account = useAccount();
   const updateProfile = useUpdateProfileMutation();
   const [stepIndex, setStepIndex] = useState(0);
-  const [answers, setAnswers] = useState<Answers>({ learnLang: 'en-US', displayName: '', avatarId: 'mia' });
+  const [answers, setAnswers] = useState<Answers>({
+    learnLang: 'en-US',
+    displayName: '',
+    avatarId: 'mia',
+  });
   const { scheme } = useTheme();
-  const previewTheme = useMemo(() => createTheme(scheme, answers.learnLang), [scheme, answers.learnLang]);
+  const previewTheme = useMemo(
+    () => createTheme(scheme, answers.learnLang),
+    [scheme, answers.learnLang],
+  );
 
   useEffect(() => {
     if (stepIndex === 0) return undefined;
@@ -66,11 +83,24 @@ export function OnboardingScreen({ onLevelTestChosen }: { onLevelTestChosen(isCh
   const footer =
     step === 'level' ? (
       <>
-        <Button label={t(isEnglish ? 'onboarding.takeLevelTest' : 'onboarding.chooseLevel')} isLoading={updateProfile.isPending} onPress={() => completeOnboarding(true)} />
-        <Button label={t('onboarding.skip')} variant="soft" isDisabled={updateProfile.isPending} onPress={() => completeOnboarding(false)} />
+        <Button
+          label={t(isEnglish ? 'onboarding.takeLevelTest' : 'onboarding.chooseLevel')}
+          isLoading={updateProfile.isPending}
+          onPress={() => completeOnboarding(true)}
+        />
+        <Button
+          label={t('onboarding.skip')}
+          variant="soft"
+          isDisabled={updateProfile.isPending}
+          onPress={() => completeOnboarding(false)}
+        />
       </>
     ) : (
-      <Button label={t('common:continue')} isDisabled={!isStepAnswered(step, answers)} onPress={() => setStepIndex(stepIndex + 1)} />
+      <Button
+        label={t('common:continue')}
+        isDisabled={!isStepAnswered(step, answers)}
+        onPress={() => setStepIndex(stepIndex + 1)}
+      />
     );
 
   return (
@@ -82,21 +112,47 @@ export function OnboardingScreen({ onLevelTestChosen }: { onLevelTestChosen(isCh
         onLeave={() => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : signOut(account))}
         footer={footer}
       >
-        <Text role="heading" variant="title">{t(`onboarding.${step}.title`)}</Text>
+        <Text role="heading" variant="title">
+          {t(`onboarding.${step}.title`)}
+        </Text>
         <Text color="muted">{t(`onboarding.${step}.subtitle`)}</Text>
-        {step === 'language' && <LanguagePicker value={answers.learnLang} onChange={(learnLang) => changeAnswers({ learnLang })} />}
+        {step === 'language' && (
+          <LanguagePicker
+            value={answers.learnLang}
+            onChange={(learnLang) => changeAnswers({ learnLang })}
+          />
+        )}
         {step === 'name' && (
           <>
-            <TextField label={t('nameLabel')} autoComplete="nickname" maxLength={MAX_DISPLAY_NAME_LENGTH} value={answers.displayName} onChangeText={(displayName) => changeAnswers({ displayName })} />
-            <AvatarPicker value={answers.avatarId} onChange={(avatarId) => changeAnswers({ avatarId })} />
+            <TextField
+              label={t('nameLabel')}
+              autoComplete="nickname"
+              maxLength={MAX_DISPLAY_NAME_LENGTH}
+              value={answers.displayName}
+              onChangeText={(displayName) => changeAnswers({ displayName })}
+            />
+            <AvatarPicker
+              value={answers.avatarId}
+              onChange={(avatarId) => changeAnswers({ avatarId })}
+            />
           </>
         )}
-        {step === 'identity' && <IdentityPicker value={answers.identity ?? null} onChange={(identity) => changeAnswers({ identity })} />}
-        {step === 'goal' && <GoalPicker value={answers.goal ?? null} onChange={(goal) => changeAnswers({ goal })} />}
+        {step === 'identity' && (
+          <IdentityPicker
+            value={answers.identity ?? null}
+            onChange={(identity) => changeAnswers({ identity })}
+          />
+        )}
+        {step === 'goal' && (
+          <GoalPicker value={answers.goal ?? null} onChange={(goal) => changeAnswers({ goal })} />
+        )}
         {step === 'level' && (
           <Column fill gap="xl" align="center" justify="center">
             <Mascot pose="reading" size={200} />
-            <Badge icon="time-outline" label={t(isEnglish ? 'onboarding.levelTestFacts' : 'onboarding.selfAssessmentFacts')} />
+            <Badge
+              icon="time-outline"
+              label={t(isEnglish ? 'onboarding.levelTestFacts' : 'onboarding.selfAssessmentFacts')}
+            />
           </Column>
         )}
       </Screen>

@@ -34,13 +34,17 @@ export function RecipientForm({ services, onCodeSent }: Props): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function submitRecipient(): void {
-    const recipient = parseRecipient(typedTexts[channel], isPhoneCountry(regionCode) ? regionCode : undefined);
+    const recipient = parseRecipient(
+      typedTexts[channel],
+      isPhoneCountry(regionCode) ? regionCode : undefined,
+    );
     if (!recipient) return setErrorMessage(t(`signIn.${channel}Invalid`));
     requestCode.mutate(recipient.address, {
       onSuccess: () => onCodeSent(recipient.address),
       onError(error) {
         // The code that was sent a moment ago still works.
-        const hasValidCode = error instanceof ApiRefusal && error.errorCode === 'codeRequestedTooSoon';
+        const hasValidCode =
+          error instanceof ApiRefusal && error.errorCode === 'codeRequestedTooSoon';
         if (hasValidCode) onCodeSent(recipient.address);
         else setErrorMessage(describeError(error));
       },
@@ -76,8 +80,14 @@ export function RecipientForm({ services, onCodeSent }: Props): ReactElement {
         }}
         onSubmitEditing={submitRecipient}
       />
-      <Button label={t('signIn.sendCode')} isLoading={requestCode.isPending} onPress={submitRecipient} />
-      <Text variant="caption" color="muted" align="center">{t('signIn.hint')}</Text>
+      <Button
+        label={t('signIn.sendCode')}
+        isLoading={requestCode.isPending}
+        onPress={submitRecipient}
+      />
+      <Text variant="caption" color="muted" align="center">
+        {t('signIn.hint')}
+      </Text>
     </Column>
   );
 }

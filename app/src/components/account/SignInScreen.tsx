@@ -35,17 +35,31 @@ export function SignInScreen({ services, hasSessionExpired, onCodeSent }: Props)
           <Column gap="xl" justify="center" style={styles.main}>
             <Column gap="sm" align="center">
               <Mascot size={isShort ? 120 : 200} />
-              <Text role="heading" variant="display">Cuebird</Text>
-              <Text variant="row" weight="regular" color="muted" align="center">{t('signIn.tagline')}</Text>
+              <Text role="heading" variant="display">
+                Cuebird
+              </Text>
+              <Text variant="row" weight="regular" color="muted" align="center">
+                {t('signIn.tagline')}
+              </Text>
             </Column>
             {hasSessionExpired && <Notice message={t('signIn.expired')} />}
             <RecipientForm services={services} onCodeSent={onCodeSent} />
           </Column>
           <Row wrap justify="center" style={styles.consent}>
-            <Text variant="caption" color="muted">{t('signIn.consent')}</Text>
+            <Text variant="caption" color="muted">
+              {t('signIn.consent')}
+            </Text>
             {(['terms', 'privacy'] as const).map((document) => (
-              <Touchable key={document} role="link" label={t(`signIn.${document}`)} style={styles.link} onPress={() => navigation.navigate('Legal', { document })}>
-                <Text variant="caption" color="muted" style={styles.linkText}>{t(`signIn.${document}`)}</Text>
+              <Touchable
+                key={document}
+                role="link"
+                label={t(`signIn.${document}`)}
+                style={styles.link}
+                onPress={() => navigation.navigate('Legal', { document })}
+              >
+                <Text variant="caption" color="muted" style={styles.linkText}>
+                  {t(`signIn.${document}`)}
+                </Text>
               </Touchable>
             ))}
           </Row>
@@ -57,7 +71,13 @@ export function SignInScreen({ services, hasSessionExpired, onCodeSent }: Props)
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
-  content: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.xl,
+  },
   main: { flexGrow: 1, paddingVertical: SPACING.lg },
   consent: { columnGap: SPACING.sm },
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

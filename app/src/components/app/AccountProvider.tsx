@@ -4,7 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { AccountContext } from '@/hooks/useAccount';
 import type { Account } from '@/services/account';
 
-export function AccountProvider({ account, children }: { account: Account; children: ReactNode }): ReactElement {
+export function AccountProvider({
+  account,
+  children,
+}: {
+  account: Account;
+  children: ReactNode;
+}): ReactElement {
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>

@@ -18,7 +18,8 @@ export class ErrorBoundary extends Component<Props, State> {
   }
 
   override render(): ReactNode {
-    if (this.state.status === 'failed') return <RecoveryScreen onRecover={() => this.setState({ status: 'recovered' })} />;
+    if (this.state.status === 'failed')
+      return <RecoveryScreen onRecover={() => this.setState({ status: 'recovered' })} />;
     return this.props.children(this.state.status === 'recovered');
   }
 }

@@ -11,7 +11,12 @@ export function RecoveryScreen({ onRecover }: { onRecover(): void }): ReactEleme
   const { t } = useTranslation();
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState pose="puzzled" title={t('recovery.title')} message={t('recovery.message')} action={{ label: t('recovery.action'), onPress: onRecover }} />
+      <EmptyState
+        pose="puzzled"
+        title={t('recovery.title')}
+        message={t('recovery.message')}
+        action={{ label: t('recovery.action'), onPress: onRecover }}
+      />
     </SafeAreaView>
   );
 }

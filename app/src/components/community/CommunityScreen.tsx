@@ -5,5 +5,9 @@ import { Screen } from '@/components/ui/Screen';
 
 export function CommunityScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen headerKind="large" title={t('tabs.Community')}>{null}</Screen>;
+  return (
+    <Screen headerKind="large" title={t('tabs.Community')}>
+      {null}
+    </Screen>
+  );
 }

@@ -5,5 +5,9 @@ import { Screen } from '@/components/ui/Screen';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen headerKind="large" title={t('tabs.Home')}>{null}</Screen>;
+  return (
+    <Screen headerKind="large" title={t('tabs.Home')}>
+      {null}
+    </Screen>
+  );
 }

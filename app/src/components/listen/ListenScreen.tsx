@@ -5,5 +5,9 @@ import { Screen } from '@/components/ui/Screen';
 
 export function ListenScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen headerKind="large" title={t('tabs.Listen')}>{null}</Screen>;
+  return (
+    <Screen headerKind="large" title={t('tabs.Listen')}>
+      {null}
+    </Screen>
+  );
 }

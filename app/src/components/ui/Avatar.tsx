@@ -17,7 +17,18 @@ import sam from '../../../assets/avatars/sam.png';
 import { Column } from './Column';
 import { Icon } from './Icon';
 
-const AVATAR_IMAGES: Record<AvatarId, number> = { aya, ben, kai, leo, lin, mia, noor, otto, rosa, sam };
+const AVATAR_IMAGES: Record<AvatarId, number> = {
+  aya,
+  ben,
+  kai,
+  leo,
+  lin,
+  mia,
+  noor,
+  otto,
+  rosa,
+  sam,
+};
 
 interface Props {
   /** Null draws a neutral figure, as for a speaker in an uploaded video. */
@@ -29,8 +40,17 @@ export function Avatar({ avatarId, size = 40 }: Props): ReactElement {
   const { colors } = useTheme();
   const dimensions = { width: size, height: size, borderRadius: size / 2 };
   return (
-    <Column aria-hidden align="center" justify="center" style={[dimensions, { backgroundColor: colors.soft }]}>
-      {avatarId ? <Image source={AVATAR_IMAGES[avatarId]} alt="" style={dimensions} /> : <Icon name="person" color="accent" size={size / 2} />}
+    <Column
+      aria-hidden
+      align="center"
+      justify="center"
+      style={[dimensions, { backgroundColor: colors.soft }]}
+    >
+      {avatarId ? (
+        <Image source={AVATAR_IMAGES[avatarId]} alt="" style={dimensions} />
+      ) : (
+        <Icon name="person" color="accent" size={size / 2} />
+      )}
     </Column>
   );
 }

@@ -22,11 +22,17 @@ export function Badge({ label, icon, tint }: Props): ReactElement {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: soft }]}>
       {icon && <Icon name={icon} tint={tint} size={14} />}
-      <Text variant="caption" weight="semibold" numberOfLines={1} style={{ color: text }}>{label}</Text>
+      <Text variant="caption" weight="semibold" numberOfLines={1} style={{ color: text }}>
+        {label}
+      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACING.sm + 2, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  badge: {
+    paddingHorizontal: SPACING.sm + 2,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -13,7 +13,8 @@ interface ButtonColors {
   foreground: ColorName;
 }
 
-export type ButtonVariant = 'primary' | 'soft' | 'card' | 'plain' | 'quiet' | 'danger' | 'media' | 'onMedia';
+export type ButtonVariant =
+  'primary' | 'soft' | 'card' | 'plain' | 'quiet' | 'danger' | 'media' | 'onMedia';
 
 export const BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -40,7 +41,17 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', size = 'regular', icon, isDisabled, isLoading, fill, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isDisabled,
+  isLoading,
+  fill,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = BUTTON_COLORS[variant];
   const labelColor = isDisabled ? 'muted' : foreground;
@@ -51,17 +62,39 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
       onPress={() => onPress()}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, styles[size], { backgroundColor }, !background && styles.textOnly, fill && styles.fill, style]}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor },
+        !background && styles.textOnly,
+        fill && styles.fill,
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={labelColor} size={size === 'small' ? 17 : 20} />}
-      <Text variant={size === 'small' ? 'body' : 'row'} weight="semibold" color={labelColor} align="center">{label}</Text>
+      {icon && !isLoading && (
+        <Icon name={icon} color={labelColor} size={size === 'small' ? 17 : 20} />
+      )}
+      <Text
+        variant={size === 'small' ? 'body' : 'row'}
+        weight="semibold"
+        color={labelColor}
+        align="center"
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   regular: { minHeight: 52, borderRadius: RADIUS.card, paddingHorizontal: SPACING.md },
   small: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.pill, paddingHorizontal: SPACING.lg },
   textOnly: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },

@@ -15,17 +15,44 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 } & ({ onPress(): void; label: string } | { onPress?: undefined; label?: undefined });
 
-export function Card({ children, tint, gap = 'md', isSelected, style, onPress, label }: Props): ReactElement {
+export function Card({
+  children,
+  tint,
+  gap = 'md',
+  isSelected,
+  style,
+  onPress,
+  label,
+}: Props): ReactElement {
   const { colors, tints } = useTheme();
-  const cardStyle = [styles.card, { gap: SPACING[gap], backgroundColor: tint ? tints[tint].soft : colors.card }, style];
+  const cardStyle = [
+    styles.card,
+    { gap: SPACING[gap], backgroundColor: tint ? tints[tint].soft : colors.card },
+    style,
+  ];
   const outline = isSelected && <View style={[styles.outline, { borderColor: colors.primary }]} />;
-  if (!onPress) return <View style={cardStyle}>{children}{outline}</View>;
+  if (!onPress)
+    return (
+      <View style={cardStyle}>
+        {children}
+        {outline}
+      </View>
+    );
   return (
-    <Touchable label={label} onPress={() => onPress()} style={cardStyle}>{children}{outline}</Touchable>
+    <Touchable label={label} onPress={() => onPress()} style={cardStyle}>
+      {children}
+      {outline}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, borderRadius: RADIUS.card },
-  outline: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADIUS.card, pointerEvents: 'none' },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    pointerEvents: 'none',
+  },
 });

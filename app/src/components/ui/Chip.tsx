@@ -20,15 +20,39 @@ interface Props {
   isOnCard?: boolean;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', icon, badgeCount = 0, isOnCard }: Props): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  icon,
+  badgeCount = 0,
+  isOnCard,
+}: Props): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <Touchable role={role} aria-checked={isSelected} label={badgeCount > 0 ? `${label}, ${badgeCount}` : label} onPress={() => onPress()} style={styles.touchArea}>
-      <Row gap="xs" justify="center" style={[styles.chip, isOnCard && styles.onCard, isSelected && styles.selected]}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+      onPress={() => onPress()}
+      style={styles.touchArea}
+    >
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.chip, isOnCard && styles.onCard, isSelected && styles.selected]}
+      >
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="caption" weight="semibold" color={color}>{label}</Text>
-        {badgeCount > 0 && <Text variant="micro" color="onPrimary" align="center" style={styles.badge}>{badgeCount}</Text>}
+        <Text variant="caption" weight="semibold" color={color}>
+          {label}
+        </Text>
+        {badgeCount > 0 && (
+          <Text variant="micro" color="onPrimary" align="center" style={styles.badge}>
+            {badgeCount}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );
@@ -36,8 +60,20 @@ export function Chip({ label, isSelected, onPress, role = 'radio', icon, badgeCo
 
 const useStyles = createStylesHook(({ colors }) => ({
   touchArea: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  chip: { minHeight: 34, paddingHorizontal: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: colors.card },
+  chip: {
+    minHeight: 34,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.card,
+  },
   onCard: { backgroundColor: colors.inset },
   selected: { backgroundColor: colors.primary },
-  badge: { minWidth: 18, paddingHorizontal: SPACING.xs, paddingVertical: 1.5, borderRadius: 9, overflow: 'hidden', backgroundColor: colors.weak },
+  badge: {
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 1.5,
+    borderRadius: 9,
+    overflow: 'hidden',
+    backgroundColor: colors.weak,
+  },
 }));

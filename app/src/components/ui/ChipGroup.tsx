@@ -12,11 +12,30 @@ export interface ChoiceProps<Value> {
 }
 
 /** A single choice among chips in a row, which scrolls out to the edges of its padded parent. */
-export function ChipGroup<Value>({ options, value, onChange, isOnCard }: ChoiceProps<Value> & { isOnCard?: boolean }): ReactElement {
+export function ChipGroup<Value>({
+  options,
+  value,
+  onChange,
+  isOnCard,
+}: ChoiceProps<Value> & { isOnCard?: boolean }): ReactElement {
   return (
-    <ScrollView horizontal role="radiogroup" showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
       {options.map((option) => (
-        <Chip key={String(option.value)} label={option.label} badgeCount={option.badgeCount} isOnCard={isOnCard} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          badgeCount={option.badgeCount}
+          isOnCard={isOnCard}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </ScrollView>
   );

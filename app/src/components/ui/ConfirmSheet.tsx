@@ -17,12 +17,25 @@ interface Props {
   onClose(): void;
 }
 
-export function ConfirmSheet({ message, confirmLabel, cancelLabel, isDestructive = true, isLoading, onConfirm, ...sheetProps }: Props): ReactElement {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = true,
+  isLoading,
+  onConfirm,
+  ...sheetProps
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps}>
       <Text color="muted">{message}</Text>
-      <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
       <Button label={cancelLabel ?? t('cancel')} variant="soft" onPress={sheetProps.onClose} />
     </Sheet>
   );

@@ -22,8 +22,14 @@ export function EmptyState({ title, message, pose, action }: Props): ReactElemen
   return (
     <Column gap="md" align="center" justify="center" style={styles.container}>
       <Mascot pose={pose} size={isShort ? 112 : 150} />
-      <Text role="heading" variant="section" align="center">{title}</Text>
-      {message ? <Text color="muted" align="center" style={styles.message}>{message}</Text> : null}
+      <Text role="heading" variant="section" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
       {action && <Button style={styles.action} {...action} />}
     </Column>
   );

@@ -19,7 +19,9 @@ export function Grid({ columnCount, gap = 'md', children }: Props): ReactElement
       {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
         <Row key={rowIndex} gap={gap} align="stretch">
           {range(columnCount).map((columnIndex) => (
-            <Column key={columnIndex} fill>{cells[columnIndex]}</Column>
+            <Column key={columnIndex} fill>
+              {cells[columnIndex]}
+            </Column>
           ))}
         </Row>
       ))}

@@ -15,5 +15,7 @@ interface Props {
 
 export function Icon({ name, size = 20, color = 'text', tint }: Props): ReactElement {
   const { colors, tints } = useTheme();
-  return <Ionicons name={name} size={size} color={tint ? tints[tint].text : colors[color]} aria-hidden />;
+  return (
+    <Ionicons name={name} size={size} color={tint ? tints[tint].text : colors[color]} aria-hidden />
+  );
 }

@@ -20,7 +20,15 @@ interface Props {
   isDisabled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, variant, color, size = MIN_TOUCH_SIZE, isDisabled }: Props): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  variant,
+  color,
+  size = MIN_TOUCH_SIZE,
+  isDisabled,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const variantColors = variant && BUTTON_COLORS[variant];
   const backgroundColor = variantColors?.background && colors[variantColors.background];
@@ -30,9 +38,17 @@ export function IconButton({ label, icon, onPress, variant, color, size = MIN_TO
       onPress={() => onPress()}
       disabled={isDisabled}
       hitSlop={Math.max(0, (MIN_TOUCH_SIZE - size) / 2)}
-      style={[styles.button, { width: size, height: size, backgroundColor }, isDisabled && styles.disabled]}
+      style={[
+        styles.button,
+        { width: size, height: size, backgroundColor },
+        isDisabled && styles.disabled,
+      ]}
     >
-      <Icon name={icon} size={Math.round(size * (backgroundColor ? 0.46 : 0.55))} color={color ?? variantColors?.foreground} />
+      <Icon
+        name={icon}
+        size={Math.round(size * (backgroundColor ? 0.46 : 0.55))}
+        color={color ?? variantColors?.foreground}
+      />
     </Touchable>
   );
 }

@@ -15,7 +15,16 @@ interface Props {
 export function IconTile({ icon, tint = 'primary', size = 38 }: Props): ReactElement {
   const { tints } = useTheme();
   return (
-    <Column align="center" justify="center" style={{ width: size, height: size, borderRadius: size * 0.28, backgroundColor: tints[tint].soft }}>
+    <Column
+      align="center"
+      justify="center"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * 0.28,
+        backgroundColor: tints[tint].soft,
+      }}
+    >
       <Icon name={icon} tint={tint} size={Math.round(size * 0.54)} />
     </Column>
   );

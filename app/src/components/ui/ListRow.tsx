@@ -25,16 +25,36 @@ export interface ListRowProps {
   onPress?(): void;
 }
 
-export function ListRow({ title, subtitle, titleColor, icon, tint, leading, value, trailing, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  icon,
+  tint,
+  leading,
+  value,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
   const content = (
     <Row gap="md" style={styles.content}>
       {icon && <IconTile icon={icon} tint={tint} />}
       {leading}
       <Column fill>
-        <Text variant="row" color={titleColor} numberOfLines={2}>{title}</Text>
-        {subtitle ? <Text variant="caption" color="muted">{subtitle}</Text> : null}
+        <Text variant="row" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
-      {value ? <Text color="muted" align="right" style={styles.value}>{value}</Text> : null}
+      {value ? (
+        <Text color="muted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {onPress && !trailing && <Icon name="chevron-forward" color="muted" size={18} />}
     </Row>
   );
@@ -42,8 +62,15 @@ export function ListRow({ title, subtitle, titleColor, icon, tint, leading, valu
     <Row gap="sm">
       <Column fill>
         {onPress ? (
-          <Touchable label={[title, subtitle, value].filter(Boolean).join(', ')} onPress={() => onPress()}>{content}</Touchable>
-        ) : content}
+          <Touchable
+            label={[title, subtitle, value].filter(Boolean).join(', ')}
+            onPress={() => onPress()}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          content
+        )}
       </Column>
       {trailing}
     </Row>

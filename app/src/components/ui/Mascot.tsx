@@ -22,8 +22,18 @@ interface Props {
 export function Mascot({ pose = 'speaking', size = 150 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Column aria-hidden align="center" justify="center" style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: colors.soft }}>
-      <Image source={POSE_IMAGES[pose]} alt="" style={{ width: size * 0.8, height: size * 0.8 }} contentFit="contain" />
+    <Column
+      aria-hidden
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: colors.soft }}
+    >
+      <Image
+        source={POSE_IMAGES[pose]}
+        alt=""
+        style={{ width: size * 0.8, height: size * 0.8 }}
+        contentFit="contain"
+      />
     </Column>
   );
 }

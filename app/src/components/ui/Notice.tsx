@@ -19,13 +19,23 @@ interface Props {
 }
 
 /** A tinted message inside a screen: a hint, a warning or an error. */
-export function Notice({ message, title, tint = 'primary', icon = 'information-circle', action }: Props): ReactElement {
+export function Notice({
+  message,
+  title,
+  tint = 'primary',
+  icon = 'information-circle',
+  action,
+}: Props): ReactElement {
   const { tints } = useTheme();
   return (
     <Row gap="md" aria-live="polite" style={[styles.notice, { backgroundColor: tints[tint].soft }]}>
       <Icon name={icon} tint={tint} size={22} />
       <Column fill>
-        {title ? <Text variant="caption" weight="bold">{title}</Text> : null}
+        {title ? (
+          <Text variant="caption" weight="bold">
+            {title}
+          </Text>
+        ) : null}
         <Text variant="caption">{message}</Text>
       </Column>
       {action && <Button variant="card" size="small" {...action} />}

@@ -22,17 +22,38 @@ interface Props {
   onPress(): void;
 }
 
-export function OptionCard({ role = 'radio', isSelected, onPress, ...rowProps }: Props): ReactElement {
+export function OptionCard({
+  role = 'radio',
+  isSelected,
+  onPress,
+  ...rowProps
+}: Props): ReactElement {
   const styles = useStyles();
   const markIcon = MARK_ICONS[role][isSelected ? 'selected' : 'unselected'];
   return (
-    <Touchable role={role} aria-checked={isSelected} label={rowProps.title} accessibilityHint={rowProps.subtitle} onPress={() => onPress()} style={[styles.card, isSelected && styles.selected]}>
-      <ListRow {...rowProps} trailing={<Icon name={markIcon} size={24} color={isSelected ? 'primary' : 'faint'} />} />
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      onPress={() => onPress()}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={<Icon name={markIcon} size={24} color={isSelected ? 'primary' : 'faint'} />}
+      />
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { paddingHorizontal: SPACING.md, borderWidth: 2, borderRadius: RADIUS.card, borderColor: colors.card, backgroundColor: colors.card },
+  card: {
+    paddingHorizontal: SPACING.md,
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
   selected: { borderColor: colors.primary },
 }));

@@ -11,11 +11,20 @@ interface Props<Value> {
 }
 
 /** A single choice among cards in a column. */
-export function OptionList<Value extends string>({ options, value: selectedValue, onChange }: Props<Value>): ReactElement {
+export function OptionList<Value extends string>({
+  options,
+  value: selectedValue,
+  onChange,
+}: Props<Value>): ReactElement {
   return (
     <Column role="radiogroup" gap="sm">
       {options.map(({ value, ...option }) => (
-        <OptionCard key={value} {...option} isSelected={value === selectedValue} onPress={() => onChange(value)} />
+        <OptionCard
+          key={value}
+          {...option}
+          isSelected={value === selectedValue}
+          onPress={() => onChange(value)}
+        />
       ))}
     </Column>
   );

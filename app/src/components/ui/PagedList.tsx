@@ -25,7 +25,15 @@ interface Props<Item> {
 }
 
 /** A list that loads pages as it scrolls, with its loading, empty and error states. */
-export function PagedList<Item>({ query, getKey, renderItem, emptyState, header, skeleton, columnCount = 1 }: Props<Item>): ReactElement {
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  header,
+  skeleton,
+  columnCount = 1,
+}: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh(query.refetch);
 
@@ -42,13 +50,21 @@ export function PagedList<Item>({ query, getKey, renderItem, emptyState, header,
       ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
       ListEmptyComponent={
         <View style={styles.cell}>
-          <QueryView query={query} skeleton={skeleton}>{() => emptyState}</QueryView>
+          <QueryView query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryView>
         </View>
       }
       ListFooterComponent={
         <View style={styles.cell}>
           {query.isFetchingNextPage && <Skeleton height={72} />}
-          {query.isFetchNextPageError && <Notice tint="weak" message={describeError(query.error)} action={{ label: t('retry'), onPress: loadNextPage }} />}
+          {query.isFetchNextPageError && (
+            <Notice
+              tint="weak"
+              message={describeError(query.error)}
+              action={{ label: t('retry'), onPress: loadNextPage }}
+            />
+          )}
         </View>
       }
       onEndReached={loadNextPage}

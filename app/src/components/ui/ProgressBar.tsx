@@ -14,13 +14,28 @@ interface Props {
   height?: number;
 }
 
-export function ProgressBar({ label, progress, tint = 'primary', height = 8 }: Props): ReactElement {
+export function ProgressBar({
+  label,
+  progress,
+  tint = 'primary',
+  height = 8,
+}: Props): ReactElement {
   const { colors, tints } = useTheme();
   const percent = clamp(progress, 0, 1) * 100;
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }), [percent]);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={Math.round(percent)} style={[styles.bar, { height, backgroundColor: colors.border }]}>
-      <Animated.View style={[styles.bar, { height, backgroundColor: tints[tint].solid }, fillStyle]} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      style={[styles.bar, { height, backgroundColor: colors.border }]}
+    >
+      <Animated.View
+        style={[styles.bar, { height, backgroundColor: tints[tint].solid }, fillStyle]}
+      />
     </View>
   );
 }

@@ -10,7 +10,11 @@ interface Props<Data> {
 }
 
 /** Shows a query's data, even when it is stale, and otherwise its error or loading state. */
-export function QueryView<Data>({ query, skeleton = <SkeletonList />, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  children,
+}: Props<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 }

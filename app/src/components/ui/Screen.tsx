@@ -21,7 +21,15 @@ interface Props extends ScreenHeaderProps {
 }
 
 /** A header, content and an optional footer, clear of the safe areas and the keyboard. */
-export function Screen({ children, footer, isScrollable = true, contentWidth = 'regular', onRefresh, scrollRef, ...headerProps }: Props): ReactElement {
+export function Screen({
+  children,
+  footer,
+  isScrollable = true,
+  contentWidth = 'regular',
+  onRefresh,
+  scrollRef,
+  ...headerProps
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -31,16 +39,33 @@ export function Screen({ children, footer, isScrollable = true, contentWidth = '
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[contentWidth] }];
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <View style={column}>
         <ScreenHeader {...headerProps} />
       </View>
       {isScrollable ? (
-        <ScrollView ref={scrollRef} refreshControl={refreshControl} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.scrollContent, { paddingBottom: contentInset + SPACING.lg }]}>
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            column,
+            styles.scrollContent,
+            { paddingBottom: contentInset + SPACING.lg },
+          ]}
+        >
           {children}
         </ScrollView>
       ) : (
-        <View style={[column, styles.fixedContent, { paddingBottom: contentInset }]}>{children}</View>
+        <View style={[column, styles.fixedContent, { paddingBottom: contentInset }]}>
+          {children}
+        </View>
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
@@ -56,6 +81,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   fixedContent: { flex: 1 },
-  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footer: {
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

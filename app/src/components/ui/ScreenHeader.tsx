@@ -24,7 +24,14 @@ export interface ScreenHeaderProps {
   onLeave?(): void;
 }
 
-export function ScreenHeader({ title, headerKind = 'back', eyebrow, headerCenter, headerRight, onLeave }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  headerKind = 'back',
+  eyebrow,
+  headerCenter,
+  headerRight,
+  onLeave,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isInDetailPane = use(DetailPaneContext);
@@ -33,8 +40,16 @@ export function ScreenHeader({ title, headerKind = 'back', eyebrow, headerCenter
     return (
       <Row gap="sm" style={styles.largeHeader}>
         <Column fill>
-          {eyebrow ? <Text variant="label" color="accent" numberOfLines={1}>{eyebrow}</Text> : null}
-          {title ? <Text role="heading" variant="title" numberOfLines={1}>{title}</Text> : null}
+          {eyebrow ? (
+            <Text variant="label" color="accent" numberOfLines={1}>
+              {eyebrow}
+            </Text>
+          ) : null}
+          {title ? (
+            <Text role="heading" variant="title" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : null}
         </Column>
         {headerRight}
       </Row>
@@ -44,11 +59,21 @@ export function ScreenHeader({ title, headerKind = 'back', eyebrow, headerCenter
   return (
     <Row gap="xs" style={styles.header}>
       <Row style={sideStyle}>
-        <IconButton label={t(headerKind)} icon={headerKind === 'back' ? 'chevron-back' : 'close'} onPress={onLeave ?? navigation.goBack} />
+        <IconButton
+          label={t(headerKind)}
+          icon={headerKind === 'back' ? 'chevron-back' : 'close'}
+          onPress={onLeave ?? navigation.goBack}
+        />
       </Row>
       {headerCenter ? <Column fill>{headerCenter}</Column> : null}
-      {title && !headerCenter ? <Text role="heading" variant="row" numberOfLines={1} style={styles.title}>{title}</Text> : null}
-      <Row gap="xs" justify="flex-end" style={sideStyle}>{headerRight}</Row>
+      {title && !headerCenter ? (
+        <Text role="heading" variant="row" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
+      <Row gap="xs" justify="flex-end" style={sideStyle}>
+        {headerRight}
+      </Row>
     </Row>
   );
 }

@@ -28,7 +28,16 @@ export function SearchField({ label, value, onChangeText, autoFocus }: Props): R
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_SEARCH_LENGTH}
-      trailing={value !== '' && <IconButton label={t('clear')} icon="close-circle" color="muted" onPress={() => onChangeText('')} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            label={t('clear')}
+            icon="close-circle"
+            color="muted"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
     />
   );
 }

@@ -17,10 +17,18 @@ export function SectionHeader({ title, onSeeAll }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="md" justify="space-between" style={styles.header}>
-      <Text role="heading" variant="section">{title}</Text>
+      <Text role="heading" variant="section">
+        {title}
+      </Text>
       {onSeeAll && (
-        <Touchable label={`${t('seeAll')}: ${title}`} onPress={() => onSeeAll()} style={styles.link}>
-          <Text weight="semibold" color="primary">{t('seeAll')}</Text>
+        <Touchable
+          label={`${t('seeAll')}: ${title}`}
+          onPress={() => onSeeAll()}
+          style={styles.link}
+        >
+          <Text weight="semibold" color="primary">
+            {t('seeAll')}
+          </Text>
         </Touchable>
       )}
     </Row>

@@ -37,18 +37,46 @@ function VisibleSheet({ onClose, title, children }: SheetProps): ReactElement {
 
   // iOS cannot present anything while a modal animates out, so the modal itself is not animated.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="none" supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']} aria-label={title ?? t('sheet')} onShow={() => offsetY.set(withTiming(0))} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title ?? t('sheet')}
+      onShow={() => offsetY.set(withTiming(0))}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}>
-          <Pressable role="button" aria-label={t('dismiss')} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('dismiss')}
+            style={StyleSheet.absoluteFill}
+            onPress={() => onClose()}
+          />
           <Animated.View style={[styles.sheet, slideStyle]} onAccessibilityEscape={onClose}>
             <GestureDetector gesture={dragGesture}>
               <View style={styles.handleArea}>
                 <View style={styles.handle} />
               </View>
             </GestureDetector>
-            <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-              {title ? <Text role="heading" variant="section">{title}</Text> : null}
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+              ]}
+            >
+              {title ? (
+                <Text role="heading" variant="section">
+                  {title}
+                </Text>
+              ) : null}
               {children}
             </ScrollView>
           </Animated.View>
@@ -65,8 +93,20 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.backdrop },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: CONTENT_WIDTHS.narrow, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.card },
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.backdrop,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: CONTENT_WIDTHS.narrow,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
   handleArea: { alignItems: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.lg },
   handle: { width: 48, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.faint },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

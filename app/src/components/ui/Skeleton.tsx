@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/theme/theme';
 import { RADIUS } from '@/theme/tokens';
 
-const PULSE: CSSAnimationProperties = {
+const PULSE = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
-  animationDuration: 800,
+  animationDuration: '800ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 type Props = Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius'>;
 
@@ -18,5 +18,10 @@ type Props = Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius'
 export function Skeleton({ borderRadius = RADIUS.card, ...size }: Props): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  return <Animated.View testID="skeleton" style={[size, { borderRadius, backgroundColor: colors.border }, !isMotionReduced && PULSE]} />;
+  return (
+    <Animated.View
+      testID="skeleton"
+      style={[size, { borderRadius, backgroundColor: colors.border }, !isMotionReduced && PULSE]}
+    />
+  );
 }

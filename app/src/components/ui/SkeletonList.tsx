@@ -11,7 +11,9 @@ export function SkeletonList({ heights = ROW_HEIGHTS }: { heights?: number[] }):
   const { t } = useTranslation();
   return (
     <Column gap="md" accessible role="progressbar" aria-label={t('loading')}>
-      {heights.map((height, index) => <Skeleton key={index} height={height} />)}
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} />
+      ))}
     </Column>
   );
 }

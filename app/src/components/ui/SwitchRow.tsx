@@ -16,7 +16,16 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: Props): ReactElement 
   return (
     <ListRow
       {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={isOn} onValueChange={onChange} trackColor={{ true: colors.primary, false: colors.faint }} style={{ alignSelf: 'center' }} {...thumbColors} />}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ true: colors.primary, false: colors.faint }}
+          style={{ alignSelf: 'center' }}
+          {...thumbColors}
+        />
+      }
     />
   );
 }

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useTheme, type ColorName } from '@/theme/theme';
 import { FONTS, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/theme/tokens';
@@ -13,12 +18,27 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', weight, align, isTabular, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, weight && { fontFamily: FONTS[weight] }, isTabular && styles.tabular, style]}
+      style={[
+        styles.text,
+        TEXT_VARIANTS[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONTS[weight] },
+        isTabular && styles.tabular,
+        style,
+      ]}
       {...props}
     />
   );

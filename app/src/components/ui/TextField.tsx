@@ -20,14 +20,31 @@ interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, isLabelHidden, icon, hint, error, trailing, onFocus, onBlur, ...inputProps }: Props): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden,
+  icon,
+  hint,
+  error,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: Props): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
-      {!isLabelHidden && <Text variant="caption" weight="semibold" color="muted">{label}</Text>}
-      <Row gap="sm" style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      {!isLabelHidden && (
+        <Text variant="caption" weight="semibold" color="muted">
+          {label}
+        </Text>
+      )}
+      <Row
+        gap="sm"
+        style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+      >
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
@@ -48,15 +65,38 @@ export function TextField({ label, isLabelHidden, icon, hint, error, trailing, o
         />
         {trailing}
       </Row>
-      {error ? <Text role="alert" variant="caption" color="weak">{error}</Text> : null}
-      {hint && !error ? <Text variant="caption" color="muted">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" variant="caption" color="weak">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { paddingLeft: SPACING.md, borderWidth: 2, borderRadius: RADIUS.card, borderColor: colors.border, backgroundColor: colors.card },
+  field: {
+    paddingLeft: SPACING.md,
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.weak },
-  input: { flex: 1, minWidth: 0, minHeight: 48, paddingVertical: SPACING.md, paddingRight: SPACING.md, fontFamily: FONTS.regular, fontSize: 17, color: colors.text },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingVertical: SPACING.md,
+    paddingRight: SPACING.md,
+    fontFamily: FONTS.regular,
+    fontSize: 17,
+    color: colors.text,
+  },
 }));

@@ -30,7 +30,9 @@ export function ToastHost(): ReactElement | null {
   return (
     <View style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
       <Row role="status" gap="lg" style={styles.toast}>
-        <Text color="page" weight="medium" style={styles.message}>{message}</Text>
+        <Text color="page" weight="medium" style={styles.message}>
+          {message}
+        </Text>
         {action && (
           <Touchable
             label={action.label}
@@ -40,7 +42,9 @@ export function ToastHost(): ReactElement | null {
               action.onPress();
             }}
           >
-            <Text color="soft" weight="bold">{action.label}</Text>
+            <Text color="soft" weight="bold">
+              {action.label}
+            </Text>
           </Touchable>
         )}
       </Row>
@@ -49,8 +53,25 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: { maxWidth: CONTENT_WIDTHS.narrow, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.text, pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: CONTENT_WIDTHS.narrow,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
   message: { paddingVertical: SPACING.md },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader announces. */
@@ -8,8 +14,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: it has a role and a label, and shows that it is pressed. */
-export function Touchable({ label, role = 'button', style, ...props }: TouchableProps): ReactElement {
-  return <Pressable role={role} aria-label={label} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });

@@ -1,22 +1,40 @@
 export const account = {
   signIn: {
-    tagline: { en: 'Speak a language by\nstepping into the scene.', zh: '走进场景，\n开口说一门新语言。' },
+    tagline: {
+      en: 'Speak a language by\nstepping into the scene.',
+      zh: '走进场景，\n开口说一门新语言。',
+    },
     email: { en: 'E-mail', zh: '邮箱' },
     phone: { en: 'Phone', zh: '手机号' },
     emailLabel: { en: 'E-mail address', zh: '邮箱地址' },
     phoneLabel: { en: 'Mobile number', zh: '手机号码' },
-    emailInvalid: { en: 'Enter an e-mail address, like mia@example.com.', zh: '请输入邮箱地址，例如 mia@example.com。' },
-    phoneInvalid: { en: 'Enter a mobile number with its country code, like +44 7400 123456.', zh: '请输入带国家区号的手机号，例如 +86 138 0013 8000。' },
+    emailInvalid: {
+      en: 'Enter an e-mail address, like mia@example.com.',
+      zh: '请输入邮箱地址，例如 mia@example.com。',
+    },
+    phoneInvalid: {
+      en: 'Enter a mobile number with its country code, like +44 7400 123456.',
+      zh: '请输入带国家区号的手机号，例如 +86 138 0013 8000。',
+    },
     sendCode: { en: 'Send me a code', zh: '获取验证码' },
-    hint: { en: 'We send a six-digit code. No password needed.', zh: '我们会发送六位验证码，无需密码。' },
-    expired: { en: 'Please sign in again. Anything unsent is safe and will be sent then.', zh: '请重新登录。未同步的内容都还在，登录后会自动同步。' },
+    hint: {
+      en: 'We send a six-digit code. No password needed.',
+      zh: '我们会发送六位验证码，无需密码。',
+    },
+    expired: {
+      en: 'Please sign in again. Anything unsent is safe and will be sent then.',
+      zh: '请重新登录。未同步的内容都还在，登录后会自动同步。',
+    },
     consent: { en: 'By continuing you accept our', zh: '继续即表示你同意' },
     terms: { en: 'Terms', zh: '用户协议' },
     privacy: { en: 'Privacy Policy', zh: '隐私政策' },
   },
   code: {
     title: { en: 'Enter your code', zh: '输入验证码' },
-    sentTo: { en: 'We sent six digits to {{recipient}}. They work for 10 minutes.', zh: '六位验证码已发送至 {{recipient}}，10 分钟内有效。' },
+    sentTo: {
+      en: 'We sent six digits to {{recipient}}. They work for 10 minutes.',
+      zh: '六位验证码已发送至 {{recipient}}，10 分钟内有效。',
+    },
     label: { en: 'Verification code', zh: '验证码' },
     submit: { en: 'Sign in', zh: '登录' },
     resend: { en: 'Send a new code', zh: '重新发送' },
@@ -31,7 +49,10 @@ export const account = {
     },
     name: {
       title: { en: 'What should we\ncall you?', zh: '怎么\n称呼你？' },
-      subtitle: { en: 'Other learners see only this name and face.', zh: '其他学习者只会看到这个昵称和头像。' },
+      subtitle: {
+        en: 'Other learners see only this name and face.',
+        zh: '其他学习者只会看到这个昵称和头像。',
+      },
     },
     identity: {
       title: { en: 'Where are you\nin life?', zh: '你现在处于\n哪个阶段？' },
@@ -43,10 +64,16 @@ export const account = {
     },
     level: {
       title: { en: "Let's find\nyour level", zh: '看看你的\n当前水平' },
-      subtitle: { en: 'So that your first scenes fit. You can also do this later, from Me.', zh: '这样推荐的片段会更合适。也可以之后在「我的」里完成。' },
+      subtitle: {
+        en: 'So that your first scenes fit. You can also do this later, from Me.',
+        zh: '这样推荐的片段会更合适。也可以之后在「我的」里完成。',
+      },
     },
     levelTestFacts: { en: '12 questions · about 5 minutes', zh: '12 道题 · 约 5 分钟' },
-    selfAssessmentFacts: { en: 'Pick what you can do · under a minute', zh: '选出你能做到的 · 不到 1 分钟' },
+    selfAssessmentFacts: {
+      en: 'Pick what you can do · under a minute',
+      zh: '选出你能做到的 · 不到 1 分钟',
+    },
     takeLevelTest: { en: 'Take the Level Test', zh: '开始水平测试' },
     chooseLevel: { en: 'Choose my level', zh: '选择我的水平' },
     skip: { en: 'Skip for now', zh: '暂时跳过' },

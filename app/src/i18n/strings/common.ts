@@ -18,13 +18,19 @@ export const common = {
   undo: { en: 'Undo', zh: '撤销' },
   errorTitle: { en: "That didn't load", zh: '加载失败' },
   offlineTitle: { en: "You're offline", zh: '当前处于离线状态' },
-  offlineMessage: { en: "Cuebird can't be reached. Check your connection and try again.", zh: '无法连接 Cuebird，请检查网络后重试。' },
+  offlineMessage: {
+    en: "Cuebird can't be reached. Check your connection and try again.",
+    zh: '无法连接 Cuebird，请检查网络后重试。',
+  },
   unknownError: { en: 'Something went wrong. Please try again.', zh: '出了点问题，请重试。' },
   videoFailed: { en: "This video couldn't be loaded.", zh: '视频加载失败。' },
   audioFailed: { en: "This recording couldn't be played.", zh: '录音无法播放。' },
   recovery: {
     title: { en: 'Cuebird lost its place', zh: 'Cuebird 出了点状况' },
-    message: { en: 'This screen stopped working. Your recordings and progress are safe.', zh: '这个页面出错了。你的录音和学习进度都还在。' },
+    message: {
+      en: 'This screen stopped working. Your recordings and progress are safe.',
+      zh: '这个页面出错了。你的录音和学习进度都还在。',
+    },
     action: { en: 'Back to Home', zh: '回到首页' },
   },
   tabs: {

@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type CommunityParams = {
-PublicWork: { workId: string };
+  PublicWork: { workId: string };
 };
 
 export const communityScreens: ScreenDefinitions<CommunityParams> = {};

@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type ListenParams = {
-Player: { episodeId: string };
+  Player: { episodeId: string };
 };
 
 export const listenScreens: ScreenDefinitions<ListenParams> = {};

@@ -1,9 +1,9 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type MeParams = {
-Paywall: { clipId?: string } | undefined;
-Settings: undefined;
-Legal: { document: 'terms' | 'privacy' };
+  Paywall: { clipId?: string } | undefined;
+  Settings: undefined;
+  Legal: { document: 'terms' | 'privacy' };
 };
 
 export const meScreens: ScreenDefinitions<MeParams> = {};

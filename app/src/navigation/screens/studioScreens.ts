@@ -1,11 +1,11 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type StudioParams = {
-/** Resumes workId if given, else the learner's draft of this clip and role, else starts a work. */
-Studio: { clipId: string; speaker?: string; workId?: string; lineIndex?: number };
-Report: { workId: string };
-MyWorks: undefined;
-UnsentChanges: undefined;
+  /** Resumes workId if given, else the learner's draft of this clip and role, else starts a work. */
+  Studio: { clipId: string; speaker?: string; workId?: string; lineIndex?: number };
+  Report: { workId: string };
+  MyWorks: undefined;
+  UnsentChanges: undefined;
 };
 
 export const studioScreens: ScreenDefinitions<StudioParams> = {};

@@ -1,8 +1,8 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type StudyPlanParams = {
-StudyPlan: undefined;
-ReportCenter: undefined;
+  StudyPlan: undefined;
+  ReportCenter: undefined;
 };
 
 export const studyPlanScreens: ScreenDefinitions<StudyPlanParams> = {};

@@ -1,8 +1,8 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type UploadParams = {
-CreationCenter: undefined;
-Moderation: undefined;
+  CreationCenter: undefined;
+  Moderation: undefined;
 };
 
 export const uploadScreens: ScreenDefinitions<UploadParams> = {};

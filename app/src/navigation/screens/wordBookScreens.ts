@@ -1,11 +1,11 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type WordBookParams = {
-WordBookShelf: undefined;
-WordBook: { bookId: string };
-WordSearch: undefined;
-Notebook: undefined;
-TestBuilder: undefined;
+  WordBookShelf: undefined;
+  WordBook: { bookId: string };
+  WordSearch: undefined;
+  Notebook: undefined;
+  TestBuilder: undefined;
 };
 
 export const wordBookScreens: ScreenDefinitions<WordBookParams> = {};

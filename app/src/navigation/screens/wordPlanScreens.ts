@@ -1,8 +1,8 @@
 import type { ScreenDefinitions } from '../routes';
 
 export type WordPlanParams = {
-WordPlanSetup: { bookId?: string } | undefined;
-Cards: { source?: 'plan' | 'notebook' } | undefined;
+  WordPlanSetup: { bookId?: string } | undefined;
+  Cards: { source?: 'plan' | 'notebook' } | undefined;
 };
 
 export const wordPlanScreens: ScreenDefinitions<WordPlanParams> = {};

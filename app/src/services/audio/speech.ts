@@ -15,12 +15,16 @@ const EFFECT_VOICE_PATTERN = /com\.apple\.(speech\.synthesis|eloquence)/;
 
 /** Resolves to null when the device has no voice for lang. */
 export async function findVoice(lang: LearningLanguage): Promise<Speech.Voice | null> {
-  const voices = (await Speech.getAvailableVoicesAsync()).filter((voice) => !EFFECT_VOICE_PATTERN.test(voice.identifier));
+  const voices = (await Speech.getAvailableVoicesAsync()).filter(
+    (voice) => !EFFECT_VOICE_PATTERN.test(voice.identifier),
+  );
   const candidates = VOICE_LANGUAGES[lang].flatMap((prefix) =>
     voices.filter((voice) => voice.language.toLowerCase().replace('_', '-').startsWith(prefix)),
   );
   // Android marks a voice that needs a connection with this suffix.
-  return candidates.find((voice) => !voice.identifier.endsWith('-network')) ?? candidates[0] ?? null;
+  return (
+    candidates.find((voice) => !voice.identifier.endsWith('-network')) ?? candidates[0] ?? null
+  );
 }
 
 export function stopSpeaking(): void {
@@ -33,6 +37,13 @@ export async function speakText(text: string, voice: Speech.Voice, rate: number)
   await Speech.stop();
   return new Promise((resolve) => {
     // Android ignores the region of `language`, so the voice is named.
-    Speech.speak(text, { voice: voice.identifier, language: voice.language, rate, onDone: resolve, onStopped: resolve, onError: () => resolve() });
+    Speech.speak(text, {
+      voice: voice.identifier,
+      language: voice.language,
+      rate,
+      onDone: resolve,
+      onStopped: resolve,
+      onError: () => resolve(),
+    });
   });
 }

@@ -24,7 +24,11 @@ export interface OutboxState {
 }
 
 function isPermanentRefusal(error: unknown): error is ApiRefusal {
-  return error instanceof ApiRefusal && error.statusCode < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.statusCode);
+  return (
+    error instanceof ApiRefusal &&
+    error.statusCode < 500 &&
+    !RETRYABLE_CLIENT_STATUSES.includes(error.statusCode)
+  );
 }
 
 /** Stores each change on the device first, and delivers it to the server when possible. */
@@ -111,14 +115,18 @@ export class Outbox {
     if (!events.some(({ id }) => id === event.id)) return;
     const changedEvent = { ...event, refusalCode };
     writeEvent(this.accountId, this.getEventType(event), changedEvent).catch(reportStorageError);
-    this.store.setState({ events: events.map((other) => (other.id === event.id ? changedEvent : other)) });
+    this.store.setState({
+      events: events.map((other) => (other.id === event.id ? changedEvent : other)),
+    });
   }
 
   private sendReadyBatches(): void {
     const { account } = this;
     if (!account) return;
     const idsInFlight = new Set([...this.batchesInFlight.values()].flat().map((event) => event.id));
-    const readyBatches = selectBatches(this.store.getState().events, (event) => this.getEventType(event))
+    const readyBatches = selectBatches(this.store.getState().events, (event) =>
+      this.getEventType(event),
+    )
       .filter(([{ id }]) => !idsInFlight.has(id) && !this.retryTimers.has(id))
       .slice(0, MAX_CONCURRENT_BATCHES - this.batchesInFlight.size);
 
@@ -163,6 +171,12 @@ export class Outbox {
 }
 
 /** Returns the events of one type that still wait for delivery, oldest first. */
-export function selectPendingEvents<Payload>(state: OutboxState, eventType: EventType<Payload>): OutboxEvent<Payload>[] {
-  return state.events.filter((event): event is OutboxEvent<Payload> => event.kind === eventType.kind && event.refusalCode === null);
+export function selectPendingEvents<Payload>(
+  state: OutboxState,
+  eventType: EventType<Payload>,
+): OutboxEvent<Payload>[] {
+  return state.events.filter(
+    (event): event is OutboxEvent<Payload> =>
+      event.kind === eventType.kind && event.refusalCode === null,
+  );
 }

@@ -3,7 +3,12 @@ import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { getAccountPrefix } from '@/storage/accountStores';
-import { parseStoredValue, readStoredTexts, writeStoredValue, type StoredFormat } from '@/storage/storedValues';
+import {
+  parseStoredValue,
+  readStoredTexts,
+  writeStoredValue,
+  type StoredFormat,
+} from '@/storage/storedValues';
 
 import type { EventType, OutboxEvent } from './outboxEvent';
 
@@ -33,7 +38,10 @@ function getEventFormat({ schema, migrations = [] }: EventType): StoredFormat<Ou
 }
 
 /** Reads the stored events in the order of their creation. Unreadable ones stay in storage. */
-export async function readEvents(accountId: string, eventTypes: EventType[]): Promise<OutboxEvent[]> {
+export async function readEvents(
+  accountId: string,
+  eventTypes: EventType[],
+): Promise<OutboxEvent[]> {
   const storedTexts = [...(await readStoredTexts(getKeyPrefix(accountId)))];
   const events = eventTypes.flatMap((eventType) => {
     const format = getEventFormat(eventType);
@@ -44,10 +52,16 @@ export async function readEvents(accountId: string, eventTypes: EventType[]): Pr
   return sortBy(events, ['sequenceNumber']);
 }
 
-export function writeEvent(accountId: string, eventType: EventType, event: OutboxEvent): Promise<void> {
+export function writeEvent(
+  accountId: string,
+  eventType: EventType,
+  event: OutboxEvent,
+): Promise<void> {
   return writeStoredValue(getKeyPrefix(accountId, event.kind) + event.id, eventType, event);
 }
 
 export function deleteEvents(accountId: string, events: OutboxEvent[]): Promise<void> {
-  return AsyncStorage.multiRemove(events.map((event) => getKeyPrefix(accountId, event.kind) + event.id));
+  return AsyncStorage.multiRemove(
+    events.map((event) => getKeyPrefix(accountId, event.kind) + event.id),
+  );
 }

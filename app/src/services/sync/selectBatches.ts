@@ -1,7 +1,10 @@
 import type { EventType, OutboxEvent } from './outboxEvent';
 
 /** Returns the batches of events that no earlier event holds back. */
-export function selectBatches(events: OutboxEvent[], getEventType: (event: OutboxEvent) => EventType): OutboxEvent[][] {
+export function selectBatches(
+  events: OutboxEvent[],
+  getEventType: (event: OutboxEvent) => EventType,
+): OutboxEvent[][] {
   const batches: OutboxEvent[][] = [];
   // For each order key seen so far: the batch that can still grow, or null.
   const openBatches = new Map<string, OutboxEvent[] | null>();
@@ -14,7 +17,9 @@ export function selectBatches(events: OutboxEvent[], getEventType: (event: Outbo
       openBatch.push(event);
       continue;
     }
-    const blockingKeys = [...openBatches.keys()].filter((key) => key.startsWith(orderKey) || orderKey.startsWith(key));
+    const blockingKeys = [...openBatches.keys()].filter(
+      (key) => key.startsWith(orderKey) || orderKey.startsWith(key),
+    );
     for (const key of blockingKeys) openBatches.set(key, null);
     const batch = blockingKeys.length === 0 ? [event] : null;
     openBatches.set(orderKey, batch);

@@ -1,4 +1,9 @@
-import { activityEventSchema, MAX_ACTIVITY_BATCH_SIZE, recordActivityEndpoint, type ActivityEvent } from '@cuebird/domain/activity/endpoints';
+import {
+  activityEventSchema,
+  MAX_ACTIVITY_BATCH_SIZE,
+  recordActivityEndpoint,
+  type ActivityEvent,
+} from '@cuebird/domain/activity/endpoints';
 
 import type { EventType } from '../outboxEvent';
 
@@ -8,7 +13,11 @@ export const activityEvent: EventType<Omit<ActivityEvent, 'id' | 'localDate'>> =
   schema: activityEventSchema.omit({ id: true, localDate: true }),
   maxBatchSize: MAX_ACTIVITY_BATCH_SIZE,
   async send({ api }, outboxEvents) {
-    const events = outboxEvents.map(({ id, localDate, payload }) => ({ id, localDate, ...payload }));
+    const events = outboxEvents.map(({ id, localDate, payload }) => ({
+      id,
+      localDate,
+      ...payload,
+    }));
     await api.call(recordActivityEndpoint, { body: { events } });
   },
 };
