@@ -2,6 +2,7 @@ import { sortLines } from '@cuebird/domain/subtitles/lineEditing';
 import type { SubtitleLine } from '@cuebird/domain/subtitles/subtitleLine';
 import { MAX_MEDIA_DURATION_MS } from '@cuebird/domain/uploads/limits';
 import { createPageLines } from '@cuebird/domain/uploads/pageLines';
+import { findTimingProblem } from '@cuebird/domain/uploads/timing';
 import type { UploadFields } from '@cuebird/domain/uploads/upload';
 
 import { ApiError } from '../http/apiError';
@@ -21,14 +22,13 @@ export function arrangeLines(
     return createPageLines(lines, lang);
   }
 
-  const lastStartMs = Math.max(...lines.map((line) => line.startMs));
-  if (lastStartMs >= MAX_MEDIA_DURATION_MS) {
-    const message = `A line starts at ${lastStartMs} ms; media is limited to ${MAX_MEDIA_DURATION_MS} ms`;
-    throw new ApiError(422, 'mediaTooLong', message);
-  }
-  if (upload.durationMs !== null && lastStartMs >= upload.durationMs) {
-    const message = `A line starts at ${lastStartMs} ms; the media ends at ${upload.durationMs} ms`;
-    throw new ApiError(422, 'linesPastEnd', message);
+  const timingProblem = findTimingProblem(lines, upload.durationMs);
+  if (timingProblem) {
+    const message =
+      timingProblem === 'mediaTooLong'
+        ? `The media and its lines are limited to ${MAX_MEDIA_DURATION_MS} ms`
+        : `Each startMs must lie before the end of the media at ${upload.durationMs} ms`;
+    throw new ApiError(422, timingProblem, message);
   }
   return sortLines(lines);
 }

@@ -1,6 +1,6 @@
 import { minBy, uniq } from 'es-toolkit';
 
-import { validLineSchema, type SubtitleLine } from './subtitleLine';
+import { collapseWhitespace, validLineSchema, type SubtitleLine } from './subtitleLine';
 
 /** Kana, Han characters and full-width punctuation, which are written without spaces. */
 const UNSPACED_CHARACTER_PATTERN = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
@@ -109,10 +109,13 @@ export function listSpeakers(lines: { speaker: string }[]): string[] {
   return uniq(lines.map((line) => line.speaker)).filter((speaker) => speaker !== '');
 }
 
-export function renameSpeaker(
+/** Renames all speakers at once, so that two of them can swap names. */
+export function renameSpeakers(
   lines: SubtitleLine[],
-  oldName: string,
-  newName: string,
+  newNames: Map<string, string>,
 ): SubtitleLine[] {
-  return lines.map((line) => (line.speaker === oldName ? { ...line, speaker: newName } : line));
+  return lines.map((line) => ({
+    ...line,
+    speaker: collapseWhitespace(newNames.get(line.speaker) ?? line.speaker),
+  }));
 }

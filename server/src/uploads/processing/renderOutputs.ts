@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { getStudyLanguage } from '@cuebird/domain/languages';
 import { shiftLines } from '@cuebird/domain/subtitles/lineEditing';
 import type { SubtitleLine } from '@cuebird/domain/subtitles/subtitleLine';
-import { MAX_MEDIA_DURATION_MS } from '@cuebird/domain/uploads/limits';
+import { findTimingProblem } from '@cuebird/domain/uploads/timing';
 import { PAGE_MARGIN_MS } from '@cuebird/domain/uploads/pageLines';
 import { planScenes } from '@cuebird/domain/uploads/scenes';
 import { sumBy } from 'es-toolkit';
@@ -14,9 +14,6 @@ import { convertPage, measurePageFrame, renderBookVideo } from './convertImages'
 import { probeMedia, selectAudioStream, type MediaInfo } from './probeMedia';
 import { transcodeAudio, transcodeVideo, type AudioSource } from './transcodeMedia';
 import { rethrowAsFailure, UploadFailureError } from './uploadFailureError';
-
-/** Encoders pad a recording of exactly the maximum duration by a few frames. */
-const DURATION_TOLERANCE_MS = 1000;
 
 /** Local copies of the uploaded files. Outputs are written to their directory. */
 export interface SourceFiles {
@@ -41,12 +38,8 @@ interface RenderedUpload {
 
 /** Returns the lines with none ending after the media. Throws when they do not fit it. */
 function fitLinesToMedia(lines: SubtitleLine[], { durationMs }: MediaInfo): SubtitleLine[] {
-  if (durationMs > MAX_MEDIA_DURATION_MS + DURATION_TOLERANCE_MS) {
-    throw new UploadFailureError({ code: 'mediaTooLong', durationMs });
-  }
-  if (lines.some((line) => line.startMs >= durationMs)) {
-    throw new UploadFailureError({ code: 'linesPastEnd', durationMs });
-  }
+  const code = findTimingProblem(lines, durationMs);
+  if (code) throw new UploadFailureError({ code, durationMs });
   return lines.map((line) => ({ ...line, endMs: Math.min(line.endMs, durationMs) }));
 }
 

@@ -4,7 +4,7 @@ import {
   joinTexts,
   listSplitOffsets,
   mergeLines,
-  renameSpeaker,
+  renameSpeakers,
   shiftLines,
   splitLine,
   suggestSplitOffset,
@@ -80,7 +80,7 @@ it('joins Japanese rows without a space', () => {
 it('renames a speaker on all of their lines', () => {
   const lines = ['Man', 'Mia', 'Man'].map((speaker) => createLine(0, 1000, 'Hi.', speaker));
 
-  const speakers = renameSpeaker(lines, 'Man', 'Ben').map((line) => line.speaker);
+  const speakers = renameSpeakers(lines, new Map([['Man', ' Ben ']])).map((line) => line.speaker);
 
   expect(speakers).toEqual(['Ben', 'Mia', 'Ben']);
 });

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useUploadQuery } from '@/data/uploads';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { UploadForm } from './form/UploadForm';
+import { createEditValues } from './form/uploadFormValues';
+
+export function EditUploadScreen({ route }: ScreenProps<'EditUpload'>): ReactElement {
+  const { t } = useTranslation('uploads');
+  const { uploadId, step } = route.params;
+  const { data: upload, error, refetch } = useUploadQuery(uploadId);
+  if (!upload) {
+    return (
+      <Screen title={t('detail.edit')} headerKind="close">
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonList heights={[64, 280, 64]} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <UploadForm
+      initialValues={createEditValues(upload, step === 'files')}
+      initialStep={step === 'lines' ? 'lines' : 'details'}
+      existingUpload={upload}
+    />
+  );
+}

@@ -1,0 +1,136 @@
+import {
+  CEFR_LEVELS,
+  getStudyLanguage,
+  LEARNING_LANGUAGES,
+  type LearningLanguage,
+} from '@cuebird/domain/languages';
+import { MAX_TITLE_LENGTH, UPLOAD_TYPES, type UploadType } from '@cuebird/domain/uploads/limits';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Column } from '@/components/ui/Column';
+import { ListCard } from '@/components/ui/ListCard';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { pickDocument } from '@/services/uploads/pickFiles';
+
+import { ChoiceField } from './ChoiceField';
+import { FileRow } from './FileRow';
+import { FormTextField } from './FormTextField';
+import { MediaField } from './MediaField';
+import { OptionalFiles } from './OptionalFiles';
+import type { UploadFormValues } from './uploadFormValues';
+import { useSubtitleImport } from './useSubtitleImport';
+
+export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | null }): ReactElement {
+  const { t } = useTranslation(['uploads', 'common']);
+  const { fileStore } = useAccount().services;
+  const { isSplit } = useLayout();
+  const { control, setValue, clearErrors } = useFormContext<UploadFormValues>();
+  const [type, lang, level, needsFiles, subtitles, lines, hasRights] = useWatch({
+    control,
+    name: ['type', 'lang', 'level', 'needsFiles', 'subtitles', 'lines', 'hasRights'],
+  });
+  const subtitleImport = useSubtitleImport();
+  const hasReadLines = !subtitleImport.isLoading && !subtitleImport.error;
+
+  function changeType(newType: UploadType): void {
+    setValue('type', newType);
+    clearErrors();
+  }
+
+  function changeLanguage(newLang: LearningLanguage): void {
+    setValue('lang', newLang, { shouldDirty: true });
+    // The language decides which row of a bilingual cue is spoken.
+    if (subtitles && getStudyLanguage(newLang) !== getStudyLanguage(lang)) {
+      subtitleImport.importSubtitles(subtitles);
+    }
+  }
+
+  async function pickSubtitles(): Promise<void> {
+    const file = await pickDocument(fileStore);
+    if (file) subtitleImport.importSubtitles(file);
+  }
+
+  return (
+    <>
+      {needsFiles && (
+        <ChipGroup
+          options={UPLOAD_TYPES.map((value) => ({ value, label: t(`types.${value}.name`) }))}
+          value={type}
+          onChange={changeType}
+        />
+      )}
+      <Column gap="md" style={isSplit && styles.columns}>
+        {type !== 'picturebook' && (
+          <Column fill={isSplit}>
+            <ListCard>
+              {needsFiles && <MediaField />}
+              <FileRow
+                icon="chatbox-ellipses-outline"
+                title={t('form.subtitles')}
+                hint={t(lines.length > 0 ? 'form.replaceSubtitles' : 'form.subtitlesHint')}
+                selection={
+                  subtitles &&
+                  compact([
+                    subtitles.name,
+                    hasReadLines && t('lineCount', { count: lines.length }),
+                  ]).join(' · ')
+                }
+                error={subtitleImport.error}
+                isLoading={subtitleImport.isLoading}
+                onPick={pickSubtitles}
+              />
+            </ListCard>
+          </Column>
+        )}
+        <Column fill={isSplit} gap="md">
+          <Card>
+            <FormTextField
+              control={control}
+              name="title"
+              label={t('form.title')}
+              maxLength={MAX_TITLE_LENGTH}
+              enterKeyHint="done"
+            />
+            <ChoiceField
+              label={t('form.language')}
+              options={LEARNING_LANGUAGES.map((value) => ({
+                value,
+                label: t(`common:languages.${value}`),
+              }))}
+              value={lang}
+              onChange={changeLanguage}
+            />
+            <ChoiceField
+              label={t('form.level')}
+              options={CEFR_LEVELS.map((value) => ({ value, label: value }))}
+              value={level}
+              onChange={(newLevel) => setValue('level', newLevel, { shouldDirty: true })}
+            />
+          </Card>
+          <OptionalFiles currentCoverUri={currentCoverUri} />
+          {needsFiles && (
+            <OptionCard
+              role="checkbox"
+              title={t('form.rights')}
+              subtitle={t('form.rightsHint')}
+              isSelected={hasRights}
+              onPress={() => setValue('hasRights', !hasRights, { shouldValidate: true })}
+            />
+          )}
+        </Column>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+});

@@ -1,0 +1,54 @@
+import {
+  MAX_SUBTITLE_FILE_BYTES,
+  previewSubtitlesEndpoint,
+} from '@cuebird/domain/subtitles/endpoints';
+import { MAX_LINE_COUNT } from '@cuebird/domain/uploads/limits';
+import { useMutation } from '@tanstack/react-query';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/hooks/useAccount';
+import { describeError } from '@/i18n/describeError';
+import type { PickedFile } from '@/services/uploads/pickFiles';
+
+import type { UploadFormValues } from './uploadFormValues';
+import { useFileTexts } from './useFileTexts';
+
+export interface SubtitleImport {
+  isLoading: boolean;
+  error: string | undefined;
+  /** Reads file in the form's language. A file that gives no lines leaves the current ones. */
+  importSubtitles(file: PickedFile): void;
+}
+
+export function useSubtitleImport(): SubtitleImport {
+  const { t } = useTranslation(['uploads', 'common']);
+  const { api, services } = useAccount();
+  const { describeExcess } = useFileTexts();
+  const { getValues, setValue } = useFormContext<UploadFormValues>();
+
+  /** Resolves to the reason that file gave no lines, if it gave none. */
+  async function readSubtitles(file: PickedFile): Promise<string | undefined> {
+    setValue('subtitles', file, { shouldDirty: true });
+    const sizeMessage = describeExcess(file, MAX_SUBTITLE_FILE_BYTES);
+    if (sizeMessage) return sizeMessage;
+
+    const lang = getValues('lang');
+    const { lines, droppedCues } = await api.call(previewSubtitlesEndpoint, {
+      fields: { lang },
+      file: await services.fileStore.createFormPart(file.uri),
+    });
+    if (lines.length === 0) return t('form.noSpeech', { language: t(`common:languages.${lang}`) });
+    if (lines.length > MAX_LINE_COUNT) return t('errors.tooManyLines');
+    setValue('droppedCues', droppedCues);
+    setValue('lines', lines, { shouldDirty: true, shouldValidate: true });
+    return undefined;
+  }
+
+  const mutation = useMutation({ mutationFn: readSubtitles });
+  return {
+    isLoading: mutation.isPending,
+    error: mutation.error ? describeError(mutation.error) : mutation.data,
+    importSubtitles: mutation.mutate,
+  };
+}
