@@ -1,9 +1,11 @@
 declare module '@echogarden/espeak-ng-emscripten' {
   interface EspeakWorker {
     set_voice(voiceName: string): void;
-    set_rate(wordsPerMinute: number): void;
-    synthesize_ipa(text: string): { code: number; ipa: string };
+    convert_to_phonemes(text: string, useIpa: boolean): { ptr: number };
   }
 
-  export default function loadModule(): Promise<{ eSpeakNGWorker: new () => EspeakWorker }>;
+  export default function loadModule(): Promise<{
+    eSpeakNGWorker: new () => EspeakWorker;
+    HEAPU8: Uint8Array;
+  }>;
 }

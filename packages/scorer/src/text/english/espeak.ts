@@ -3,8 +3,6 @@ import { parsePairs } from '../parsePairs';
 import type { EnglishAccent } from './arpabet';
 
 const VOICE_NAMES: Record<EnglishAccent, string> = { 'en-US': 'en-us', 'en-GB': 'en-gb-x-rp' };
-/** espeak-ng synthesizes audio while it transcribes, so its fastest rate takes the least time. */
-const WORDS_PER_MINUTE = 449;
 
 /** `#` stands for the stress digit, and `+` joins two symbols. */
 const ARPABET_BY_IPA = parsePairs(`
@@ -18,20 +16,25 @@ const IPA_SYMBOLS = Object.keys(ARPABET_BY_IPA).sort((a, b) => b.length - a.leng
 const IPA_PATTERN = new RegExp(`([ˈˌ]?)(${IPA_SYMBOLS.join('|')})`, 'g');
 const STRESS_DIGITS: Record<string, string> = { '': '0', ˈ: '1', ˌ: '2' };
 
-const loadEspeak = once(async () => {
+const loadTranscriber = once(async () => {
   const { default: loadModule } = await import('@echogarden/espeak-ng-emscripten');
-  const espeak = new (await loadModule()).eSpeakNGWorker();
-  espeak.set_rate(WORDS_PER_MINUTE);
-  return espeak;
+  const espeak = await loadModule();
+  const worker = new espeak.eSpeakNGWorker();
+  let currentAccent: EnglishAccent | undefined;
+
+  return function convertToIpa(word: string, accent: EnglishAccent): string {
+    if (accent !== currentAccent) worker.set_voice(VOICE_NAMES[accent]);
+    currentAccent = accent;
+    // The result is a pointer to a C string in the module's memory.
+    const { ptr } = worker.convert_to_phonemes(word, true);
+    return new TextDecoder().decode(espeak.HEAPU8.subarray(ptr, espeak.HEAPU8.indexOf(0, ptr)));
+  };
 });
-let currentAccent: EnglishAccent | undefined;
 
 /** Returns space-separated ARPAbet for any word in Latin letters, by espeak-ng's spelling rules. */
 export async function transcribeWithEspeak(word: string, accent: EnglishAccent): Promise<string> {
-  const espeak = await loadEspeak();
-  if (accent !== currentAccent) espeak.set_voice(VOICE_NAMES[accent]);
-  currentAccent = accent;
-  return [...espeak.synthesize_ipa(word).ipa.matchAll(IPA_PATTERN)]
+  const convertToIpa = await loadTranscriber();
+  return [...convertToIpa(word, accent).matchAll(IPA_PATTERN)]
     .map(([, stressMark, symbol]) => ARPABET_BY_IPA[symbol].replace('#', STRESS_DIGITS[stressMark]))
     .join(' ')
     .replaceAll('+', ' ')
