@@ -26,7 +26,9 @@ export interface SoundGuide {
   notation: string;
   /** One sentence on how to make the sound. */
   cue: LocalizedText;
-  /** The cue, followed by further detail. */
+  /** One further sentence. */
+  detail: LocalizedText;
+  /** The cue followed by the detail. */
   articulation: LocalizedText;
   examples: Example[];
   /** The most usual confusion first. */
@@ -67,6 +69,7 @@ const buildSoundGuides = memoize((lang: LearningLanguage): SoundGuide[] => {
       kind: getSoundKind(language, entry.soundId),
       notation,
       cue,
+      detail,
       articulation: { en: `${cue.en} ${detail.en}`, zh: cue.zh + detail.zh },
       examples: entry.examples.map(parseExample),
       confusions: entry.confusions.map((confusion) => ({
