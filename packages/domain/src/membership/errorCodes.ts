@@ -1,1 +1,1 @@
-export type MembershipErrorCode = never;
+export type MembershipErrorCode = 'purchasesNotOpen' | 'purchaseUnknown' | 'purchaseAlreadyClaimed';
