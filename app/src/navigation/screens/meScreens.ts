@@ -1,9 +1,15 @@
+import { EditProfileScreen } from '@/components/me/EditProfileScreen';
+
 import type { ScreenDefinitions } from '../routes';
 
 export type MeParams = {
-  Paywall: { clipId?: string } | undefined;
+  EditProfile: undefined;
+  /** The locked clip or episode opens once the learner is a member. */
+  Paywall: { clipId?: string; episodeId?: string } | undefined;
   Settings: undefined;
   Legal: { document: 'terms' | 'privacy' };
 };
 
-export const meScreens: ScreenDefinitions<MeParams> = {};
+export const meScreens: ScreenDefinitions<MeParams> = {
+  EditProfile: { component: EditProfileScreen, path: 'me/profile' },
+};

@@ -1,0 +1,123 @@
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  profileFieldsSchema,
+  type ProfileFields,
+} from '@cuebird/domain/accounts/profile';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
+import { use, useEffect, useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AvatarPicker } from '@/components/account/AvatarPicker';
+import { GoalPicker } from '@/components/account/GoalPicker';
+import { IdentityPicker } from '@/components/account/IdentityPicker';
+import { LanguagePicker } from '@/components/account/LanguagePicker';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { DetailPaneContext } from '@/components/ui/SplitView';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useProfile, useUpdateProfileMutation } from '@/data/profile';
+import { showToast } from '@/services/toasts';
+
+export function EditProfileScreen(): ReactElement {
+  const { t } = useTranslation(['me', 'common', 'account']);
+  const navigation = useNavigation();
+  const isInDetailPane = use(DetailPaneContext);
+  const profile = useProfile();
+  const updateProfile = useUpdateProfileMutation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { control, formState, handleSubmit, reset } = useForm<ProfileFields>({
+    resolver: zodResolver(profileFieldsSchema),
+    values: pick(profile, profileFieldsSchema.keyof().options),
+  });
+
+  const shouldClose = updateProfile.isSuccess && !isInDetailPane;
+  usePreventRemove(formState.isDirty && !isInDetailPane && !shouldClose, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [navigation, shouldClose]);
+
+  const saveProfile = handleSubmit((body) =>
+    updateProfile.mutate(
+      { body },
+      {
+        onSuccess() {
+          reset(body);
+          showToast({ message: t('profile.saved') });
+        },
+      },
+    ),
+  );
+
+  return (
+    <Screen
+      title={t('editProfile')}
+      contentWidth="narrow"
+      footer={
+        <Button
+          label={t('common:save')}
+          isDisabled={!formState.isDirty}
+          isLoading={updateProfile.isPending}
+          onPress={saveProfile}
+        />
+      }
+    >
+      <Controller
+        control={control}
+        name="displayName"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('account:nameLabel')}
+            hint={t('account:onboarding.name.subtitle')}
+            error={fieldState.error && t('profile.nameInvalid')}
+            autoComplete="nickname"
+            maxLength={MAX_DISPLAY_NAME_LENGTH}
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="avatarId"
+        render={({ field }) => <AvatarPicker value={field.value} onChange={field.onChange} />}
+      />
+      <SectionHeader title={t('profile.language')} />
+      <Text color="muted">{t('profile.languageHint')}</Text>
+      <Controller
+        control={control}
+        name="learnLang"
+        render={({ field }) => <LanguagePicker value={field.value} onChange={field.onChange} />}
+      />
+      <SectionHeader title={t('profile.identity')} />
+      <Controller
+        control={control}
+        name="identity"
+        render={({ field }) => <IdentityPicker value={field.value} onChange={field.onChange} />}
+      />
+      <SectionHeader title={t('profile.goal')} />
+      <Controller
+        control={control}
+        name="goal"
+        render={({ field }) => <GoalPicker value={field.value} onChange={field.onChange} />}
+      />
+      <ConfirmSheet
+        isVisible={blockedAction !== null}
+        title={t('profile.discardTitle')}
+        message={t('profile.discardMessage')}
+        confirmLabel={t('profile.discard')}
+        cancelLabel={t('profile.keepEditing')}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </Screen>
+  );
+}

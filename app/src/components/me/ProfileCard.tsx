@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useProfile } from '@/data/profile';
+
+export function ProfileCard(props: { isSelected: boolean; onPress(): void }): ReactElement {
+  const { t } = useTranslation(['me', 'common', 'account']);
+  const { avatarId, displayName, learnLang, identity, goal } = useProfile();
+  return (
+    <Card {...props} label={`${displayName}, ${t('editProfile')}`}>
+      <Row gap="lg">
+        <Avatar avatarId={avatarId} size={72} />
+        <Column fill>
+          <Text variant="label" color="accent">
+            {t(`common:languages.${learnLang}`)}
+          </Text>
+          <Text variant="headline" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t(`account:identities.${identity}`)} · {t(`account:goals.${goal}`)}
+          </Text>
+        </Column>
+        <Icon name="create-outline" color="muted" size={22} />
+      </Row>
+    </Card>
+  );
+}
