@@ -2,6 +2,7 @@ import type { AppServices } from '@/services/appServices';
 import { showToast } from '@/services/toasts';
 
 import { browserFileStore } from './browserFileStore';
+import { browserReminderScheduler } from './browserReminderScheduler';
 
 const TOKEN_KEY = 'dev/sessionToken';
 
@@ -13,6 +14,7 @@ export const browserAdapters = {
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
   fileStore: browserFileStore,
+  reminderScheduler: browserReminderScheduler,
   openSystemSettings: async () =>
     showToast({ message: "In the preview, use the browser's site settings." }),
   async shareVideo(fileUri) {

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Billing } from './billing';
 import { nativeFileStore, type FileStore } from './fileStore';
+import { nativeReminderScheduler, type ReminderScheduler } from './reminderScheduler';
 import { secureTokenStore, type TokenStore } from './tokenStore';
 
 /** What an entry point hands to the app. */
@@ -11,6 +12,7 @@ export interface AppServices {
   fetch(url: string, options: RequestInit): Promise<Pick<Response, 'status' | 'text'>>;
   tokenStore: TokenStore;
   fileStore: FileStore;
+  reminderScheduler: ReminderScheduler;
   /** Null when purchases are not open. */
   billing: Billing | null;
   openSystemSettings(): Promise<void>;
@@ -25,6 +27,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     fetch: (url, options) => fetch(url, options),
     tokenStore: secureTokenStore,
     fileStore: nativeFileStore,
+    reminderScheduler: nativeReminderScheduler,
     billing: null,
     openSystemSettings: openSettings,
     shareVideo: (fileUri) => shareAsync(fileUri, { mimeType: 'video/mp4', UTI: 'public.mpeg-4' }),
