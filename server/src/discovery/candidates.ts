@@ -4,7 +4,19 @@ import {
   type RankingProfile,
 } from '@cuebird/domain/discovery/rankClips';
 import type { LocalDate } from '@cuebird/domain/localDate';
-import { and, arrayOverlaps, desc, eq, gt, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  arrayOverlaps,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lte,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 

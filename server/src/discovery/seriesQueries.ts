@@ -97,7 +97,10 @@ export async function getSeries(
       const roles = listRoles({ speakers, lines: linesByClipId[id] ?? [] });
       return {
         ...convertToClipSummary(context, learner, row),
-        roles: roles.map((role) => ({ ...role, bestScore: findBestScore(ownWorks, id, role.name) })),
+        roles: roles.map((role) => ({
+          ...role,
+          bestScore: findBestScore(ownWorks, id, role.name),
+        })),
       };
     }),
   };

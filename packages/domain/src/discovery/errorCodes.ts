@@ -1,1 +1,1 @@
-export type DiscoveryErrorCode = never;
+export type DiscoveryErrorCode = 'nothingToRecommend';
