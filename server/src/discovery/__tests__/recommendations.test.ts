@@ -46,9 +46,7 @@ describe('choice', () => {
       userId: learner.id,
       studyLanguage: 'en',
       level: 'C1',
-      source: 'test',
       localDate: '2027-01-09',
-      createdAt: clock.getNow(),
     });
 
     expect(await requestRecommendation(learner)).toMatchObject({
