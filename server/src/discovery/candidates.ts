@@ -17,7 +17,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 
 import type { Learner } from '../accounts/learners';
@@ -28,7 +28,7 @@ import type { Database } from '../database/connection';
 import { words, wordScenes } from '../dictionary/tables';
 import { equalsAny } from '../dictionary/wordQueries';
 import { wordProgress } from '../word-plan/tables';
-import { getLevelDistance, isDubbedBy, isPublicIn } from './clipConditions';
+import { getLevelDistance, isDubbedBy, isPublicIn, subqueryBuilder } from './clipConditions';
 import { clipLikes, clipRecommendations, clipSounds } from './tables';
 
 const MAX_CANDIDATE_COUNT = 100;
@@ -39,7 +39,7 @@ type ShortlistedClip = Omit<ClipCandidate, 'dueHeadwords'>;
 function followsEpisodeDubbedBy(learner: Learner): SQL<boolean> {
   const dubbed = alias(clips, 'dubbed_episodes');
   const following = alias(clips, 'following_episodes');
-  const followingIds = new QueryBuilder()
+  const followingIds = subqueryBuilder
     .select({ id: following.id })
     .from(dubbed)
     .innerJoin(following, eq(following.seriesId, dubbed.seriesId))
@@ -53,7 +53,7 @@ function followsEpisodeDubbedBy(learner: Learner): SQL<boolean> {
 }
 
 function isLikedBy(learner: Learner): SQL<boolean> {
-  const likedIds = new QueryBuilder()
+  const likedIds = subqueryBuilder
     .select({ clipId: clipLikes.clipId })
     .from(clipLikes)
     .where(eq(clipLikes.userId, learner.id));
@@ -72,7 +72,7 @@ async function loadShortlist(
   const { recommendedAt } = clipRecommendations;
   const followsDubbedEpisode = followsEpisodeDubbedBy(learner);
   const isLiked = isLikedBy(learner);
-  const soundCounts = new QueryBuilder()
+  const soundCounts = subqueryBuilder
     .select({ soundCounts: clipSounds.soundCounts })
     .from(clipSounds)
     .where(eq(clipSounds.clipId, clips.id));

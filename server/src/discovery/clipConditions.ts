@@ -12,6 +12,8 @@ import type { Learner } from '../accounts/learners';
 import { clips } from '../clips/tables';
 import { works } from '../works/tables';
 
+export const subqueryBuilder = new QueryBuilder({ casing: 'snake_case' });
+
 export function getLearnerLevel(learner: Learner, lang: LearningLanguage): CefrLevel {
   const studyLanguage = getStudyLanguage(lang);
   return learner.levels[studyLanguage] ?? getAssumedLevel(studyLanguage, learner.identity);
@@ -23,7 +25,7 @@ export function isPublicIn(lang: LearningLanguage): SQL | undefined {
 
 /** True for a clip on which learner has a scored work. */
 export function isDubbedBy(learner: Learner, clipIdColumn: Column = clips.id): SQL {
-  const dubbedClipIds = new QueryBuilder()
+  const dubbedClipIds = subqueryBuilder
     .select({ clipId: works.clipId })
     .from(works)
     .where(and(eq(works.userId, learner.id), isNotNull(works.overall)));

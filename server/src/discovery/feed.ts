@@ -2,7 +2,6 @@ import type { Page } from '@cuebird/domain/api/pages';
 import type { Clip } from '@cuebird/domain/clips/clip';
 import type { FeedQuery } from '@cuebird/domain/discovery/endpoints';
 import { and, eq, inArray, lte, ne, or, sql, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
@@ -13,7 +12,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { createPage, decodeCursor } from '../http/cursors';
 import { signOptionalMediaUrl } from '../media/mediaUrls';
-import { isPublicIn } from './clipConditions';
+import { isPublicIn, subqueryBuilder } from './clipConditions';
 import { loadLinesByClipId } from './clipLineQueries';
 import { feedViews } from './tables';
 
@@ -28,7 +27,7 @@ const isFeedMaterial = or(
 
 /** Ranks firstClipId, then unwatched clips, then watched ones; in each group feed clips lead. */
 function getFeedRank(learner: Learner, { visitId, firstClipId }: FeedQuery): SQL<number> {
-  const watchedClipIds = new QueryBuilder()
+  const watchedClipIds = subqueryBuilder
     .select({ clipId: feedViews.clipId })
     .from(feedViews)
     .where(
