@@ -3,6 +3,7 @@ import type { PreparedText } from '@cuebird/scorer/text/preparedText';
 import type { RecordingScorer } from '@cuebird/server/scoring/recordingScorer';
 
 const SAMPLE_RATE_HZ = 8000;
+const TONE_AMPLITUDE = 0.5;
 const SCORE_MODULUS = 101;
 const WAV_HEADER_BYTES = 44;
 const SPEECH_RANGE = { startMs: 0, endMs: 1000 };
@@ -20,7 +21,7 @@ export function createAudioWithScore(score: number, toneHz = 440): Buffer {
   file.writeUInt32LE(sampleCount, 40);
   for (let index = 0; index < sampleCount; index++) {
     file[WAV_HEADER_BYTES + index] =
-      128 + 60 * Math.sin((2 * Math.PI * toneHz * index) / SAMPLE_RATE_HZ);
+      128 + 128 * TONE_AMPLITUDE * Math.sin((2 * Math.PI * toneHz * index) / SAMPLE_RATE_HZ);
   }
   return file;
 }
@@ -66,7 +67,12 @@ export function createFileSizeScorer(): FileSizeScorer {
     async scoreRecording({ audio, preparedText }) {
       if (scorer.isFailing) throw new Error('The file-size scorer has isFailing set');
       const assessment = createUniformAssessment(preparedText, audio.length % SCORE_MODULUS);
-      return { status: 'scored', assessment, waveform: [1] };
+      return {
+        status: 'scored',
+        assessment,
+        waveform: [1],
+        speechRms: TONE_AMPLITUDE / Math.SQRT2,
+      };
     },
     analyzeReference: async () => null,
     close: async () => undefined,

@@ -2,12 +2,12 @@ import type { RenderedLine } from '@cuebird/content/catalogue/renderedCatalogue'
 import type { Line } from '@cuebird/domain/clips/clip';
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import type { TimeRange } from '@cuebird/domain/scoring/assessment';
-import { REFERENCE_FRAME_MS, type LineReference } from '@cuebird/scorer/lineReference';
+import type { LineReference } from '@cuebird/scorer/lineReference';
 import type { PreparedText, PreparedWord } from '@cuebird/scorer/text/preparedText';
 import { pick } from 'es-toolkit';
 
 import type { TextPreparer } from './textPreparer';
-import { createWaveform } from './waveform';
+import { createWaveform, getSpeechAmplitudes } from './waveform';
 
 /** A line as the app shows it, with what the scorer needs to score a take of it. */
 export interface PreparedLine extends Line {
@@ -33,14 +33,6 @@ function getWordTimeRange(line: RenderedLine, word: PreparedWord): TimeRange {
   };
 }
 
-function createReferenceWaveform({ levelsDb, speechRange }: LineReference): number[] {
-  const speechLevelsDb = levelsDb.slice(
-    Math.floor(speechRange.startMs / REFERENCE_FRAME_MS),
-    Math.ceil(speechRange.endMs / REFERENCE_FRAME_MS),
-  );
-  return createWaveform(Float32Array.from(speechLevelsDb, (levelDb) => 10 ** (levelDb / 20)));
-}
-
 /** Adds words, readings, word times and pronunciations to the lines of a clip or episode. */
 export function prepareLines(
   textPreparer: TextPreparer,
@@ -54,7 +46,7 @@ export function prepareLines(
         ...pick(word, ['text', 'startOffset', 'endOffset', 'reading', 'baseForm']),
         ...getWordTimeRange(line, word),
       }));
-      const waveform = line.reference ? createReferenceWaveform(line.reference) : [];
+      const waveform = line.reference ? createWaveform(getSpeechAmplitudes(line.reference)) : [];
       return { ...line, index, words, waveform, preparedText };
     }),
   );

@@ -13,9 +13,15 @@ export interface RecordingRequest extends Omit<ScoringRequest, 'samples'> {
   audio: Uint8Array;
 }
 
-export type RecordingResult =
-  | { status: 'scored'; assessment: Assessment; waveform: number[] }
-  | { status: 'noSpeech' | 'unreadable' | 'tooLong' };
+export interface ScoredRecording {
+  status: 'scored';
+  assessment: Assessment;
+  waveform: number[];
+  /** The RMS amplitude over the assessment's speechRange. */
+  speechRms: number;
+}
+
+export type RecordingResult = ScoredRecording | { status: 'noSpeech' | 'unreadable' | 'tooLong' };
 
 export interface RecordingScorer {
   /** Starts the threads, so that the first take does not wait for the models to load. */

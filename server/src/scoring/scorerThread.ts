@@ -9,7 +9,7 @@ import { SCORER_SAMPLE_RATE_HZ, type SpokenText } from '@cuebird/scorer/scorerTy
 
 import { runInTemporaryDirectory } from '../media/localFiles';
 import type { RecordingRequest, RecordingResult } from './recordingScorer';
-import { createWaveform } from './waveform';
+import { calculateRms, createWaveform } from './waveform';
 
 const SAMPLES_PER_MS = SCORER_SAMPLE_RATE_HZ / 1000;
 // Encoders pad a recording by a few frames.
@@ -46,10 +46,8 @@ export async function scoreRecording({
   const result = await scorer.scoreTake({ ...request, samples });
   if (result.status === 'noSpeech') return result;
   const { startMs, endMs } = result.assessment.speechRange;
-  return {
-    ...result,
-    waveform: createWaveform(samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS)),
-  };
+  const speech = samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS);
+  return { ...result, waveform: createWaveform(speech), speechRms: calculateRms(speech) };
 }
 
 export function analyzeReference(original: SpokenText): Promise<LineReference | null> {

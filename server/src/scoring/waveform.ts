@@ -1,3 +1,4 @@
+import { REFERENCE_FRAME_MS, type LineReference } from '@cuebird/scorer/lineReference';
 import { range, round } from 'es-toolkit';
 
 const BAR_COUNT = 48;
@@ -18,4 +19,13 @@ export function createWaveform(amplitudes: Float32Array): number[] {
   );
   const peakLevel = Math.max(...levels, Number.EPSILON);
   return levels.map((level) => round(level / peakLevel, 2));
+}
+
+/** Returns the RMS amplitude of each frame of an original line's speech. */
+export function getSpeechAmplitudes({ levelsDb, speechRange }: LineReference): Float32Array {
+  const speechLevelsDb = levelsDb.slice(
+    Math.floor(speechRange.startMs / REFERENCE_FRAME_MS),
+    Math.ceil(speechRange.endMs / REFERENCE_FRAME_MS),
+  );
+  return Float32Array.from(speechLevelsDb, (levelDb) => 10 ** (levelDb / 20));
 }

@@ -28,15 +28,18 @@ export const createWorkEndpoint = defineEndpoint({
   response: workSchema,
 });
 
+const workListQuerySchema = pageQuerySchema.extend({
+  stage: z.enum(['unfinished', 'finished']).optional(),
+  clipId: slugSchema.optional(),
+});
+export type WorkListQuery = z.infer<typeof workListQuerySchema>;
+
 export const listWorksEndpoint = defineEndpoint({
   method: 'GET',
   path: '/works',
   summary: "List the learner's own drafts or finished works, newest first",
   access: 'learner',
-  query: pageQuerySchema.extend({
-    stage: z.enum(['unfinished', 'finished']).optional(),
-    clipId: slugSchema.optional(),
-  }),
+  query: workListQuerySchema,
   response: createPageSchema(workSummarySchema),
 });
 
@@ -76,21 +79,24 @@ export const getReportEndpoint = defineEndpoint({
   response: reportSchema,
 });
 
+const takeFieldsSchema = z.object({
+  id: z.uuid(),
+  workId: z.uuid(),
+  lineIndex: z
+    .string()
+    .regex(/^\d{1,6}$/, 'must be a non-negative integer')
+    .transform(Number),
+  localDate: localDateSchema.optional(),
+});
+export type TakeFields = z.infer<typeof takeFieldsSchema>;
+
 export const submitTakeEndpoint = defineEndpoint({
   method: 'POST',
   path: '/takes',
   summary: 'Store and score the recording of one line',
   access: 'learner',
   multipart: {
-    fields: z.object({
-      id: z.uuid(),
-      workId: z.uuid(),
-      lineIndex: z
-        .string()
-        .regex(/^\d{1,6}$/, 'must be a non-negative integer')
-        .transform(Number),
-      localDate: localDateSchema.optional(),
-    }),
+    fields: takeFieldsSchema,
     fileField: 'audio',
     maxFileBytes: MAX_TAKE_BYTES,
   },
@@ -114,19 +120,22 @@ export const restoreTakeEndpoint = defineEndpoint({
   params: uuidParamsSchema,
 });
 
+const utteranceFieldsSchema = z.object({
+  lang: learningLanguageSchema,
+  text: z.string().min(1).max(MAX_UTTERANCE_LENGTH),
+  /** Kana or pinyin of the whole text, in place of the dictionary's reading. */
+  reading: z.string().max(MAX_UTTERANCE_LENGTH).optional(),
+  localDate: localDateSchema.optional(),
+});
+export type UtteranceFields = z.infer<typeof utteranceFieldsSchema>;
+
 export const scoreUtteranceEndpoint = defineEndpoint({
   method: 'POST',
   path: '/utterances',
   summary: 'Score a word or phrase outside any work. The audio is not stored',
   access: 'learner',
   multipart: {
-    fields: z.object({
-      lang: learningLanguageSchema,
-      text: z.string().min(1).max(MAX_UTTERANCE_LENGTH),
-      /** Kana or pinyin of the whole text, in place of the dictionary's reading. */
-      reading: z.string().max(MAX_UTTERANCE_LENGTH).optional(),
-      localDate: localDateSchema.optional(),
-    }),
+    fields: utteranceFieldsSchema,
     fileField: 'audio',
     maxFileBytes: MAX_TAKE_BYTES,
   },
