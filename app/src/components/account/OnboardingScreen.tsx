@@ -6,7 +6,7 @@ import {
 import { getStudyLanguage } from '@cuebird/domain/languages';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -60,7 +60,7 @@ export function OnboardingScreen({
   );
 
   useEffect(() => {
-    if (stepIndex === 0) return undefined;
+    if (stepIndex === 0 || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       setStepIndex(stepIndex - 1);
       return true;

@@ -1,4 +1,5 @@
 export const common = {
+  addWordHint: { en: 'Adds the word to your notebook', zh: '加入生词本' },
   back: { en: 'Back', zh: '返回' },
   cancel: { en: 'Cancel', zh: '取消' },
   clear: { en: 'Clear', zh: '清除' },

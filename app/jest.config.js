@@ -1,0 +1,31 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+  'uuid',
+  'p-queue',
+  'p-timeout',
+  'pretty-bytes',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/mockNativeModules.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    ],
+  })),
+};

@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import { VideoView } from 'expo-video';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useClipPlayerState } from '@/hooks/useClipPlayer';
+import type { ClipPlayback } from '@/services/audio/clipPlayback';
+import { showErrorToast } from '@/services/toasts';
+import { createStylesHook } from '@/theme/theme';
+
+interface Props {
+  playback: ClipPlayback;
+  /** A relative URL. The cover shows until the first play or seek. */
+  coverUrl?: string | null;
+  /** The frame is 16:9 unless the style sets another size. */
+  style?: StyleProp<ViewStyle>;
+  /** Overlays, such as subtitles and controls. */
+  children?: ReactNode;
+}
+
+export function ClipVideo({ playback, coverUrl, style, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { api } = useAccount();
+  const hasStarted = useClipPlayerState(playback, (state) => state.hasStarted);
+  const hasFailed = useClipPlayerState(playback, (state) => state.hasFailed);
+  return (
+    <View style={[styles.frame, style]}>
+      {/* Android's default SurfaceView ignores rounded corners and stacking order. */}
+      <VideoView
+        player={playback.videoPlayer}
+        nativeControls={false}
+        contentFit="contain"
+        surfaceType="textureView"
+        allowsVideoFrameAnalysis={false}
+        style={styles.layer}
+      />
+      {coverUrl && (!hasStarted || hasFailed) ? (
+        <Image source={api.resolveUrl(coverUrl)} alt="" contentFit="contain" style={styles.layer} />
+      ) : null}
+      {hasFailed ? (
+        <Column gap="md" align="center" justify="center" style={[styles.layer, styles.failure]}>
+          <Text color="onMedia" weight="medium">
+            {t('videoFailed')}
+          </Text>
+          <Button
+            label={t('retry')}
+            icon="refresh"
+            variant="onMedia"
+            size="small"
+            onPress={() => playback.reload().catch(showErrorToast)}
+          />
+        </Column>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', backgroundColor: colors.media },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
+  failure: { backgroundColor: colors.mediaScrim },
+}));
