@@ -1,0 +1,47 @@
+import { type AlignedTake, alignRecording } from './alignment/alignTake';
+import { assessTake } from './assessment/assessTake';
+import type { JudgedPhoneme } from './assessment/phonemeScores';
+import { findSpeechRange, findSpeechRuns } from './assessment/speechRange';
+import { selectSaidWords } from './assessment/wordScores';
+import { collectPhonemeEvidence } from './evidence/phonemeEvidence';
+import { getOriginalTimings, type OriginalTimings } from './evidence/timing';
+import { collectToneEvidence } from './evidence/toneEvidence';
+import { type PitchTrack, trackPitch } from './features/pitch';
+import type { Models } from './models/loadModels';
+import type { ScoringRequest, ScoringResult } from './scorerTypes';
+
+async function judgeTake(
+  models: Models,
+  take: AlignedTake,
+  pitch: PitchTrack,
+  originalTimings: OriginalTimings,
+): Promise<JudgedPhoneme[]> {
+  const evidence = collectPhonemeEvidence(take, originalTimings);
+  const judgements = await models.judgePhonemes(evidence, take.language);
+  // A melody replaces the tones.
+  const syllables = take.mode === 'song' ? [] : collectToneEvidence(take, pitch);
+  const toneProbabilities = await models.classifyTones(syllables);
+  return evidence.map((phoneme, index) => ({
+    ...phoneme,
+    ...judgements[index],
+    toneProbabilities: toneProbabilities.get(index),
+  }));
+}
+
+export async function scoreTake(models: Models, request: ScoringRequest): Promise<ScoringResult> {
+  const { preparedText, reference } = request;
+  if (preparedText.words.length === 0) {
+    throw new RangeError(`text has nothing to pronounce in ${preparedText.lang}`);
+  }
+  const take = await alignRecording(models, request);
+  if (take === null) return { status: 'noSpeech' };
+  const pitch = trackPitch(take.features);
+  const speechRuns = findSpeechRuns(take, pitch);
+  if (speechRuns.length === 0) return { status: 'noSpeech' };
+
+  const originalTimings = getOriginalTimings(preparedText, reference);
+  const saidWords = selectSaidWords(take, await judgeTake(models, take, pitch, originalTimings));
+  const speechRange = findSpeechRange(take, [...speechRuns, ...saidWords]);
+  const analysis = { take, pitch, saidWords, speechRange, originalTimings };
+  return { status: 'scored', assessment: assessTake(request, analysis) };
+}
