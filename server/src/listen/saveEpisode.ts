@@ -8,7 +8,11 @@ export async function saveEpisode(
   transaction: Database,
   episode: typeof episodes.$inferInsert,
 ): Promise<void> {
-  const columns = { ...episode, lines: episode.lines.map((line) => lineSchema.parse(line)) };
+  const columns = {
+    ...episode,
+    lines: episode.lines.map((line) => lineSchema.parse({ ...line, waveform: [] })),
+    transcript: episode.lines.map((line) => line.text).join('\n'),
+  };
   await transaction
     .insert(episodes)
     .values(columns)
