@@ -6,6 +6,7 @@ import { createNativeServices, type AppServices } from '@/services/appServices';
 
 import { browserAdapters } from './browserAdapters';
 import { addBrowserStyles } from './browserStyles';
+import { createFakeBilling } from './fakeBilling';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
 
@@ -25,5 +26,6 @@ function createPlatformServices(): AppServices {
 }
 
 export function createDevServices(): AppServices {
-  return createPlatformServices();
+  const services = createPlatformServices();
+  return { ...services, billing: createFakeBilling(services) };
 }

@@ -9,6 +9,8 @@ import type { FastifyInstance } from 'fastify';
 import { createDevConfig } from './devConfig';
 import { registerCodeRoute } from './devRoutes';
 import { startCodeInbox, type CodeInbox, type CodeListener } from './stand-ins/codeInbox';
+import { createFakeStore, type FakeStore } from './stand-ins/fakeStore';
+import { registerStoreRoutes } from './storeRoutes';
 
 export interface DevServerOptions {
   environment?: Environment;
@@ -23,6 +25,7 @@ export interface DevServer {
   context: ServerContext;
   httpServer: FastifyInstance;
   codeInbox: CodeInbox;
+  fakeStore: FakeStore;
   close(): Promise<void>;
 }
 
@@ -30,7 +33,12 @@ export interface DevServer {
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const codeInbox = await startCodeInbox(options.onCode);
   const config = createDevConfig({ SMTP_URL: codeInbox.smtpUrl, ...options.environment });
-  const context = createContext(config, { smsSender: codeInbox.smsSender, ...options.overrides });
+  const fakeStore = createFakeStore({ getNow: () => context.clock.getNow() });
+  const context: ServerContext = createContext(config, {
+    smsSender: codeInbox.smsSender,
+    purchaseVerifier: fakeStore,
+    ...options.overrides,
+  });
   await options.prepareData?.(context);
 
   const httpServer = await buildServer(context);
@@ -41,6 +49,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     maxAge: 600,
   });
   registerCodeRoute(httpServer, context, codeInbox);
+  registerStoreRoutes(httpServer, context, fakeStore);
   const port = await startListening(httpServer, config);
 
   return {
@@ -48,6 +57,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     context,
     httpServer,
     codeInbox,
+    fakeStore,
     async close() {
       httpServer.server.closeAllConnections();
       await httpServer.close();

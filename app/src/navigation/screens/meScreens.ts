@@ -1,4 +1,5 @@
 import { EditProfileScreen } from '@/components/me/EditProfileScreen';
+import { PaywallScreen } from '@/components/membership/PaywallScreen';
 
 import type { ScreenDefinitions } from '../routes';
 
@@ -12,4 +13,9 @@ export type MeParams = {
 
 export const meScreens: ScreenDefinitions<MeParams> = {
   EditProfile: { component: EditProfileScreen, path: 'me/profile' },
+  Paywall: {
+    component: PaywallScreen,
+    path: 'membership',
+    options: { animation: 'slide_from_bottom' },
+  },
 };
