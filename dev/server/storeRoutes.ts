@@ -16,7 +16,7 @@ export function registerStoreRoutes(
   fakeStore: FakeStore,
 ): void {
   async function getRecipient(request: FastifyRequest): Promise<string> {
-    return (await authenticate(context, request.headers.authorization)).recipient;
+    return (await authenticate(context, request.headers.authorization)).learner.recipient;
   }
 
   function getEntitlement(recipient: string): object | null {
