@@ -34,11 +34,11 @@ interface CacheOptions {
   isPersisted?: boolean;
   /** Shows the previous response while one for a changed request loads. */
   keepsPreviousData?: boolean;
-  enabled?: boolean;
   staleTime?: number;
 }
 
-type QueryOptions<Response> = CacheOptions & Pick<UseQueryOptions<Response>, 'refetchInterval'>;
+type QueryOptions<Response> = CacheOptions &
+  Pick<UseQueryOptions<Response>, 'enabled' | 'refetchInterval'>;
 
 export function getQueryKey<Definition extends Endpoint>(
   endpoint: Definition,
@@ -95,7 +95,7 @@ export function useEndpointQuery<Definition extends Endpoint>(
 export function useEndpointPages<Definition extends Endpoint>(
   endpoint: Definition,
   request: EndpointRequest<Definition> & { query: object },
-  options: CacheOptions = {},
+  options: CacheOptions & { enabled?: boolean } = {},
 ): UseInfiniteQueryResult<PageItem<Definition>[]> {
   const { api } = useAccount();
   return useInfiniteQuery({

@@ -91,6 +91,7 @@ export async function getClip(
   return {
     ...summary,
     mediaUrl: canPlay ? signOptionalMediaUrl(context, row.clip.mediaKey) : null,
+    backgroundUrl: canPlay ? signOptionalMediaUrl(context, row.clip.backgroundKey) : null,
     speakers: row.clip.speakers,
     tempo: row.clip.tempo,
     lines: await listClipLines(database, clipId),

@@ -1,7 +1,7 @@
 import type { Page } from '@cuebird/domain/api/pages';
 import type { WorkListQuery } from '@cuebird/domain/works/endpoints';
 import { UNFINISHED_STATUSES, type Work, type WorkSummary } from '@cuebird/domain/works/work';
-import { and, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
@@ -13,12 +13,12 @@ import {
   getClipSummaryColumns,
   type ClipSummaryRow,
 } from '../clips/clipSummaries';
-import { clips } from '../clips/tables';
+import { clipLines, clips } from '../clips/tables';
 import type { ServerContext } from '../context';
 import { createNotFoundError } from '../http/apiError';
 import { createPage, decodeCursor } from '../http/cursors';
 import { signOptionalMediaUrl } from '../media/mediaUrls';
-import { works, type WorkRow } from './tables';
+import { takes, works, type WorkRow } from './tables';
 import { convertToTake } from './takeResults';
 import { listTakeRows } from './workRows';
 
@@ -28,6 +28,8 @@ const sortKeySchema = z.object({ createdAt: z.iso.datetime(), id: z.uuid() });
 interface WorkSummaryRow extends ClipSummaryRow {
   work: WorkRow;
   partnerId: string | null;
+  roleLineCount: number;
+  recordedLineCount: number;
 }
 
 export function hasReportDetail(learner: Learner, work: WorkRow): boolean {
@@ -41,8 +43,26 @@ function selectOwnWorks(
   limit: number,
 ): Promise<WorkSummaryRow[]> {
   const partnerWorks = alias(works, 'partner_works');
+  const roleLineCount = context.database.$count(
+    clipLines,
+    and(
+      eq(clipLines.clipId, works.clipId),
+      sql`${clipLines.words} <> '[]'`,
+      or(isNull(works.speaker), eq(clipLines.speaker, works.speaker)),
+    ),
+  );
+  const recordedLineCount = sql<number>`(
+    select count(distinct ${takes.lineIndex})::integer from ${takes}
+    where ${takes.workId} = ${works.id} and ${takes.status} <> 'noSpeech'
+  )`;
   return context.database
-    .select({ work: works, partnerId: partnerWorks.userId, ...getClipSummaryColumns(learner) })
+    .select({
+      work: works,
+      partnerId: partnerWorks.userId,
+      roleLineCount,
+      recordedLineCount,
+      ...getClipSummaryColumns(learner),
+    })
     .from(works)
     .innerJoin(clips, eq(clips.id, works.clipId))
     .leftJoin(partnerWorks, eq(partnerWorks.id, works.partnerWorkId))
@@ -61,7 +81,7 @@ export function convertToWorkSummary(
     ...work,
     ...(!hasReportDetail(learner, work) && WITHHELD_SUB_SCORES),
     clip: convertToClipSummary(context, learner, row),
-    partnerId: row.partnerId,
+    ...pick(row, ['partnerId', 'roleLineCount', 'recordedLineCount']),
     // A mix contains the clip's video, so it is withheld with the clip.
     mixUrl: isClipVisible(row.clip, learner) ? signOptionalMediaUrl(context, work.mixKey) : null,
     createdAt: work.createdAt.toISOString(),

@@ -17,20 +17,36 @@ interface Props {
   playback: ClipPlayback;
   /** A relative URL. The cover shows until the first play or seek. */
   coverUrl?: string | null;
-  /** The frame is 16:9 unless the style sets another size. */
+  /** Set to false when style gives the height; otherwise the frame is 16:9. */
+  hasAspectRatio?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Overlays, such as subtitles and controls. */
   children?: ReactNode;
 }
 
-export function ClipVideo({ playback, coverUrl, style, children }: Props): ReactElement {
+export function ClipVideo({
+  playback,
+  coverUrl,
+  hasAspectRatio = true,
+  style,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { api } = useAccount();
   const hasStarted = useClipPlayerState(playback, (state) => state.hasStarted);
   const hasFailed = useClipPlayerState(playback, (state) => state.hasFailed);
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, hasAspectRatio && styles.widescreen, style]}>
+      {/* The blurred cover fills the bars beside a video of another shape. */}
+      {coverUrl ? (
+        <Image
+          source={api.resolveUrl(coverUrl)}
+          alt=""
+          blurRadius={24}
+          style={[styles.layer, styles.backdrop]}
+        />
+      ) : null}
       {/* Android's default SurfaceView ignores rounded corners and stacking order. */}
       <VideoView
         player={playback.videoPlayer}
@@ -64,7 +80,9 @@ export function ClipVideo({ playback, coverUrl, style, children }: Props): React
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  frame: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', backgroundColor: colors.media },
+  frame: { width: '100%', overflow: 'hidden', backgroundColor: colors.media },
+  widescreen: { aspectRatio: 16 / 9 },
   layer: { position: 'absolute', width: '100%', height: '100%' },
+  backdrop: { opacity: 0.6 },
   failure: { backgroundColor: colors.mediaScrim },
 }));

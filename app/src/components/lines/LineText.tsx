@@ -16,7 +16,7 @@ const NO_BREAK_SPACE = '\u00A0';
 
 export type WordTextProps = Pick<TextProps, 'variant' | 'weight' | 'color' | 'style'>;
 
-interface Props<Word> extends Omit<WordTextProps, 'style'> {
+export interface LineTextProps<Word> extends Omit<WordTextProps, 'style'> {
   line: { text: string; words: Word[] };
   textStyle?: TextProps['style'];
   readingColor?: ColorName;
@@ -44,7 +44,7 @@ export function LineText<Word extends PlacedWord>({
   getWordProps,
   renderSpelling,
   onWordPress,
-}: Props<Word>): ReactElement {
+}: LineTextProps<Word>): ReactElement {
   const { t } = useTranslation();
   const lineProps = { variant, weight, color, style: textStyle };
   if (line.words.length === 0) return <Text {...lineProps}>{line.text}</Text>;

@@ -78,6 +78,24 @@ export const account = {
     chooseLevel: { en: 'Choose my level', zh: '选择我的水平' },
     skip: { en: 'Skip for now', zh: '暂时跳过' },
   },
+  unsent: {
+    title: { en: 'Unsent changes', zh: '未同步的内容' },
+    emptyTitle: { en: 'Everything is sent', zh: '全部已同步' },
+    emptyMessage: {
+      en: 'Your recordings and progress are safe in your account.',
+      zh: '你的录音和学习进度都已保存到账号。',
+    },
+    waiting: { en: 'Waiting for a connection', zh: '等待联网' },
+    waitingMessage: {
+      en: 'These are saved on this device and are sent automatically.',
+      zh: '这些内容已保存在本机，联网后会自动同步。',
+    },
+    sendNow: { en: 'Send now', zh: '立即同步' },
+    refused: { en: 'Not accepted', zh: '未能同步' },
+    discard: { en: 'Discard', zh: '丢弃' },
+    discardTitle: { en: 'Discard this change?', zh: '丢弃这项内容？' },
+    discardMessage: { en: 'It will not be saved to your account.', zh: '它将不会保存到你的账号。' },
+  },
   nameLabel: { en: 'Your name', zh: '昵称' },
   avatarLabel: { en: 'Avatar {{number}}', zh: '头像 {{number}}' },
   languageCards: {

@@ -1,3 +1,8 @@
+import { ReportScreen } from '@/components/report/ReportScreen';
+import { StudioScreen } from '@/components/studio/StudioScreen';
+import { MyWorksScreen } from '@/components/works/MyWorksScreen';
+import { UnsentChangesScreen } from '@/components/works/UnsentChangesScreen';
+
 import type { ScreenDefinitions } from '../routes';
 
 export type StudioParams = {
@@ -8,4 +13,9 @@ export type StudioParams = {
   UnsentChanges: undefined;
 };
 
-export const studioScreens: ScreenDefinitions<StudioParams> = {};
+export const studioScreens: ScreenDefinitions<StudioParams> = {
+  Studio: { component: StudioScreen, path: 'studio/:clipId', parse: { lineIndex: Number } },
+  Report: { component: ReportScreen, path: 'reports/:workId' },
+  MyWorks: { component: MyWorksScreen, path: 'my-works' },
+  UnsentChanges: { component: UnsentChangesScreen, path: 'unsent-changes' },
+};

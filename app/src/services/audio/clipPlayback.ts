@@ -112,7 +112,7 @@ export function createClipPlayback(videoPlayer: VideoPlayer, uri: string | null)
   }: PlaybackRange = {}): Promise<boolean> {
     if (!isAttached || store.getState().hasFailed) return false;
     endRange(false);
-    requestAudioFocus(pause);
+    if (!isMuted) requestAudioFocus(pause);
     if (startMs !== undefined || isAtEnd) seekTo(startMs ?? 0);
     videoPlayer.muted = isMuted;
     videoPlayer.playbackRate = rate;

@@ -74,6 +74,8 @@ export type ClipSummary = z.infer<typeof clipSummarySchema>;
 export const clipSchema = clipSummarySchema.extend({
   /** Null when the clip is locked, unless the learner has an unfinished work on it. */
   mediaUrl: z.string().nullable(),
+  /** The sound without the voices, such as a song's backing music. Withheld like mediaUrl. */
+  backgroundUrl: z.string().nullable(),
   speakers: z.array(speakerSchema),
   lines: z.array(lineSchema),
   /** Present for songs. */

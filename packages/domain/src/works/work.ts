@@ -56,6 +56,8 @@ export const workSummarySchema = z.object({
   /** The other learner of a joint dub. */
   partnerId: z.uuid().nullable(),
   status: workStatusSchema,
+  roleLineCount: z.int(),
+  recordedLineCount: z.int(),
   overall: scoreSchema.nullable(),
   /** This and the next three are null for a learner without report detail. */
   accuracy: scoreSchema.nullable(),

@@ -1,0 +1,95 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/i18n/useFormat';
+import { createStylesHook } from '@/theme/theme';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { SpeakerAvatar } from './SpeakerAvatar';
+import { TakeFeedback } from './TakeFeedback';
+import { TakeStatusMark } from './TakeStatusMark';
+import { useLineLabel } from './useLineLabel';
+import type { StudioController } from './useStudio';
+
+const SCROLL_MARGIN = 200;
+
+/** The whole dialogue beside the video. A line of another role plays in its original voice. */
+export function LineList({ studio }: { studio: StudioController }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('studio');
+  const { formatDurationMs } = useFormat();
+  const { clip, draft, playback } = studio;
+  const getLineLabel = useLineLabel(draft);
+  const scrollRef = useRef<ScrollView>(null);
+  const lineOffsetsRef = useRef(new Map<number, number>());
+
+  useEffect(() => {
+    const offset = lineOffsetsRef.current.get(studio.line.index) ?? 0;
+    scrollRef.current?.scrollTo({ y: Math.max(0, offset - SCROLL_MARGIN) });
+  }, [studio.line.index]);
+
+  return (
+    <ScrollView ref={scrollRef} style={styles.list} contentContainerStyle={styles.content}>
+      {clip.lines.map((line) => {
+        const take = draft.currentTakes.get(line.index);
+        const isOwnLine = draft.roleLines.includes(line);
+        return (
+          <View
+            key={line.index}
+            onLayout={(event) => lineOffsetsRef.current.set(line.index, event.nativeEvent.layout.y)}
+          >
+            <Card isSelected={line === studio.line}>
+              <Touchable
+                label={isOwnLine ? getLineLabel(line) : `${line.speaker}: ${line.text}`}
+                disabled={studio.isRecording}
+                hitSlop={SPACING.md}
+                style={styles.row}
+                onPress={() => (isOwnLine ? studio.selectLine(line) : playback.playRange(line))}
+              >
+                <SpeakerAvatar clip={clip} line={line} size={40} />
+                <Column fill>
+                  <Text variant="caption" color="muted">
+                    {[line.speaker, formatDurationMs(line.startMs)].filter(Boolean).join(' · ')}
+                  </Text>
+                  <Text variant="row" weight="medium" color={isOwnLine ? 'text' : 'muted'}>
+                    {line.text}
+                  </Text>
+                </Column>
+                {take && <TakeStatusMark take={take} variant="section" />}
+                {!take && isOwnLine && (
+                  <View style={styles.toRecord}>
+                    <Text variant="micro" color="muted">
+                      {t('toRecord')}
+                    </Text>
+                  </View>
+                )}
+                {!isOwnLine && <Icon name="volume-medium-outline" color="muted" />}
+              </Touchable>
+              {line === studio.line && <TakeFeedback studio={studio} />}
+            </Card>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  list: { flexGrow: 0, width: '34%' },
+  content: { gap: SPACING.sm + 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  toRecord: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs + 2,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.pill,
+    borderColor: colors.faint,
+  },
+}));

@@ -1,0 +1,115 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { MicrophoneSheet } from '@/components/scoring/MicrophoneSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useActivityTimer } from '@/hooks/useActivityTimer';
+import type { DraftSource } from '@/hooks/useDraft';
+import { useLayout } from '@/hooks/useLayout';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { LineChips } from './LineChips';
+import { LineList } from './LineList';
+import { LinePanel } from './LinePanel';
+import { StudioControls } from './StudioControls';
+import { StudioVideo } from './StudioVideo';
+import { TakeFeedback } from './TakeFeedback';
+import { useStudio } from './useStudio';
+
+const VIDEO_HEIGHT_SHARES = { phone: 0.26, tablet: 0.36 };
+
+interface Props {
+  source: DraftSource;
+  videoUri: string;
+  initialLineIndex?: number;
+}
+
+export function Studio({ source, videoUri, initialLineIndex }: Props): ReactElement {
+  const { t } = useTranslation('studio');
+  const navigation = useNavigation();
+  const { isSplit, isTablet } = useLayout();
+  const videoHeight =
+    useWindowDimensions().height * VIDEO_HEIGHT_SHARES[isTablet ? 'tablet' : 'phone'];
+  const studio = useStudio(source, videoUri, initialLineIndex);
+  const remainingCount = studio.unrecordedLines.length;
+  useActivityTimer('pronunciation');
+
+  function finishWork(): void {
+    studio.draft.finishWork();
+    navigation.dispatch(StackActions.replace('Report', { workId: source.workId }));
+  }
+
+  const controls = <StudioControls studio={studio} />;
+  return (
+    <Screen
+      headerKind="close"
+      title={source.clip.title}
+      headerRight={
+        <Row gap="sm">
+          {isTablet && remainingCount > 0 && (
+            <Text variant="caption" weight="semibold" color="muted">
+              {t('linesToGo', { count: remainingCount })}
+            </Text>
+          )}
+          <Button
+            label={t('finish')}
+            size="small"
+            isDisabled={remainingCount > 0 || studio.isRecording}
+            onPress={finishWork}
+          />
+        </Row>
+      }
+      isScrollable={false}
+      contentWidth={isSplit ? 'wide' : 'regular'}
+      footer={!isSplit && controls}
+    >
+      <Row fill gap="lg" align="stretch" style={isSplit && styles.splitContent}>
+        <Column fill gap={isSplit ? 'md' : 'xs'}>
+          <StudioVideo
+            studio={studio}
+            style={[
+              isSplit ? styles.splitVideo : { height: videoHeight },
+              isTablet && styles.rounded,
+            ]}
+          />
+          {isSplit ? (
+            <Card gap="lg">
+              <LinePanel studio={studio} />
+              {controls}
+            </Card>
+          ) : (
+            <>
+              <LineChips studio={studio} />
+              <ScrollView contentContainerStyle={styles.scrollContent}>
+                <Card>
+                  <LinePanel studio={studio} />
+                  <TakeFeedback studio={studio} />
+                </Card>
+              </ScrollView>
+            </>
+          )}
+        </Column>
+        {isSplit && <LineList studio={studio} />}
+      </Row>
+      <MicrophoneSheet recorder={studio.recorder} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  splitContent: {
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.lg,
+  },
+  splitVideo: { flex: 1 },
+  rounded: { borderRadius: RADIUS.card },
+  scrollContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,108 @@
+import type { Clip } from '@cuebird/domain/clips/clip';
+import { isUnfinished } from '@cuebird/domain/works/work';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReportView } from '@/components/report/ReportView';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useClipQuery } from '@/data/clips';
+import { useDrafts, useWorkQuery, type Draft } from '@/data/works';
+import { useAccount } from '@/hooks/useAccount';
+import { usePendingEvents } from '@/hooks/usePendingEvents';
+import type { RootParams, ScreenProps } from '@/navigation/routes';
+import { createId } from '@/services/ids';
+import { workStartedEvent } from '@/services/sync/events/workEvents';
+import { getClipVideoUri } from '@/services/works/workFiles';
+
+import { Studio } from './Studio';
+import { StudioPlaceholder } from './StudioPlaceholder';
+
+interface LoaderProps {
+  clip: Clip;
+  mediaUrl: string;
+  params: RootParams['Studio'];
+  drafts: Draft[];
+}
+
+function chooseWork({ params, drafts }: LoaderProps): {
+  workId: string;
+  speaker: string | null;
+  isNew: boolean;
+} {
+  const speaker = params.speaker ?? null;
+  if (params.workId) {
+    return {
+      workId: params.workId,
+      speaker: drafts.find(({ id }) => id === params.workId)?.speaker ?? speaker,
+      isNew: false,
+    };
+  }
+  const draft = drafts.find(
+    (candidate) =>
+      candidate.clip.id === params.clipId &&
+      candidate.speaker === speaker &&
+      candidate.partnerId === null,
+  );
+  return { workId: draft?.id ?? createId(), speaker, isNew: !draft };
+}
+
+/** Loads the work and the video, neither of which is chosen again while the Studio is open. */
+function WorkLoader(props: LoaderProps): ReactElement {
+  const { clip, mediaUrl, params } = props;
+  const account = useAccount();
+  const [{ workId, speaker, isNew }] = useState(() => chooseWork(props));
+  const isStartUnsent = usePendingEvents(workStartedEvent).some(
+    (event) => event.payload.workId === workId,
+  );
+  const isOnServer = !isNew && !isStartUnsent;
+  const workQuery = useWorkQuery(workId, isOnServer);
+  const videoQuery = useQuery({
+    queryKey: ['clipVideo', clip.id],
+    queryFn: () => getClipVideoUri(account, clip.id, mediaUrl),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+
+  const work = workQuery.data;
+  if (isOnServer && !work) return <StudioPlaceholder query={workQuery} />;
+  if (work && !isUnfinished(work)) return <ReportView workId={workId} />;
+  if (!videoQuery.data) return <StudioPlaceholder query={videoQuery} />;
+  return (
+    <Studio
+      source={{ clip, workId, work, speaker: work ? work.speaker : speaker }}
+      videoUri={videoQuery.data}
+      initialLineIndex={params.lineIndex}
+    />
+  );
+}
+
+export function StudioScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Studio'>): ReactElement {
+  const { t } = useTranslation('studio');
+  const clipQuery = useClipQuery(params.clipId);
+  const { drafts, isLoading } = useDrafts();
+  const clip = clipQuery.data;
+
+  if (!clip || isLoading) return <StudioPlaceholder query={clipQuery} />;
+  if (!clip.mediaUrl) {
+    const action = { label: t('locked.action'), onPress: () => navigation.navigate('Paywall') };
+    return (
+      <Screen headerKind="close" title={clip.title}>
+        <EmptyState title={t('locked.title')} message={t('locked.message')} action={action} />
+      </Screen>
+    );
+  }
+  return (
+    <WorkLoader
+      key={`${clip.id}/${params.workId}`}
+      clip={clip}
+      mediaUrl={clip.mediaUrl}
+      params={params}
+      drafts={drafts}
+    />
+  );
+}
