@@ -10,6 +10,7 @@ import { subscribeToReconnect } from './connectivity';
 import { EVENT_TYPES } from './sync/eventTypes';
 import { Outbox } from './sync/outbox';
 import { readEvents } from './sync/outboxStorage';
+import { createTransferQueue } from './uploads/transferQueue';
 
 /** Runs outside React for as long as its account is signed in. */
 export interface AccountService {
@@ -70,5 +71,7 @@ export async function openAccount(
     },
   };
   outbox.startDelivery(account);
+  // Resumes the uploads that a restart interrupted.
+  account.getService(createTransferQueue);
   return account;
 }
