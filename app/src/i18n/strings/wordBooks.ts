@@ -1,1 +1,102 @@
-export const wordBooks = {};
+export const wordBooks = {
+  shelfTitle: { en: 'Word books', zh: '词书' },
+  bookTitle: { en: 'Word book', zh: '词书' },
+  groups: {
+    everyday: { en: 'Everyday', zh: '日常' },
+    levels: { en: 'By level', zh: '分级词汇' },
+    university: { en: 'University exams', zh: '大学考试' },
+    abroad: { en: 'Studying abroad', zh: '出国留学' },
+    career: { en: 'Business', zh: '职场商务' },
+    school: { en: 'School', zh: '中学' },
+    imported: { en: 'More books', zh: '更多词书' },
+  },
+  wordCount_one: { en: '{{count, number}} word', zh: '{{count, number}} 词' },
+  wordCount_other: { en: '{{count, number}} words', zh: '{{count, number}} 词' },
+  learnedCount: {
+    en: '{{learnedCount, number}} of {{wordCount, number}} learned',
+    zh: '已学 {{learnedCount, number}} / {{wordCount, number}}',
+  },
+  currentPlan: { en: 'Your plan', zh: '正在学' },
+  unofficial: {
+    en: 'Our own selection, not an official list.',
+    zh: '由我们自行选编，并非官方词表。',
+  },
+  startPlan: { en: 'Learn this book', zh: '学习这本词书' },
+  openPlan: { en: 'Open my plan', zh: '查看我的计划' },
+  testMe: { en: 'Test me', zh: '测一测' },
+  missingBook: { en: 'This book is not on your shelf', zh: '书架上没有这本词书' },
+  seeShelf: { en: 'See all books', zh: '查看全部词书' },
+  states: {
+    all: { en: 'All', zh: '全部' },
+    new: { en: 'New', zh: '未学' },
+    learning: { en: 'Learning', zh: '学习中' },
+    mastered: { en: 'Mastered', zh: '已掌握' },
+  },
+  emptyStates: {
+    new: { en: 'You have met every word here', zh: '这本书的单词你都学过了' },
+    learning: { en: 'No words in progress', zh: '没有正在学习的单词' },
+    mastered: { en: 'No mastered words yet', zh: '还没有已掌握的单词' },
+    message: {
+      en: 'Words move from new to learning to mastered as you do your daily cards.',
+      zh: '完成每日卡片，单词就会从“未学”变为“学习中”，再到“已掌握”。',
+    },
+    action: { en: 'Show all words', zh: '显示全部单词' },
+  },
+  search: {
+    title: { en: 'Dictionary', zh: '查词' },
+    label: { en: 'Search for a word', zh: '搜索单词' },
+    bookLabel: { en: 'Search this book', zh: '在本书中搜索' },
+    invitation: { en: 'Look up any word', zh: '想查什么词？' },
+    hints: {
+      english: {
+        en: 'Type an English word in any form, or its Chinese meaning.',
+        zh: '输入任意形式的英文单词，或输入中文释义。',
+      },
+      japanese: {
+        en: 'Type kanji, kana, romaji or a meaning.',
+        zh: '输入汉字、假名、罗马字或释义。',
+      },
+      mandarin: {
+        en: 'Type characters, pinyin or an English meaning.',
+        zh: '输入汉字、拼音或英文释义。',
+      },
+    },
+    noMatch: { en: 'Nothing matches “{{search}}”', zh: '没有找到“{{search}}”' },
+    noMatchMessage: {
+      en: 'Check the spelling, or try the first few letters.',
+      zh: '请检查拼写，或只输入前几个字母。',
+    },
+    clear: { en: 'Clear the search', zh: '清除搜索' },
+  },
+  word: {
+    title: { en: 'Word', zh: '单词' },
+    choose: { en: 'Choose a word', zh: '选择一个单词' },
+    chooseMessage: {
+      en: 'Its meaning, sound and scene will appear here.',
+      zh: '这里会显示它的释义、发音和场景。',
+    },
+    play: { en: 'Hear {{headword}}', zh: '播放 {{headword}} 的发音' },
+    noVoice: {
+      en: "This device has no voice for {{language}}. Add one in the device's text-to-speech settings.",
+      zh: '此设备没有{{language}}语音，请在系统的“文字转语音”设置中添加。',
+    },
+    noMeaning: { en: "Our dictionary doesn't have this word.", zh: '词典里还没有这个词。' },
+    example: { en: 'Example', zh: '例句' },
+    dubScene: { en: 'Dub this scene', zh: '为这一幕配音' },
+  },
+  partsOfSpeech: {
+    noun: { en: 'noun', zh: '名词' },
+    verb: { en: 'verb', zh: '动词' },
+    adjective: { en: 'adjective', zh: '形容词' },
+    adverb: { en: 'adverb', zh: '副词' },
+    pronoun: { en: 'pronoun', zh: '代词' },
+    preposition: { en: 'preposition', zh: '介词' },
+    conjunction: { en: 'conjunction', zh: '连词' },
+    determiner: { en: 'determiner', zh: '限定词' },
+    number: { en: 'number', zh: '数词' },
+    interjection: { en: 'exclamation', zh: '感叹词' },
+    particle: { en: 'particle', zh: '助词' },
+    counter: { en: 'measure word', zh: '量词' },
+    phrase: { en: 'phrase', zh: '短语' },
+  },
+};

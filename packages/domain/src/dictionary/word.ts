@@ -76,3 +76,6 @@ export type Word = z.infer<typeof wordSchema>;
 export const WORD_STATES = ['new', 'learning', 'mastered'] as const;
 export const wordStateSchema = z.enum(WORD_STATES);
 export type WordState = z.infer<typeof wordStateSchema>;
+
+export const listedWordSchema = wordSummarySchema.extend({ state: wordStateSchema });
+export type ListedWord = z.infer<typeof listedWordSchema>;

@@ -3,6 +3,10 @@ import type { WordSummary } from './word';
 
 const EDGE_PUNCTUATION = /^[\p{P}\p{S}\s]+|[\p{P}\p{S}\s]+$/gu;
 
+export function trimPunctuation(text: string): string {
+  return text.replace(EDGE_PUNCTUATION, '');
+}
+
 /** Applies NFKC and case folding and trims punctuation, so that "Harbour," equals "harbour". */
 export function normalizeWordText(text: string): string {
   return text

@@ -2,12 +2,9 @@ import { z } from 'zod';
 
 import { defineEndpoint, slugParamsSchema } from '../api/endpoint';
 import { createPageSchema, pageQuerySchema } from '../api/pages';
-import { MAX_HEADWORD_LENGTH, wordStateSchema, wordSummarySchema } from '../dictionary/word';
+import { listedWordSchema, MAX_HEADWORD_LENGTH, wordStateSchema } from '../dictionary/word';
 import { learningLanguageSchema } from '../languages';
 import { wordBookSchema } from './wordBook';
-
-export const listedWordSchema = wordSummarySchema.extend({ state: wordStateSchema });
-export type ListedWord = z.infer<typeof listedWordSchema>;
 
 export const listWordBooksEndpoint = defineEndpoint({
   method: 'GET',

@@ -1,1 +1,1 @@
-export type WordBookErrorCode = never;
+export type WordBookErrorCode = 'notebookFull' | 'tooFewWords';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { studyLanguageSchema, translationsSchema } from '../languages';
+import { studyLanguageSchema, translationsSchema, type InterfaceLanguage } from '../languages';
 
 export const MAX_BOOK_WORD_COUNT = 20_000;
 
@@ -40,3 +40,7 @@ export const wordBookSchema = wordBookInfoSchema.extend({
   masteredCount: z.int(),
 });
 export type WordBook = z.infer<typeof wordBookSchema>;
+
+export function getBookName(book: WordBookInfo, interfaceLanguage: InterfaceLanguage): string {
+  return book.nameTranslations[interfaceLanguage] ?? book.name;
+}

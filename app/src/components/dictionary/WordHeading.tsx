@@ -1,0 +1,43 @@
+import { formatPhonetic } from '@cuebird/domain/dictionary/wordText';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/ui/Column';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useWordAudio, type PlayableWord } from '@/hooks/useWordAudio';
+import type { TextVariant } from '@/theme/tokens';
+
+/** A word cannot wrap, so a long one is set smaller. */
+export function getHeadwordVariant(headword: string): TextVariant {
+  if (headword.length <= 8) return 'display';
+  return headword.length <= 12 ? 'title' : 'headline';
+}
+
+export function WordHeading({ word }: { word: PlayableWord }): ReactElement {
+  const { t } = useTranslation('wordBooks');
+  const { playWord } = useWordAudio();
+  const phonetic = formatPhonetic(word);
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <Text role="heading" variant={getHeadwordVariant(word.headword)}>
+          {word.headword}
+        </Text>
+        {phonetic ? (
+          <Text variant="row" weight="regular" color="muted">
+            {phonetic}
+          </Text>
+        ) : null}
+      </Column>
+      <IconButton
+        label={t('word.play', { headword: word.headword })}
+        icon="volume-high"
+        variant="soft"
+        size={52}
+        onPress={() => void playWord(word)}
+      />
+    </Row>
+  );
+}

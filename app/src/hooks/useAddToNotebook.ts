@@ -1,0 +1,41 @@
+import type { Line, LineWord } from '@cuebird/domain/clips/clip';
+import { trimPunctuation } from '@cuebird/domain/dictionary/wordText';
+import { getStudyLanguage, type LearningLanguage } from '@cuebird/domain/languages';
+import { entrySourceSchema, entryTextSchema } from '@cuebird/domain/notebook/notebookEntry';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createNotebookActions } from '@/services/notebook';
+import { showToast } from '@/services/toasts';
+
+import { useAccount } from './useAccount';
+
+interface WordSource {
+  lang: LearningLanguage;
+  line: Line;
+  clipId?: string;
+  episodeId?: string;
+}
+
+/** Returns a function that saves a tapped subtitle word with its line, and offers Undo. */
+export function useAddToNotebook(): (word: LineWord, source: WordSource) => void {
+  const account = useAccount();
+  const { t } = useTranslation('notebook');
+  return useCallback(
+    (lineWord, { lang, line, clipId, episodeId }) => {
+      const { data: text } = entryTextSchema.safeParse(trimPunctuation(lineWord.baseForm));
+      if (!text) return showToast({ message: t('unusable') });
+      // A line that is too long to store still leaves its word.
+      const { data: source = null } = entrySourceSchema.safeParse({
+        ...line,
+        kind: clipId ? 'clip' : 'episode',
+        id: clipId ?? episodeId,
+        lineIndex: line.index,
+        lineWord,
+      });
+      const actions = createNotebookActions(account, getStudyLanguage(lang));
+      actions.addEntries([{ text, source, wordId: null }]);
+    },
+    [account, t],
+  );
+}
