@@ -82,7 +82,15 @@ function buildLesson(script: LessonScript, lang: LearningLanguage, module: Lesso
     ...speakingPrompts.map((prompt): Exercise => ({ type: 'speak', prompt, soundId: null })),
   ];
   const heading = { id: `${module}-${script.id}`, module, badge, level, title, rule: tip };
-  return { ...heading, soundKind: null, explanation, examples, contrasts, exercises };
+  return {
+    ...heading,
+    soundKind: null,
+    keyword: null,
+    explanation,
+    examples,
+    contrasts,
+    exercises,
+  };
 }
 
 export function readScriptedLessons(lang: LearningLanguage, module: LessonModule): Lesson[] {

@@ -1,1 +1,117 @@
-export const levelTest = {};
+export const levelTest = {
+  title: { en: 'Level Test', zh: '水平测试' },
+  skip: { en: 'Skip', zh: '跳过' },
+  intro: {
+    heading: { en: 'Find your English level', zh: '测一测你的英语水平' },
+    message: {
+      en: "The questions get harder as you go. If you aren't sure, choose “I don't know”: guessing makes the estimate less accurate.",
+      zh: '题目由易到难。没把握时请选“不知道”，猜答案会让评估结果不准确。',
+    },
+    questionCount: { en: '12 questions', zh: '12 道题' },
+    duration: { en: '5 minutes', zh: '5 分钟' },
+    sound: { en: 'Sound on', zh: '请打开声音' },
+    start: { en: 'Start the test', zh: '开始测试' },
+    resume: { en: 'Resume the test', zh: '继续测试' },
+    restart: { en: 'Start again', zh: '重新开始' },
+    restartTitle: { en: 'Start a new test?', zh: '开始新的测试？' },
+    restartMessage: { en: 'Your answers so far will be discarded.', zh: '已作答的内容将被清除。' },
+    pausedTitle: { en: 'Your test is paused', zh: '测试已暂停' },
+    pausedMessage: {
+      en: '{{answered}} of {{total}} answered, {{time}} left.',
+      zh: '已答 {{answered}} / {{total}} 题，还剩 {{time}}。',
+    },
+    history: { en: 'Earlier results', zh: '历史成绩' },
+    showMore: { en: 'Show more', zh: '显示更多' },
+  },
+  skills: {
+    listening: { en: 'Listening', zh: '听力' },
+    reading: { en: 'Reading', zh: '阅读' },
+    grammar: { en: 'Grammar', zh: '语法' },
+    vocabulary: { en: 'Vocabulary', zh: '词汇' },
+  },
+  question: {
+    position: { en: 'Question {{number}} of {{total}}', zh: '第 {{number}} / {{total}} 题' },
+    timeLeft: { en: '{{time}} left', zh: '还剩 {{time}}' },
+    play: { en: 'Play the recording', zh: '播放录音' },
+    stop: { en: 'Stop the recording', zh: '停止播放' },
+    playing: { en: 'Listen carefully…', zh: '请仔细听……' },
+    replay: { en: 'Tap to listen again', zh: '点按再听一遍' },
+    unknown: { en: "I don't know", zh: '不知道' },
+    next: { en: 'Next', zh: '下一题' },
+    finish: { en: 'Finish', zh: '交卷' },
+  },
+  result: {
+    title: { en: 'Your result', zh: '测试结果' },
+    estimate: { en: 'Your estimated level', zh: '你的预估水平' },
+    score: { en: '{{correct}} of {{total}} correct', zh: '答对 {{correct}} / {{total}} 题' },
+    disclaimer: {
+      en: 'A short test gives an estimate on the CEFR scale, not a certificate.',
+      zh: '这是按欧洲语言共同参考框架（CEFR）做出的快速评估，不是等级认证。',
+    },
+    skills: { en: 'Skills', zh: '各项能力' },
+    corrections: { en: 'Corrections', zh: '答案解析' },
+    missed: { en: 'Missed ({{count}})', zh: '错题（{{count}}）' },
+    all: { en: 'All ({{count}})', zh: '全部（{{count}}）' },
+    timedOut: {
+      en: 'Time ran out, so the unanswered questions count as wrong.',
+      zh: '时间已到，未作答的题目按答错计算。',
+    },
+    yourAnswer: { en: 'You chose: {{text}}', zh: '你的选择：{{text}}' },
+    rightAnswer: { en: 'Answer: {{text}}', zh: '正确答案：{{text}}' },
+    unsentTitle: { en: 'Your answers are saved', zh: '答案已保存' },
+    unsentMessage: {
+      en: "We'll mark them and save your level as soon as Cuebird can be reached.",
+      zh: '连接恢复后，我们会立即评分并保存你的等级。',
+    },
+  },
+  outcomes: {
+    correct: { en: 'Correct', zh: '答对' },
+    wrong: { en: 'Wrong', zh: '答错' },
+    unknown: { en: "Didn't know", zh: '不知道' },
+    unanswered: { en: 'Out of time', zh: '超时未答' },
+  },
+  selfAssessment: {
+    title: { en: 'Your level', zh: '你的水平' },
+    heading: { en: 'What can you do in {{language}}?', zh: '你的{{language}}达到了什么程度？' },
+    message: {
+      en: 'Choose the last description that is true of you. You can change it at any time.',
+      zh: '请选择符合你的最高一项，之后可以随时修改。',
+    },
+    save: { en: 'Save my level', zh: '保存等级' },
+    saved: { en: 'Your level is now {{level}}', zh: '你的等级已设为 {{level}}' },
+  },
+  levelNames: {
+    A1: { en: 'Beginner', zh: '入门' },
+    A2: { en: 'Elementary', zh: '初级' },
+    B1: { en: 'Intermediate', zh: '中级' },
+    B2: { en: 'Upper intermediate', zh: '中高级' },
+    C1: { en: 'Advanced', zh: '高级' },
+    C2: { en: 'Proficient', zh: '精通' },
+  },
+  abilities: {
+    A1: {
+      en: 'You are starting out, or can greet people, introduce yourself and use a few everyday phrases.',
+      zh: '你刚刚起步，或者能打招呼、做自我介绍，会用一些日常短语。',
+    },
+    A2: {
+      en: 'You can shop, order food, ask the way and talk simply about your day.',
+      zh: '你能购物、点餐、问路，并能简单谈论自己的日常生活。',
+    },
+    B1: {
+      en: 'You can manage most travel situations, tell a story and give reasons for your opinions.',
+      zh: '你能应对旅行中的大多数情况，讲述经历，并说明自己的看法和理由。',
+    },
+    B2: {
+      en: 'You can follow most films and news, and talk with native speakers without much strain.',
+      zh: '你能听懂大部分电影和新闻，与母语者交谈不太费力。',
+    },
+    C1: {
+      en: 'You can grasp implied meaning in demanding texts and speak fluently at work or university.',
+      zh: '你能领会复杂文章的言外之意，在工作或学习中流利表达。',
+    },
+    C2: {
+      en: 'You understand almost everything and can express fine shades of meaning with ease.',
+      zh: '你几乎能理解所有内容，并能自如地表达细微的含义。',
+    },
+  },
+};

@@ -33,7 +33,7 @@ export const getLessonEndpoint = defineEndpoint({
   response: lessonSchema,
 });
 
-const lessonAttemptSchema = z.object({
+export const lessonAttemptSchema = z.object({
   id: z.uuid(),
   lang: learningLanguageSchema,
   lessonId: slugSchema,

@@ -44,7 +44,7 @@ const questionFields = {
   tip: localizedTextSchema,
 };
 
-const exerciseSchema = z.discriminatedUnion('type', [
+export const exerciseSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('choice'),
     task: choiceTaskSchema,
@@ -68,7 +68,9 @@ const lessonHeadingSchema = z.object({
   /** The point of the lesson in one line. */
   rule: localizedTextSchema,
   level: cefrLevelSchema.nullable(),
+  /** The kind of a pronunciation lesson's sound, and a word that has it. */
   soundKind: z.enum(['vowel', 'consonant', 'tone']).nullable(),
+  keyword: z.string().nullable(),
 });
 
 export const lessonSchema = lessonHeadingSchema.extend({

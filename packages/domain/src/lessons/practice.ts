@@ -1,20 +1,24 @@
 import { isEqual, isNotNil, mean, randomInt, range, shuffle } from 'es-toolkit';
+import { z } from 'zod';
 
-import type { Exercise, Question } from './lesson';
+import { scoreSchema, type Assessment } from '../scoring/assessment';
+import { listSoundScores } from '../works/weakPoints';
+import { exerciseSchema, type Exercise, type Question } from './lesson';
 
 const FULL_SCORE = 100;
 
 /** A run through a lesson's exercises. It is plain JSON, so that the app can save every step. */
-export interface Practice {
+export const practiceSchema = z.object({
   /** The lesson's exercises, followed by the questions that were answered wrongly. */
-  exercises: Exercise[];
+  exercises: z.array(exerciseSchema),
   /** The number of exercises that count toward the score, which leaves out the repeats. */
-  scoredCount: number;
+  scoredCount: z.int(),
   /** One for each answered exercise; null when it was skipped. */
-  scores: (number | null)[];
+  scores: z.array(scoreSchema.nullable()),
   /** The answer whose feedback is showing; null while the learner is answering. */
-  chosenIndexes: number[] | null;
-}
+  chosenIndexes: z.array(z.int()).nullable(),
+});
+export type Practice = z.infer<typeof practiceSchema>;
 
 export type PracticeEvent =
   | { type: 'answered'; chosenIndexes: number[] }
@@ -78,4 +82,13 @@ export function reducePractice(practice: Practice, event: PracticeEvent): Practi
 export function calculatePracticeScore({ scores, scoredCount }: Practice): number | null {
   const firstScores = scores.slice(0, scoredCount).filter(isNotNil);
   return firstScores.length > 0 ? Math.round(mean(firstScores)) : null;
+}
+
+/** A word said with the wrong target sound scores no higher than that sound does. */
+export function calculateSpokenScore(
+  { score, wordScores }: Pick<Assessment, 'score' | 'wordScores'>,
+  soundId: string | null,
+): number {
+  const targetSounds = listSoundScores(wordScores).filter((sound) => sound.soundId === soundId);
+  return Math.min(score, ...targetSounds.map((sound) => sound.score));
 }

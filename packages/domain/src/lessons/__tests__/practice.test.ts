@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import {
   calculatePracticeScore,
+  calculateSpokenScore,
   getExerciseIndex,
   isAnswerCorrect,
   reducePractice,
@@ -89,4 +90,15 @@ it('shuffles a sentence out of its order and keeps the answer', () => {
 
 it('accepts either of two identical words in a sentence', () => {
   expect(isAnswerCorrect({ ...ORDER, options: createOptions('a b a') }, [2, 1, 0])).toBe(true);
+});
+
+it('caps the score of a spoken word at that of its target sound', () => {
+  const phonemeScores = [
+    { phoneme: 'TH', score: 20 },
+    { phoneme: 'IH', score: 100 },
+  ];
+  const take = { score: 60, wordScores: [{ timeRange: {}, phonemeScores }] };
+
+  expect(calculateSpokenScore(take, 'TH')).toBe(20);
+  expect(calculateSpokenScore(take, null)).toBe(60);
 });

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useLevelTestResult } from '@/data/levelTests';
+import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import type { ScreenProps } from '@/navigation/routes';
+import { SPACING } from '@/theme/tokens';
+
+import { CorrectionList } from './CorrectionList';
+import { LevelSummary } from './LevelSummary';
+
+const SKELETON_HEIGHTS = [290, 96, 96, 160];
+
+export function LevelTestResultScreen({
+  route,
+  navigation,
+}: ScreenProps<'LevelTestResult'>): ReactElement {
+  const { t } = useTranslation(['levelTest', 'common']);
+  const { isSplit } = useLayout();
+  const { outbox } = useAccount();
+  const { query, isUnsent } = useLevelTestResult(route.params.testId);
+
+  return (
+    <Screen
+      title={t('result.title')}
+      contentWidth={isSplit ? 'wide' : 'regular'}
+      footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
+    >
+      {isUnsent && query.error ? (
+        <EmptyState
+          pose="reading"
+          title={t('result.unsentTitle')}
+          message={t('result.unsentMessage')}
+          action={{
+            label: t('common:retry'),
+            icon: 'refresh',
+            variant: 'soft',
+            onPress: () => {
+              outbox.retryPendingEvents();
+              void query.refetch();
+            },
+          }}
+        />
+      ) : (
+        <QueryView query={query} skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}>
+          {(result) => (
+            <Column gap="md" style={isSplit && styles.sideBySide}>
+              <Column gap="md" fill={isSplit}>
+                <LevelSummary result={result} />
+              </Column>
+              <Column gap="md" fill={isSplit}>
+                <CorrectionList corrections={result.corrections} />
+              </Column>
+            </Column>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row', gap: SPACING.xl } });
