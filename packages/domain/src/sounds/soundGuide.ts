@@ -5,9 +5,9 @@ import {
   type LocalizedText,
   type StudyLanguage,
 } from '../languages';
-import englishSounds from './data/english.json';
-import japaneseSounds from './data/japanese.json';
-import mandarinSounds from './data/mandarin.json';
+import englishSounds from './data/english.json' with { type: 'json' };
+import japaneseSounds from './data/japanese.json' with { type: 'json' };
+import mandarinSounds from './data/mandarin.json' with { type: 'json' };
 import { parseExample, type Example } from './example';
 import { CONSONANTS } from './inventories';
 
