@@ -36,3 +36,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void values.delete(key),
   };
 });
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `cuebird://${path}`,
+  openSettings: jest.fn(async () => undefined),
+}));

@@ -1,0 +1,114 @@
+import {
+  completeWork,
+  HARBOUR_CLIP_ID,
+  startWork,
+  submitTake,
+} from '@cuebird/dev/server/testing/dubbing';
+import { createLineAudio } from '@cuebird/dev/server/testing/lineAudio';
+
+import { captureScreen } from '../support/captureScreen';
+import { disconnectFromApi } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { recordTake } from '../support/studio';
+
+/** A low-pass filter blurs the consonants, which gives the take weak sounds. */
+function createMuffledAudio(clipId, lineIndex) {
+  return createLineAudio(clipId, lineIndex, {
+    tempo: 0.8,
+    filters: ['lowpass=1500', 'lowpass=1500', 'lowpass=1500', 'aecho=0.8:0.7:50:0.4'],
+  });
+}
+
+test('Studio', async ({ openApp, server, microphone }) => {
+  const learner = await server.createLearner();
+  const work = await startWork(learner);
+  for (const lineIndex of [0, 1])
+    await submitTake(
+      learner,
+      work.id,
+      lineIndex,
+      await createLineAudio(HARBOUR_CLIP_ID, lineIndex),
+    );
+  await submitTake(learner, work.id, 2, await createMuffledAudio(HARBOUR_CLIP_ID, 2));
+  const page = await openApp({ learner, path: `/studio/${HARBOUR_CLIP_ID}?lineIndex=2` });
+  await expect(page.getByLabel('Line 3, score')).toBeVisible();
+  await captureScreen(page, 'studio-scored');
+
+  await microphone.feedSilence();
+  await page.getByRole('button', { name: 'Next line' }).click();
+  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await expect(page.getByText('Speak now')).toBeVisible();
+  await captureScreen(page, 'studio-recording');
+  await expect(page.getByText("We couldn't hear you")).toBeVisible();
+  await captureScreen(page, 'studio-silence');
+
+  await disconnectFromApi(page);
+  await recordTake(page);
+  await expect(page.getByText('Saved, not scored yet')).toBeVisible();
+  await captureScreen(page, 'studio-unscored');
+  await page.goto('/unsent-changes');
+  await expect(page.getByText('Recorded line')).toBeVisible();
+  await captureScreen(page, 'unsent-changes');
+});
+
+for (const [name, learnLang, clipId] of [
+  ['studio-japanese', 'ja', 'ja-nice-to-meet-you'],
+  ['studio-mandarin', 'zh', 'zh-have-you-eaten'],
+]) {
+  test(name, async ({ openApp, server }) => {
+    const learner = await server.createLearner({ learnLang });
+    await submitTake(
+      learner,
+      (await startWork(learner, clipId)).id,
+      1,
+      await createMuffledAudio(clipId, 1),
+    );
+    const page = await openApp({ learner, path: `/studio/${clipId}?lineIndex=1` });
+    await expect(page.getByLabel('Line 2, score')).toBeVisible();
+    await captureScreen(page, name);
+  });
+}
+
+test('Sing Mode with the microphone denied', async ({ openApp, server }) => {
+  const learner = await server.createLearner({ learnLang: 'en-GB' });
+  const page = await openApp({
+    learner,
+    path: '/studio/en-gb-twinkle-twinkle',
+    hasMicrophonePermission: false,
+  });
+  await expect(page.getByText("Cuebird can't hear you")).toBeVisible();
+  await captureScreen(page, 'studio-microphone-denied');
+  await page.getByRole('button', { name: 'Just listen for now' }).click();
+  await captureScreen(page, 'sing-mode');
+});
+
+for (const isMember of [true, false]) {
+  const name = isMember ? 'report-member' : 'report-free';
+  test(name, async ({ openApp, server }) => {
+    const learner = await server.createLearner({ isMember });
+    const work = await startWork(learner, HARBOUR_CLIP_ID, 'Mia');
+    await completeWork(learner, work.id, (lineIndex) =>
+      createMuffledAudio(HARBOUR_CLIP_ID, lineIndex),
+    );
+    await startWork(learner, 'en-gb-just-a-coffee');
+    const page = await openApp({ learner, path: `/reports/${work.id}` });
+    await expect(page.getByText('Watch your dub')).toBeVisible();
+    await captureScreen(page, name);
+    if (!isMember) return;
+
+    await page
+      .getByRole('button', { name: /^Sound / })
+      .first()
+      .click();
+    await captureScreen(page, 'report-weak-sound');
+    await page.goto('/my-works');
+    await expect(page.getByText('Finished')).toBeVisible();
+    await captureScreen(page, 'my-works');
+  });
+}
+
+test('My works, empty', async ({ openApp, server }) => {
+  const page = await openApp({ learner: await server.createLearner(), path: '/my-works' });
+  await expect(page.getByText('No finished dubs yet')).toBeVisible();
+  await captureScreen(page, 'my-works-empty');
+});
