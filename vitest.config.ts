@@ -12,6 +12,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server,dev/server}/**/__tests__/*.test.ts'],
+          // Each file has its own server and database, so files can share their imports.
+          isolate: false,
           globalSetup: 'dev/server/testing/globalSetup.ts',
           ...timeouts,
         },

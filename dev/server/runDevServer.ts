@@ -19,9 +19,10 @@ export async function runDevServer(
     onCode: (recipient, code) => console.log(`Verification code for ${recipient}: ${code}`),
     async prepareData(context) {
       console.log('Migrating the database and loading the catalogue...');
-      context.scorer.start();
-      await migrateDatabase(context);
-      await importContent(context);
+      await Promise.all([
+        context.scorer.start(),
+        migrateDatabase(context).then(() => importContent(context)),
+      ]);
       await seedDemoData(context);
     },
   });

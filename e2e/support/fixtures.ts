@@ -25,6 +25,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     async ({}, use) => {
       const server = await startTestServer();
       const worker = await startWorker(server.context);
+      await server.context.scorer.start();
       await use(server);
       await worker.stop();
       await server.close();

@@ -63,7 +63,7 @@ export interface FileSizeScorer extends RecordingScorer {
 export function createFileSizeScorer(): FileSizeScorer {
   const scorer: FileSizeScorer = {
     isFailing: false,
-    start: () => undefined,
+    start: async () => undefined,
     async scoreRecording({ audio, preparedText }) {
       if (scorer.isFailing) throw new Error('The file-size scorer has isFailing set');
       const assessment = createUniformAssessment(preparedText, audio.length % SCORE_MODULUS);

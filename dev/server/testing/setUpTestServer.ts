@@ -27,5 +27,6 @@ export async function setUpTestServer({
     overrides: { ...standIns, ...options.overrides },
   });
   afterAll(() => server.close());
+  await server.context.scorer.start();
   return { ...server, clock, fileSizeScorer };
 }

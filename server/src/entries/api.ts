@@ -9,9 +9,10 @@ import { checkDatabase, checkFfmpeg, runMain, waitForShutdownSignal } from './pr
 await runMain(async () => {
   const context = createContext(parseConfig(readEnvironment()));
   await Promise.all([checkFfmpeg(), checkDatabase(context)]);
-  context.scorer.start();
-  await migrateDatabase(context);
-  await importContent(context);
+  await Promise.all([
+    context.scorer.start(),
+    migrateDatabase(context).then(() => importContent(context)),
+  ]);
   const server = await buildServer(context);
   await startListening(server, context.config);
 

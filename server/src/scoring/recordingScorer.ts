@@ -24,8 +24,8 @@ export interface ScoredRecording {
 export type RecordingResult = ScoredRecording | { status: 'noSpeech' | 'unreadable' | 'tooLong' };
 
 export interface RecordingScorer {
-  /** Starts the threads, so that the first take does not wait for the models to load. */
-  start(): void;
+  /** Resolves when the models are loaded, which the first take would otherwise wait for. */
+  start(): Promise<void>;
   /** Rejects when scoring fails or the scorer is overloaded. */
   scoreRecording(request: RecordingRequest): Promise<RecordingResult>;
   analyzeReference(original: SpokenText): Promise<LineReference | null>;
@@ -48,7 +48,7 @@ export function createPooledScorer(threadCount: number): RecordingScorer {
   }
 
   return {
-    start: getPool,
+    start: () => getPool().run(null, { name: 'confirmReady' }),
     scoreRecording: (request) => getPool().run(request, { name: 'scoreRecording' }),
     analyzeReference: (original) => getPool().run(original, { name: 'analyzeReference' }),
     close: async () => pool?.close(),

@@ -17,6 +17,9 @@ const CODEC_PADDING_MS = 200;
 
 const scorer = await createScorer();
 
+/** A thread runs no task until this module has loaded, so an empty task shows that it is ready. */
+export function confirmReady(): void {}
+
 /** Resolves to null when audio cannot be decoded. Decoding stops just past the duration limit. */
 function decodeRecording(audio: Uint8Array): Promise<Float32Array | null> {
   return runInTemporaryDirectory(async (directory) => {

@@ -1,4 +1,5 @@
 import { ReportScreen } from '@/components/report/ReportScreen';
+import { StudioScreen } from '@/components/studio/StudioScreen';
 import { MyWorksScreen } from '@/components/works/MyWorksScreen';
 import { UnsentChangesScreen } from '@/components/works/UnsentChangesScreen';
 
@@ -13,6 +14,7 @@ export type StudioParams = {
 };
 
 export const studioScreens: ScreenDefinitions<StudioParams> = {
+  Studio: { component: StudioScreen, path: 'studio/:clipId', parse: { lineIndex: Number } },
   Report: { component: ReportScreen, path: 'reports/:workId' },
   MyWorks: { component: MyWorksScreen, path: 'my-works' },
   UnsentChanges: { component: UnsentChangesScreen, path: 'unsent-changes' },
