@@ -37,7 +37,8 @@ export async function analyzeSoundtrack(
   const lines: Timeline['lines'] = [];
   for (const [index, { startMs, endMs, wordTimings }] of soundtrack.lines.entries()) {
     const measured = await scorer.analyzeReference(originals[index]);
-    const reference = measured && { ...measured, wordTimings: wordTimings ?? measured.wordTimings };
+    if (measured === null) throw new Error(`The scorer finds no speech in line ${index + 1}`);
+    const reference = { ...measured, wordTimings: wordTimings ?? measured.wordTimings };
     lines.push({ startMs, endMs, reference });
   }
   return { durationMs: soundtrack.durationMs, lines };

@@ -27,6 +27,8 @@ const renderResultSchema = z.object({
 type RenderResult = z.infer<typeof renderResultSchema>;
 export type Timeline = Omit<RenderResult, 'sourceHashes'>;
 
+type Manifest = RenderedClip | RenderedEpisode;
+
 type ItemFiles = Record<'directory' | 'manifest' | 'media' | 'background' | 'cover', string>;
 
 /** Returns the paths of an item's files below root. Only a clip has a background and a cover. */
@@ -46,7 +48,7 @@ export async function readRenderResult(manifestPath: string): Promise<RenderResu
   return renderResultSchema.parse(JSON.parse(await readFile(manifestPath, 'utf8')));
 }
 
-function createManifest(
+function describeItem(
   script: ItemScript,
   timeline: Timeline,
 ): Omit<RenderedClip, 'contentHash'> | Omit<RenderedEpisode, 'contentHash'> {
@@ -78,19 +80,16 @@ function createManifest(
   };
 }
 
-/** Indents the JSON but keeps each array of integers on one line, so that diffs stay readable. */
-function formatJson(value: unknown): string {
-  const json = JSON.stringify(value, null, 2);
-  return `${json.replace(/\[\n[-\d,\s]+\]/g, (array) => array.replace(/\s/g, ''))}\n`;
-}
-
-export async function writeManifest(
-  manifestPath: string,
-  script: ItemScript,
-  result: RenderResult,
-): Promise<void> {
+export function createManifest(script: ItemScript, result: RenderResult): Manifest {
   // Parsing puts keys in schema order, so that a new and a reused result have the same hash.
   const { sourceHashes, ...timeline } = renderResultSchema.parse(result);
-  const content = { sourceHashes, ...createManifest(script, timeline) };
-  await writeFile(manifestPath, formatJson({ contentHash: hashValue(content), ...content }));
+  const content = { sourceHashes, ...describeItem(script, timeline) };
+  return { contentHash: hashValue(content), ...content };
+}
+
+/** Indents the JSON but keeps each array of integers on one line, so that diffs stay readable. */
+export async function writeManifest(manifestPath: string, manifest: Manifest): Promise<void> {
+  const json = JSON.stringify(manifest, null, 2);
+  const compactJson = json.replace(/\[\n[-\d,\s]+\]/g, (array) => array.replace(/\s/g, ''));
+  await writeFile(manifestPath, `${compactJson}\n`);
 }

@@ -19,7 +19,7 @@ const AMBIENCE_BIT_RATE_KBPS = 24;
 
 type Stage = 'media' | 'background' | 'cover' | 'references';
 
-interface RenderOptions {
+export interface RenderOptions {
   outputDirectory: string;
   scorer: Scorer;
   /** Measures the references again even if the voices are unchanged. */
@@ -70,6 +70,6 @@ export async function renderItem(script: ItemScript, options: RenderOptions): Pr
     stages.push('references');
   }
   // The manifest is written last, so that an interrupted run leaves the item stale.
-  await writeManifest(files.manifest, script, { ...timeline, sourceHashes });
+  await writeManifest(files.manifest, createManifest(script, { ...timeline, sourceHashes }));
   return stages;
 }

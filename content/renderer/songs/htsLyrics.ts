@@ -8,6 +8,7 @@ import { temporaryDirectoryTask } from 'tempy';
 import { toKatakana } from 'wanakana';
 
 import { readAudioFile } from '../audio/audioFiles';
+import { sliceAudio } from '../audio/samples';
 import { runProgram } from '../tools/runProgram';
 import {
   getJapaneseVoicePath,
@@ -16,52 +17,48 @@ import {
   SLT_VOICE_PATH,
   writeFestivalLabels,
 } from '../voices/speechEngines';
-import { alignPhones, type Phone } from './alignPhones';
-import type { LyricEngine, TimedLyrics } from './lyricEngine';
-import type { SungLine } from './timeMelody';
+import type { LyricEngine, SpokenLyrics } from './lyricEngine';
 
 const LABEL_UNITS_PER_MS = 10_000;
 /** A context label starts `a^b-c+d`, where c is the phone. Japanese ん (N) takes a note. */
 const NUCLEUS_PATTERN = /^[^-]+-([aeiou][a-z]?|N)\+/;
-/** Below the default of 0.5, so that a held vowel stays voiced to its end. */
+/** Below the default of 0.5, so that weak vowels are voiced. */
 const VOICING_THRESHOLD = 0.2;
+/** Slow speech has steadier vowels to hold. */
+const SPEAKING_RATE = 0.75;
 const PARTICLE_PRONUNCIATIONS: Record<string, string> = { は: 'わ', へ: 'え' };
+/** A schwa after one of these is the end of a British diphthong, as in "fair". */
+const CENTRING_VOWELS = ['EH', 'IH', 'UH'];
 
-/** Reads rows of `start end context`. */
-async function readLabels(labelPath: string): Promise<(Phone & { context: string })[]> {
-  const rows = (await readFile(labelPath, 'utf8')).matchAll(/^(\d+) (\d+) (\S+)$/gm);
-  return [...rows].map(([, start, end, spokenContext]) => {
-    // Open JTalk writes a devoiced vowel in upper case. In song, every vowel is voiced.
-    const context = spokenContext.replace(/[AIUEO](?!:)/g, (vowel) => vowel.toLowerCase());
-    const durationMs = (Number(end) - Number(start)) / LABEL_UNITS_PER_MS;
-    return { context, durationMs, isNucleus: NUCLEUS_PATTERN.test(context) };
-  });
+interface Label {
+  startMs: number;
+  endMs: number;
+  context: string;
 }
 
-/** Synthesizes spoken.lab in directory again, with the rhythm of line. */
-async function speakInRhythm(
-  directory: string,
-  voicePath: string,
-  { syllables, durationMs }: SungLine,
-): Promise<TimedLyrics> {
-  // The first and last labels are silence.
-  const labels = await readLabels(path.join(directory, 'spoken.lab'));
-  const boundaries = [
-    0,
-    ...alignPhones(labels.slice(1, -1), syllables),
-    syllables[syllables.length - 1].endMs,
-    durationMs,
-  ].map((timeMs) => Math.round(timeMs * LABEL_UNITS_PER_MS));
-  const rows = labels.map(
-    ({ context }, index) => `${boundaries[index]} ${boundaries[index + 1]} ${context}\n`,
-  );
-  await writeFile(path.join(directory, 'sung.lab'), rows);
+/** Reads the rows of the form `start end context`. */
+async function readLabels(filePath: string): Promise<Label[]> {
+  const rows = (await readFile(filePath, 'utf8')).matchAll(/^(\d+) (\d+) (\S+)$/gm);
+  return [...rows].map(([, start, end, context]) => ({
+    startMs: Number(start) / LABEL_UNITS_PER_MS,
+    endMs: Number(end) / LABEL_UNITS_PER_MS,
+    context,
+  }));
+}
 
-  const voiceArgs = ['-m', voicePath, '-u', VOICING_THRESHOLD, '-g', HTS_GAIN_DB];
-  await runProgram('hts_engine', [...voiceArgs, '-vp', '-ow', 'sung.wav', 'sung.lab'], directory);
+/** Synthesizes text.lab in directory, without its first and last labels, which are silence. */
+async function speakLabels(directory: string, voicePath: string): Promise<SpokenLyrics> {
+  const voiceArgs = ['-m', voicePath, '-r', SPEAKING_RATE, '-u', VOICING_THRESHOLD];
+  const outputArgs = ['-g', HTS_GAIN_DB, '-od', 'timed.lab', '-ow', 'source.wav'];
+  await runProgram('hts_engine', [...voiceArgs, ...outputArgs, 'text.lab'], directory);
+  const labels = (await readLabels(path.join(directory, 'timed.lab'))).slice(1, -1);
+  const samples = await readAudioFile(path.join(directory, 'source.wav'));
   return {
-    samples: await readAudioFile(path.join(directory, 'sung.wav')),
-    segments: [{ sourceMs: durationMs, targetMs: durationMs }],
+    samples: sliceAudio(samples, labels[0].startMs, labels[labels.length - 1].endMs),
+    phones: labels.map(({ startMs, endMs, context }) => ({
+      durationMs: endMs - startMs,
+      isNucleus: NUCLEUS_PATTERN.test(context),
+    })),
   };
 }
 
@@ -75,7 +72,10 @@ function countVowels(phonemes: ExpectedPhoneme[]): number {
 
 /** Lyrics use the form of a word with the fewest syllables: "dia-mond", "ev-ry". */
 function getSungPhonemes({ pronunciations }: PreparedWord): ExpectedPhoneme[] {
-  return minBy(pronunciations, countVowels) ?? [];
+  return (minBy(pronunciations, countVowels) ?? []).filter(
+    ({ phoneme }, index, phonemes) =>
+      phoneme !== 'AH' || !CENTRING_VOWELS.includes(phonemes[index - 1]?.phoneme),
+  );
 }
 
 /** Festival sings the scorer's pronunciations, which makes British songs non-rhotic. */
@@ -88,7 +88,7 @@ function createLexiconCommand(word: PreparedWord): string {
 export const englishLyricEngine: LyricEngine = {
   countSyllables: (word) => countVowels(getSungPhonemes(word)),
 
-  speakLyrics: (words, line) =>
+  speakLyrics: (words) =>
     temporaryDirectoryTask(async (directory) => {
       await writeFestivalLabels(directory, words.map((word) => word.text.toLowerCase()).join(' '), [
         // Phrase breaks then follow only punctuation, and the text has none.
@@ -96,9 +96,7 @@ export const englishLyricEngine: LyricEngine = {
         '(set! phrase_cart_tree simple_phrase_cart_tree)',
         ...words.map(createLexiconCommand),
       ]);
-      const args = ['-m', SLT_VOICE_PATH, '-od', 'spoken.lab', 'text.lab'];
-      await runProgram('hts_engine', args, directory);
-      return speakInRhythm(directory, SLT_VOICE_PATH, line);
+      return speakLabels(directory, SLT_VOICE_PATH);
     }),
 };
 
@@ -109,11 +107,16 @@ function getSungKana({ text, reading }: PreparedWord): string {
 export const japaneseLyricEngine: LyricEngine = {
   countSyllables: (word) => getSungKana(word).replace(/[ャュョッ]/g, '').length,
 
-  speakLyrics: (words, line, voice) =>
+  speakLyrics: (words, voice) =>
     temporaryDirectoryTask(async (directory) => {
       const voicePath = getJapaneseVoicePath(voice.source);
       const kana = words.map(getSungKana).join('');
-      await runOpenJtalk(directory, kana, ['-m', voicePath, '-ot', 'spoken.lab']);
-      return speakInRhythm(directory, voicePath, line);
+      await runOpenJtalk(directory, kana, ['-m', voicePath, '-ot', 'trace.txt']);
+      // Open JTalk writes a devoiced vowel in upper case. In song, every vowel is voiced.
+      const contexts = (await readLabels(path.join(directory, 'trace.txt'))).map(({ context }) =>
+        context.replace(/[AIUEO](?!:)/g, (vowel) => vowel.toLowerCase()),
+      );
+      await writeFile(path.join(directory, 'text.lab'), contexts.join('\n'));
+      return speakLabels(directory, voicePath);
     }),
 };

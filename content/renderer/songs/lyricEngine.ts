@@ -1,18 +1,22 @@
 import type { PreparedWord } from '@cuebird/scorer/text/preparedText';
 
-import type { TimeSegment } from '../voices/praat';
 import type { Voice } from '../voices/voice';
-import type { SungLine } from './timeMelody';
 
-/** Speech, and the time mapping that puts each of its vowels on a note. */
-export interface TimedLyrics {
+export interface Phone {
+  durationMs: number;
+  /** True for the part of a syllable that carries its note. */
+  isNucleus: boolean;
+}
+
+/** Lyrics at the pace of speech. The phones cover samples without gaps. */
+export interface SpokenLyrics {
   samples: Float32Array;
-  segments: TimeSegment[];
+  phones: Phone[];
 }
 
 /** The part of singing that depends on the language. */
 export interface LyricEngine {
   /** Returns how many tokens of the melody word takes. */
   countSyllables(word: PreparedWord): number;
-  speakLyrics(words: PreparedWord[], line: SungLine, voice: Voice): Promise<TimedLyrics>;
+  speakLyrics(words: PreparedWord[], voice: Voice): Promise<SpokenLyrics>;
 }

@@ -13,6 +13,7 @@ import { interpolateCurve, type CurvePoint } from '../tools/interpolateCurve';
 import { imposeProsody } from '../voices/praat';
 import { VOICE_LEVEL_DB } from '../voices/synthesizeSpeech';
 import { getVoice, shiftPitchHz, type Voice } from '../voices/voice';
+import { alignLyrics } from './alignLyrics';
 import { englishLyricEngine, japaneseLyricEngine } from './htsLyrics';
 import type { LyricEngine } from './lyricEngine';
 import { mandarinLyricEngine } from './mandarinLyrics';
@@ -62,11 +63,8 @@ function equalizeSyllables(samples: Float32Array, { syllables }: SungLine): Floa
 
 function singLine(lyrics: PreparedText, line: SungLine, voice: Voice): Promise<Float32Array> {
   return cacheAudio([lyrics, line.syllables, voice], async () => {
-    const { samples, segments } = await getLyricEngine(lyrics).speakLyrics(
-      lyrics.words,
-      line,
-      voice,
-    );
+    const spokenLyrics = await getLyricEngine(lyrics).speakLyrics(lyrics.words, voice);
+    const { samples, segments } = alignLyrics(spokenLyrics, line.syllables);
     const notes = line.syllables.flatMap((syllable) => syllable.notes);
     const getPitchHz = (timeMs: number): number => getMelodyPitchHz(notes, timeMs);
     const singing = await imposeProsody(samples, voice, { segments, getPitchHz });

@@ -32,16 +32,15 @@ export function composeLineShots(script: ClipScript): Shot[] {
   }));
 }
 
-/** Neighbours in a list alternate between a wide shot and a close-up, so their covers differ. */
+/** Returns the opening shot in mid-sentence. Only a vocabulary scene shows a prop. */
 export function composeCoverShot(script: ClipScript): Shot {
   const lines = listLines(script);
-  const lineIndex = Math.min(script.sortOrder % 2, lines.length - 1);
-  const shot = composeLineShots(script)[lineIndex];
+  const [shot] = composeLineShots(script);
   return {
     ...shot,
-    propId: script.kind === 'vocab' ? lines.find((line) => line.prop)?.prop : shot.propId,
+    propId: script.kind === 'vocab' ? lines.find((line) => line.prop)?.prop : undefined,
     characters: shot.characters.map((pose) =>
-      pose.id === lines[lineIndex].speaker ? { ...pose, mouth: 'open' } : pose,
+      pose.id === lines[0].speaker ? { ...pose, mouth: 'open' } : pose,
     ),
   };
 }

@@ -21,12 +21,12 @@ const RECORDING_FILE_NAME = '3.ogg';
 /** Directory suffixes of tones 1, 2, 4, neutral and 3. The later ones end in creak. */
 const TONE_SUFFIXES = ['', '2', '4', '1', '3'];
 
-const SPEECH_BAND: FrequencyBand = [110, 11_000];
+const SPEECH_BAND: FrequencyBand = [85, 11_000];
 const VOICING_BAND: FrequencyBand = [110, 600];
 const VOICING_RANGE_DB = 12;
 const TRIM_RANGE_DB = { start: 34, end: 22 };
 /** The weight of the first difference, which lifts the recordings' weak treble. */
-const TREBLE_BOOST = 2;
+const TREBLE_BOOST = 0.8;
 const SYLLABLE_LEVEL_DB = -22;
 const FADE_MS = { in: 3, out: 8 };
 

@@ -5,6 +5,7 @@ import { sumBy } from 'es-toolkit';
 import { temporaryDirectoryTask } from 'tempy';
 
 import { readAudioFile } from '../audio/audioFiles';
+import { applyBandPass, type FrequencyBand } from '../audio/filters';
 import { limitPeaks } from '../audio/levels';
 import { getDurationMs, mixAudio, SAMPLE_RATE_HZ } from '../audio/samples';
 import type { CurvePoint } from '../tools/interpolateCurve';
@@ -21,6 +22,8 @@ const SOURCE_PITCH_RANGES_HZ: Record<Voice['source'], [number, number]> = {
   gcin: [75, 260],
 };
 
+/** Excludes the DC offset that overlap-add accumulates when it raises the pitch. */
+const VOICE_BAND: FrequencyBand = [60, 14_000];
 const PITCH_STEP_MS = 10;
 /** A DurationTier interpolates between its points, so each step takes two that are close. */
 const DURATION_STEP_MS = 0.05;
@@ -35,7 +38,7 @@ async function runPraatScript(
 ): Promise<Float32Array> {
   const scriptPath = path.join(import.meta.dirname, scriptName);
   await runProgram('praat_nogui', ['--run', scriptPath, directory, ...args], directory);
-  return readAudioFile(path.join(directory, 'output.wav'));
+  return applyBandPass(await readAudioFile(path.join(directory, 'output.wav')), VOICE_BAND);
 }
 
 /** Gives source.wav in directory the formants and pitch of the utterance's speaker. */

@@ -66,7 +66,7 @@
   level: B1
   membersOnly: true
   tags: [entertainment, music, travel]
-  background: beach
+  background: ferry
   song:
     credit: Traditional Scottish words and melody, published in 1881.
     singer: lin

@@ -344,7 +344,7 @@
         en: No, only the lunch.
         zh: 不，只热便当。
     - speaker: lin
-      text: 七百円です。袋はいりますか。
+      text: 七百円です。袋は要りますか。
       translations:
         en: That's seven hundred yen. Do you need a bag?
         zh: 七百日元。需要袋子吗？

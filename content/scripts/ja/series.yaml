@@ -260,7 +260,7 @@
           translations:
             en: What does your fortune say?
             zh: 你的签上写着什么？
-          readings: { 何: なん }
+          readings: { 何: なん, おみくじ: おみくじ }
         - speaker: leo
           text: 大切なものをなくすそうです。
           translations:

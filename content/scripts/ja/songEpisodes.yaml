@@ -11,6 +11,7 @@
       text: 日本の子どもは、学校でこの歌を習います。
       translations:
         { en: Children in Japan learn this song at school., zh: 日本的孩子会在学校学这首歌。 }
+      readings: { 日本: にほん }
     - speaker: ben
       text: 難しい歌ですか。
       translations: { en: 'Is it a difficult song?', zh: 这首歌难吗？ }
@@ -47,6 +48,7 @@
           en: This tune has long been used for practising the koto.,
           zh: 这是一首自古用来练习古筝的曲子。,
         }
+      readings: { 琴: こと }
     - speaker: aya
       text: 今年は花を見ながら聞いてください。
       translations:

@@ -69,7 +69,7 @@
       - text: 野山も里も、見わたす限り
         translations:
           { en: 'Over hills and villages, as far as the eye can see.', zh: 山野和村庄，一望无际 }
-        readings: { 里: さと }
+        readings: { 里: さと, 見わたす: みわたす }
         melody: &verse A4 B4 C5 B4 A4 B4:0.5~A4:0.5 F4:2 E4 C4 E4 F4 E4 E4:0.5~C4:0.5 B3:2
       - text: かすみか雲か、朝日ににおう
         translations:
@@ -79,6 +79,7 @@
       - text: 花ざかり
         translations: { en: In full bloom., zh: 正在盛开 }
         melody: E4 F4 B4:0.5~A4:0.5 F4 E4:3
+        readings: { 花ざかり: はなざかり }
 
 - slug: furusato
   title: ふるさと

@@ -11,6 +11,7 @@
     - speaker: ben
       text: 他们有几个人？
       translations: { en: How many of them are there? }
+      readings: { 个: gè }
     - speaker: aya
       text: 有一百个，都在山下。
       translations: { en: 'A hundred, all at the foot of the mountain.' }
@@ -60,6 +61,7 @@
     - speaker: otto
       text: 千万要忍住，别对着下面！
       translations: { en: "Hold it in, whatever you do, and don't face down!" }
+      readings: { 别: bié }
     - speaker: mia
       text: 对不起，我好像把雨变成雪了。
       translations: { en: 'Sorry, I seem to have turned the rain into snow.' }
@@ -85,6 +87,7 @@
     - speaker: lin
       text: 床前明月光，
       translations: { en: 'Bright moonlight lies before my bed,' }
+      readings: { 明月: míng yuè }
     - speaker: lin
       text: 疑是地上霜。
       translations: { en: and I take it for frost on the ground. }
@@ -120,6 +123,7 @@
     - speaker: rosa
       text: 很久以前，有一个人在田里工作。
       translations: { en: 'Long ago, a man was working in his field.' }
+      readings: { 个: gè }
     - speaker: rosa
       text: 突然，一只兔子跑了过来。
       translations: { en: Suddenly a rabbit came running by. }
@@ -155,6 +159,7 @@
     - speaker: lin
       text: 买是第三声，卖是第四声。
       translations: { en: '"Buy" has the third tone, and "sell" has the fourth.' }
+      readings: { 第四: dì sì }
     - speaker: sam
       text: 我会了，我想卖你的电脑。
       translations: { en: I've got it. I want to sell your computer. }
@@ -167,6 +172,7 @@
     - speaker: lin
       text: 很好，这次你说对了。
       translations: { en: Very good. This time you said it right. }
+      readings: { 对: duì }
     - speaker: sam
       text: 谢谢老师，再见！
       translations: { en: 'Thank you, teacher. Goodbye!' }
@@ -272,6 +278,7 @@
     - speaker: aya
       text: 这里有九个人，衣服都是黄色的。
       translations: { en: 'There are nine people here, all dressed in yellow.' }
+      readings: { 个: gè }
     - speaker: ben
       text: 我是在打电话的那个。
       translations: { en: I'm the one on the phone. }
@@ -294,6 +301,7 @@
     - speaker: sam
       text: 有一次，我去饭馆吃水饺。
       translations: { en: 'Once I went to a restaurant for dumplings, "shuǐjiǎo".' }
+      readings: { 水饺: shuǐ jiǎo }
     - speaker: sam
       text: 我对老板说，我要睡觉。
       translations: { en: 'I told the owner that I wanted to sleep, "shuìjiào".' }

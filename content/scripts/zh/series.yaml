@@ -101,6 +101,7 @@
           translations: { en: That's impossible. I paid as soon as I came in! }
           expression: surprised
           prop: phone
+          readings: { 可能: kě néng }
         - speaker: lin
           text: 难道我们付了两次？
           translations: { en: Don't tell me we paid twice. }

@@ -32,9 +32,11 @@
     - speaker: lin
       text: 这种花又小又白，闻起来特别香。
       translations: { en: 'The flower is small and white, and smells wonderful.' }
+      readings: { 种: zhǒng }
     - speaker: otto
       text: 一位意大利作曲家还把这首歌写进了歌剧。
       translations: { en: An Italian composer even put the song into an opera. }
+      readings: { 首: shǒu }
     - speaker: otto
       text: 不过，我更喜欢把花放进茶里。
       translations: { en: But I would rather put the flowers in my tea. }

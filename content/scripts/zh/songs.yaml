@@ -57,6 +57,7 @@
       - text: 又香又白人人夸。
         translations: { en: So sweet and white that everyone praises it. }
         melody: E4 D4:0.5~E4:0.5 G4 E4:0.5~D4:0.5 C4 C4:0.5~D4:0.5 C4:2
+        readings: { 人人: rén rén }
       - text: 让我来将你摘下，
         translations: { en: Let me pick you }
         melody: E4:0.5~D4:0.5 C4:0.5~E4:0.5 D4:1.5 E4:0.5 G4 A4:0.5~C5:0.5 G4:2
@@ -98,3 +99,4 @@
       - text: 夕阳山外山。
         translations: { en: And the sun sets over hill after hill. }
         melody: G4 D4:0.5~E4:0.5 F4:1.5 B3:0.5 C4:2.5
+        readings: { 外: wài }

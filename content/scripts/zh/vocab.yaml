@@ -38,6 +38,7 @@
       text: 我家有三个人，住在北京。
       translations: { en: 'There are three of us, and we live in Beijing.' }
       prop: house
+      readings: { 个: gè }
     - speaker: aya
       text: 爸爸是医生，他和妈妈都在医院工作。
       translations: { en: Dad is a doctor. He and Mum both work at the hospital. }
