@@ -8,7 +8,8 @@ export function readYamlFile<Schema extends z.ZodType>(
   filePath: string,
   schema: Schema,
 ): z.output<Schema> {
-  const document = parseDocument(readFileSync(filePath, 'utf8'));
+  // TextDecoder removes a byte order mark, which the YAML parser rejects before a list.
+  const document = parseDocument(new TextDecoder().decode(readFileSync(filePath)));
   if (document.errors.length > 0) {
     throw new Error(`${filePath} is not valid YAML: ${document.errors[0].message}`);
   }
