@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function ReportReview({ item, onDecided }: Props): ReactElement {
-  const { t } = useTranslation(['moderation', 'common']);
+  const { t } = useTranslation('moderation');
   const { api } = useAccount();
   const { target, title, mediaUrl } = item;
   const segmentPlayback = useSegmentPlayback(
@@ -69,9 +69,8 @@ export function ReportReview({ item, onDecided }: Props): ReactElement {
     >
       <TranscriptView
         lines={item.lines}
-        segmentPlayback={mediaUrl ? segmentPlayback : null}
+        segmentPlayback={segmentPlayback}
         isAudio={target.kind === 'episode'}
-        playbackFailureMessage={t('common:videoFailed')}
         header={
           <Column gap="sm">
             <Card>

@@ -19,7 +19,7 @@ import { QueuedUploadSummary } from './QueuedUploadSummary';
 
 /** Everything that an approval makes public: each scene, its background track and the lines. */
 export function UploadEvidence({ upload }: { upload: Upload }): ReactElement {
-  const { t } = useTranslation(['moderation', 'uploads', 'common']);
+  const { t } = useTranslation(['moderation', 'uploads']);
   const { api } = useAccount();
   const scenes = listOutputSegments(api, upload).map((segment, index) => ({
     ...segment,
@@ -41,9 +41,8 @@ export function UploadEvidence({ upload }: { upload: Upload }): ReactElement {
   return (
     <TranscriptView
       lines={upload.lines}
-      segmentPlayback={segments.length > 0 ? segmentPlayback : null}
+      segmentPlayback={segmentPlayback}
       isAudio={upload.type === 'audio' || segmentPlayback.segmentIndex >= scenes.length}
-      playbackFailureMessage={t('common:videoFailed')}
       scenes={scenes}
       header={
         <Column gap="sm">

@@ -16,6 +16,8 @@ export const MAX_UPLOAD_BYTES: Record<UploadType, number> = {
 };
 export const MAX_BACKGROUND_BYTES = 100 * MEGABYTE;
 export const MAX_COVER_BYTES = 20 * MEGABYTE;
+/** React Native encodes each request body as base64 in JavaScript, so chunks stay small. */
+export const UPLOAD_CHUNK_BYTES = 2 * MEGABYTE;
 
 export const MAX_MEDIA_DURATION_MS = 60 * 60_000;
 export const MAX_PAGE_COUNT = 100;

@@ -34,7 +34,7 @@ export function LinesEditor({ segments }: { segments: MediaSegment[] }): ReactEl
   const [type, lines, durationMs] = useWatch({ control, name: ['type', 'lines', 'durationMs'] });
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const segmentPlayback = useSegmentPlayback(segments);
-  const playedDurationMs = segmentPlayback.playback.durationMs;
+  const playedDurationMs = segmentPlayback.durationMs;
   const scenes = isVideoType(type) ? planScenes(lines, durationMs ?? lines.at(-1)?.endMs ?? 0) : [];
 
   // The player measures a picked file, so that limits are checked before the transfer.
@@ -63,7 +63,8 @@ export function LinesEditor({ segments }: { segments: MediaSegment[] }): ReactEl
   }
 
   function addLine(): void {
-    const startMs = Math.round(segmentPlayback.timeMs / 100) * 100 || (lines.at(-1)?.endMs ?? 0);
+    const timeMs = segmentPlayback.offsetMs + segmentPlayback.playback.store.getState().positionMs;
+    const startMs = Math.round(timeMs / 100) * 100 || (lines.at(-1)?.endMs ?? 0);
     const times = { startMs, endMs: startMs + NEW_LINE_DURATION_MS };
     setSheet({
       kind: 'line',
@@ -108,7 +109,7 @@ export function LinesEditor({ segments }: { segments: MediaSegment[] }): ReactEl
     <>
       <TranscriptView
         lines={lines}
-        segmentPlayback={segments.length > 0 ? segmentPlayback : null}
+        segmentPlayback={segmentPlayback}
         isAudio={type === 'audio'}
         playbackFailureMessage={t('lines.noPreview')}
         scenes={scenes}

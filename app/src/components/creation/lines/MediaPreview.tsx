@@ -19,16 +19,17 @@ import type { Playback } from './usePlayback';
 const AUDIO_FRAME_HEIGHT = 120;
 
 interface Props {
-  playback: Playback;
+  segmentPlayback: SegmentPlayback;
   isAudio: boolean;
   /** The line at the playback position. */
   caption: string | undefined;
-  maxHeight?: number;
-  failureMessage: string;
+  maxHeight: number;
+  /** Replaces the player and its Retry button when the file cannot be played. */
+  failureMessage?: string;
 }
 
 export function MediaPreview({
-  playback,
+  segmentPlayback: { playback, durationMs },
   isAudio,
   caption,
   maxHeight,
@@ -38,23 +39,16 @@ export function MediaPreview({
   const { colors } = useTheme();
   const { t } = useTranslation(['uploads', 'common']);
   const { formatDurationMs } = useFormat();
-  const { isPlaying, positionMs, durationMs } = playback;
+  const [width, onLayout] = useMeasuredWidth();
+  const { isPlaying, positionMs, hasFailed } = useClipPlayerState(playback, (state) => state);
 
-  if (playback.hasFailed)
+  if (hasFailed && failureMessage)
     return <Notice tint="fair" icon="videocam-off" message={failureMessage} />;
   return (
-    <View style={styles.card}>
-      <View style={[styles.frame, { maxHeight: isAudio ? AUDIO_FRAME_HEIGHT : maxHeight }]}>
-        <View style={styles.aspectSpacer} />
-        <VideoView
-          player={playback.player}
-          nativeControls={false}
-          playsInline
-          surfaceType="textureView"
-          style={styles.layer}
-        />
+    <View style={styles.card} onLayout={onLayout}>
+      <ClipVideo playback={playback} style={{ aspectRatio: Math.max(16 / 9, width / (isAudio ? AUDIO_FRAME_HEIGHT : maxHeight)) }}>
         {isAudio && (
-          <Column align="center" style={[styles.layer, styles.audioArtwork]}>
+          <Column align="center" style={[StyleSheet.absoluteFill, styles.audioArtwork]}>
             <Icon name="headset" color="accent" size={40} />
           </Column>
         )}
@@ -69,14 +63,13 @@ export function MediaPreview({
             {caption}
           </Text>
         )}
-      </View>
+      </ClipVideo>
       <Row gap="xs" style={styles.controls}>
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
           color="primary"
           label={t(isPlaying ? 'common:pause' : 'common:play')}
-          isDisabled={durationMs === null}
-          onPress={playback.togglePlayback}
+          onPress={isPlaying ? playback.pause : playback.playRange}
         />
         <Slider
           accessibilityLabel={t('lines.position')}
@@ -100,12 +93,10 @@ export function MediaPreview({
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.card },
-  frame: { alignItems: 'center', overflow: 'hidden', backgroundColor: colors.media },
-  aspectSpacer: { width: '100%', aspectRatio: 16 / 9 },
-  layer: { position: 'absolute', width: '100%', height: '100%' },
   audioArtwork: { paddingTop: SPACING.lg, backgroundColor: colors.soft },
   caption: {
     position: 'absolute',
+    alignSelf: 'center',
     bottom: SPACING.sm,
     maxWidth: '92%',
     paddingHorizontal: SPACING.sm,

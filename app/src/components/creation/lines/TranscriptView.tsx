@@ -20,10 +20,9 @@ const MAX_VIDEO_HEIGHT_SHARE = 0.28;
 
 interface Props {
   lines: SubtitleLine[];
-  /** Null when there is no media to play. */
-  segmentPlayback: SegmentPlayback | null;
+  segmentPlayback: SegmentPlayback;
   isAudio: boolean;
-  playbackFailureMessage: string;
+  playbackFailureMessage?: string;
   /** Scenes are headed with their number when there are several. */
   scenes?: TimeRange[];
   durationMs?: number | null;
@@ -47,7 +46,8 @@ export function TranscriptView({
   const { height } = useWindowDimensions();
   const isInDetailPane = use(DetailPaneContext);
   const isSideBySide = useLayout().isSplit && !isInDetailPane;
-  const currentLine = lines.findLast((line) => containsTime(line, segmentPlayback?.timeMs ?? -1));
+  const currentLine = useClipPlayerState(segmentPlayback.playback, ({ positionMs }) =>
+ lines.findLast((line) => containsTime(line, segmentPlayback.offsetMs + positionMs)));
   const sceneStartIndexes = scenes.map((scene) =>
     lines.findIndex((line) => line.startMs >= scene.startMs),
   );
@@ -67,7 +67,7 @@ export function TranscriptView({
           lineNumber={index + 1}
           isCurrent={line === currentLine}
           isPastEnd={isPastEnd}
-          onPlay={isPastEnd ? undefined : segmentPlayback?.getLinePlayer(line)}
+          onPlay={isPastEnd ? undefined : segmentPlayback.getLinePlayer(line)}
           onEdit={onEditLine && (() => onEditLine(index))}
         />
       </Column>
@@ -77,12 +77,12 @@ export function TranscriptView({
   return (
     <Column fill style={isSideBySide && styles.sideBySide}>
       <Column gap="md" style={[styles.playerPane, isSideBySide && styles.widePlayerPane]}>
-        {segmentPlayback && (
+        {segmentPlayback.hasMedia && (
           <MediaPreview
-            playback={segmentPlayback.playback}
+            segmentPlayback={segmentPlayback}
             isAudio={isAudio}
             caption={currentLine?.text}
-            maxHeight={isSideBySide ? undefined : height * MAX_VIDEO_HEIGHT_SHARE}
+            maxHeight={isSideBySide ? height : height * MAX_VIDEO_HEIGHT_SHARE}
             failureMessage={playbackFailureMessage}
           />
         )}

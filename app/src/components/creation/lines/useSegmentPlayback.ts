@@ -13,10 +13,13 @@ export interface MediaSegment extends TimeRange {
 }
 
 export interface SegmentPlayback {
-  playback: Playback;
+  playback: ClipPlayback;
+  hasMedia: boolean;
   segmentIndex: number;
-  /** The playback position on the timeline of the uploaded media. */
-  timeMs: number;
+  /** Where the segment starts on the timeline of the uploaded media. */
+  offsetMs: number;
+  /** Null until the segment has loaded. */
+  durationMs: number | null;
   selectSegment(index: number): void;
   /** Returns a function that plays the line, or undefined when no segment holds its start. */
   getLinePlayer(line: TimeRange): (() => void) | undefined;
@@ -36,31 +39,34 @@ export function listOutputSegments(api: ApiClient, upload: Upload): MediaSegment
 
 /** Plays lines from whichever segment holds them, as the scenes of a long video do. */
 export function useSegmentPlayback(segments: MediaSegment[]): SegmentPlayback {
-  const [segmentIndex, setSegmentIndex] = useState(0);
-  const [initialUri] = useState(segments.at(0)?.uri ?? null);
-  const playback = usePlayback(initialUri);
+  const [selection, setSelection] = useState<{ index: number; range?: TimeRange }>({ index: 0 });
+  const segment = segments.at(selection.index);
+  const playback = useClipPlayer(segment?.uri ?? null);
+  const hasFailed = useClipPlayerState(playback, (state) => state.hasFailed);
+  const [durationMs, setDurationMs] = useState<number | null>(null);
 
-  async function loadSegment(index: number): Promise<void> {
-    if (index === segmentIndex) return;
-    setSegmentIndex(index);
-    await playback.player.replaceAsync(segments[index].uri);
-    playback.seekTo(0);
-  }
+  useEventListener(playback.videoPlayer, 'statusChange', () => {
+    const { duration } = playback.videoPlayer;
+    if (Number.isFinite(duration) && duration > 0) setDurationMs(Math.round(duration * 1000));
+  });
+  // Each segment has its own player, which exists only after the render that selects it.
+  useEffect(() => {
+    if (selection.range) void playback.playRange(selection.range);
+  }, [playback, selection]);
 
   return {
     playback,
-    segmentIndex,
-    timeMs: (segments.at(segmentIndex)?.startMs ?? 0) + playback.positionMs,
-    selectSegment: (index) => void loadSegment(index).catch(showErrorToast),
+    hasMedia: segment !== undefined,
+    segmentIndex: selection.index,
+    offsetMs: segment?.startMs ?? 0,
+    durationMs,
+    selectSegment: (index) => setSelection({ index }),
     getLinePlayer(line) {
-      const index = segments.findIndex((segment) => containsTime(segment, line.startMs));
-      if (index === -1 || playback.hasFailed) return undefined;
+      const index = segments.findIndex((candidate) => containsTime(candidate, line.startMs));
+      if (index === -1 || hasFailed) return undefined;
       const offsetMs = segments[index].startMs;
       const range = { startMs: line.startMs - offsetMs, endMs: line.endMs - offsetMs };
-      return () =>
-        void loadSegment(index)
-          .then(() => playback.playRange(range))
-          .catch(showErrorToast);
+      return () => setSelection({ index, range });
     },
   };
 }

@@ -1,32 +1,21 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-
+import { killProcess, spawnServerProcess, startApiProcess } from '@cuebird/dev/server/testing/serverProcess';
 import { setUpTestServer } from '@cuebird/dev/server/testing/setUpTestServer';
-import { sendUpload } from '@cuebird/dev/server/testing/uploadClient';
+import { getConfirmedOffset, openUpload, sendChunk, sendUnfinishedChunk, sendUpload } from '@cuebird/dev/server/testing/uploadClient';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { recordHeartbeat } from '../../jobs/heartbeat';
 import { workerHeartbeats } from '../../jobs/tables';
 import { cleanUpUploadsJob } from '../deleteUpload';
 import { processUploadJob } from '../processing/processUpload';
+import { uploadLocks } from '../tables';
+import { getContentKey } from '../uploadKeys';
 import { lockUpload } from '../uploadQueries';
 import { createUploadSteps, editUpload, getUpload } from './uploadSteps';
 
 const server = await setUpTestServer();
-const { video, listStoredFiles } = await createUploadSteps(server);
-const { config, database } = server.context;
+const { video, runJobsUntilProcessed, listStoredFiles } = await createUploadSteps(server);
+const { config, database, mediaStore } = server.context;
 const creator = await server.createLearner();
-
-function startWorkerProcess() {
-  const { DATABASE_URL, MEDIA_DIRECTORY, SIGNING_SECRET, SMTP_URL, MAIL_FROM } = config;
-  const settings = { DATABASE_URL, MEDIA_DIRECTORY, SIGNING_SECRET, SMTP_URL, MAIL_FROM };
-  const worker = spawn(process.execPath, ['--import', 'tsx', 'server/src/entries/worker.ts'], {
-    env: { ...process.env, ...settings, S3_BUCKET: '', TMPDIR: MEDIA_DIRECTORY },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-  onTestFinished(() => worker.kill('SIGKILL'));
-  return worker;
-}
 
 /** Runs the job's last attempt with a scorer that fails. */
 async function failProcessing(upload) {
@@ -38,22 +27,37 @@ async function failProcessing(upload) {
   await expect(attempt).rejects.toThrow('overloaded');
 }
 
+it('resumes a transfer after the API is killed within a chunk', async () => {
+  const { apiUrl, apiProcess } = await startApiProcess(config);
+  onTestFinished(() => killProcess(apiProcess));
+  const upload = await openUpload(creator, { fileSizesBytes: [video.length] });
+  await sendUnfinishedChunk({ apiUrl, token: creator.token }, upload, 0, video.subarray(0, 400));
+  await expect.poll(() => mediaStore.getSize(getContentKey(upload)), { timeout: 30_000 }).toBe(400);
+  await killProcess(apiProcess);
+
+  await database.update(uploadLocks).set({ expiresAt: new Date(0) });
+  const offset = await getConfirmedOffset(creator, upload);
+  await sendChunk(creator, upload, offset, video.subarray(offset));
+
+  expect(offset).toBe(400);
+  expect((await runJobsUntilProcessed(creator, upload)).state).toBe('pending');
+});
+
 it('finishes processing after the worker is killed', async () => {
   const upload = await sendUpload(creator, [video], { type: 'audio' });
   // The row lock stops the worker between storing the media and saving the result.
   await database.transaction(async (transaction) => {
     await lockUpload(transaction, upload.id);
-    const worker = startWorkerProcess();
+    const worker = spawnServerProcess('worker', config);
+    onTestFinished(() => killProcess(worker));
     await expect.poll(() => listStoredFiles(upload), { timeout: 100_000 }).toContain('episode.m4a');
-    worker.kill('SIGKILL');
-    await once(worker, 'exit');
+    await killProcess(worker);
   });
 
   await database.update(workerHeartbeats).set({ seenAt: new Date(0) });
   await recordHeartbeat(database, 'next-worker');
-  await server.runJobs();
 
-  expect((await getUpload(creator, upload)).state).toBe('pending');
+  expect((await runJobsUntilProcessed(creator, upload)).state).toBe('pending');
 });
 
 it('reports a processing error after the last attempt', async () => {
@@ -69,9 +73,8 @@ it('processes a failed upload again when its owner retries', async () => {
   await failProcessing(upload);
 
   await editUpload(creator, upload, {});
-  await server.runJobs();
 
-  expect((await getUpload(creator, upload)).state).toBe('pending');
+  expect((await runJobsUntilProcessed(creator, upload)).state).toBe('pending');
 });
 
 it('reports a processing error when no attempt has finished in 6 hours', async () => {
