@@ -41,7 +41,11 @@ test('an upload is pending, and public only after approval', async ({ openApp, s
   await expect(page.getByText('Pending review')).toBeVisible(PROCESSING_TIMEOUT);
   expect(await listPublicClips()).toEqual([]);
 
-  const tablet = await openApp({ learner: moderator, path: '/moderation', viewport: 'tablet-landscape' });
+  const tablet = await openApp({
+    learner: moderator,
+    path: '/moderation',
+    viewport: 'tablet-landscape',
+  });
   await pressButton(tablet, 'Harbour day');
   await pressButton(tablet, 'Approve');
 
@@ -56,7 +60,9 @@ test('a rejected upload shows its owner the reason', async ({ openApp, server })
     path: `/moderation/uploads/${upload.id}`,
   });
   await pressButton(moderatorPage, 'Reject');
-  await moderatorPage.getByRole('textbox', { name: 'Reason' }).fill('The second line is not spoken.');
+  await moderatorPage
+    .getByRole('textbox', { name: 'Reason' })
+    .fill('The second line is not spoken.');
   await pressButton(moderatorPage, 'Reject upload');
   await expect(moderatorPage.getByText('Rejected: The late ferry')).toBeVisible();
 

@@ -7,17 +7,24 @@ import { loadCreatorFiles, pressButton, seedUpload } from '../support/uploadFile
 test('moderation', async ({ openApp, server }) => {
   const moderator = await server.createLearner({ role: 'moderator', displayName: 'Noor' });
   const creator = await server.createLearner({ displayName: 'Leo', avatarId: 'leo' });
-  const advertiser = await server.createLearner({ displayName: 'Cheap essays here', avatarId: 'otto' });
+  const advertiser = await server.createLearner({
+    displayName: 'Cheap essays here',
+    avatarId: 'otto',
+  });
   const seedVideo = async (clipId, title, type = 'video') => {
     const { video, clip } = await loadCreatorFiles(clipId);
     return seedUpload(creator, [video.buffer], { title, type, lang: clip.lang, lines: clip.lines });
   };
-  const reportTarget = (target, reason) => moderator.call(createReportEndpoint, { body: { target, reason } });
+  const reportTarget = (target, reason) =>
+    moderator.call(createReportEndpoint, { body: { target, reason } });
 
   await seedVideo('en-gb-last-ferry-1', 'A morning at the harbour');
   await seedVideo('ja-nice-to-meet-you', 'はじめての自己紹介', 'audio');
   const published = await seedVideo('en-gb-just-a-coffee', 'Coffee shop scene');
-  await moderator.call(decideUploadEndpoint, { params: { id: published.id }, body: { decision: 'approve' } });
+  await moderator.call(decideUploadEndpoint, {
+    params: { id: published.id },
+    body: { decision: 'approve' },
+  });
   await reportTarget({ kind: 'clip', id: published.outputs[0].id }, 'copyright');
   await reportTarget({ kind: 'profile', id: advertiser.id }, 'spam');
 

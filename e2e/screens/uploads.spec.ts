@@ -69,7 +69,10 @@ test('a new video', async ({ openApp, server }) => {
 });
 
 test('a new picture book', async ({ openApp, server }) => {
-  const page = await openApp({ learner: await server.createLearner(), path: '/uploads/new/picturebook' });
+  const page = await openApp({
+    learner: await server.createLearner(),
+    path: '/uploads/new/picturebook',
+  });
   await page.getByLabel('Title').fill("Mia's day out");
   await page.getByRole('checkbox', { name: 'I hold the rights' }).click();
   await captureAfterPress(page, 'Add the pages', 'upload-pages-empty');
@@ -83,7 +86,8 @@ test('uploads in every state', async ({ openApp, server }) => {
   const moderator = await server.createLearner({ role: 'moderator' });
   const seedVideo = ({ video, clip }, title, overrides = {}) =>
     seedUpload(learner, [video.buffer], { title, lines: clip.lines, ...overrides });
-  const decideUpload = ({ id }, body) => moderator.call(decideUploadEndpoint, { params: { id }, body });
+  const decideUpload = ({ id }, body) =>
+    moderator.call(decideUploadEndpoint, { params: { id }, body });
   await decideUpload(await seedVideo(ferry, 'A morning at the harbour'), { decision: 'approve' });
   await decideUpload(await seedVideo(homework, 'The dog ate it', { type: 'short' }), {
     decision: 'reject',

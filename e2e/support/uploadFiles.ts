@@ -78,6 +78,8 @@ export async function cutAfterFirstChunk(page: Page) {
 export async function seedUpload(...parameters: Parameters<typeof sendUpload>) {
   const { id } = await sendUpload(...parameters);
   const getUpload = () => parameters[0].call(getUploadEndpoint, { params: { id } });
-  await expect.poll(async () => (await getUpload()).state, PROCESSING_TIMEOUT).not.toBe('processing');
+  await expect
+    .poll(async () => (await getUpload()).state, PROCESSING_TIMEOUT)
+    .not.toBe('processing');
   return getUpload();
 }

@@ -10,7 +10,11 @@ const ENTRY_DIRECTORY = path.resolve(import.meta.dirname, '../../../server/src/e
 const HEALTH_POLLING = { delay: 250, retries: 480 };
 
 /** Starts a production entry point as a process of its own, on the database and media of config. */
-export function spawnServerProcess(entry: 'api' | 'worker', config: Config, port = 0): ChildProcess {
+export function spawnServerProcess(
+  entry: 'api' | 'worker',
+  config: Config,
+  port = 0,
+): ChildProcess {
   const textSettings = pickBy(config, (value) => typeof value === 'string') as NodeJS.ProcessEnv;
   const entryPath = path.join(ENTRY_DIRECTORY, `${entry}.ts`);
   return spawn(process.execPath, ['--import', 'tsx', entryPath], {
@@ -35,7 +39,9 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Starts an API process and waits until it answers. */
-export async function startApiProcess(config: Config): Promise<{ apiUrl: string; apiProcess: ChildProcess }> {
+export async function startApiProcess(
+  config: Config,
+): Promise<{ apiUrl: string; apiProcess: ChildProcess }> {
   const port = await findFreePort();
   const apiProcess = spawnServerProcess('api', config, port);
   const apiUrl = `http://127.0.0.1:${port}`;

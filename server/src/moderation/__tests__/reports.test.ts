@@ -7,12 +7,14 @@ import {
   listReportedItemsEndpoint,
 } from '@cuebird/domain/moderation/endpoints';
 import { deleteUploadEndpoint } from '@cuebird/domain/uploads/endpoints';
+import { getWorkEndpoint } from '@cuebird/domain/works/endpoints';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createUploadSteps, getFirstClip, getUpload } from '../../uploads/__tests__/uploadSteps';
 
 const server = await setUpTestServer();
-const { video, moderator, processUpload, publishUpload } = await createUploadSteps(server);
+const { video, moderator, processUpload, publishUpload, dubUpload } =
+  await createUploadSteps(server);
 const reporter = await server.createLearner();
 const TAKEDOWN = { decision: 'takeDown', reason: 'It is advertising.' };
 let author;
@@ -118,6 +120,14 @@ describe('a takedown', () => {
       state: 'rejected',
       reason: TAKEDOWN.reason,
     });
+  });
+
+  it('removes a work', async () => {
+    const { id } = await dubUpload(author, await publishUpload(author));
+
+    await reportAndTakeDown({ kind: 'work', id });
+
+    expect((await author.call(getWorkEndpoint, { params: { id } })).status).toBe('removed');
   });
 
   it("replaces a profile's display name", async () => {

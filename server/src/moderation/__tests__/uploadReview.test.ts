@@ -6,6 +6,7 @@ import {
   listDecisionsEndpoint,
   listQueuedUploadsEndpoint,
 } from '@cuebird/domain/moderation/endpoints';
+import { getWorkEndpoint } from '@cuebird/domain/works/endpoints';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -18,7 +19,7 @@ import {
 } from '../../uploads/__tests__/uploadSteps';
 
 const server = await setUpTestServer();
-const { video, moderator, decideUpload, processUpload, publishUpload } =
+const { video, moderator, decideUpload, processUpload, publishUpload, dubUpload } =
   await createUploadSteps(server);
 const stranger = await server.createLearner({ isMember: true });
 const APPROVAL = { decision: 'approve' };
@@ -93,6 +94,17 @@ describe('media of an unapproved upload', () => {
     const upload = await decideUpload(await publishUpload(creator, [video], { type }), REJECTION);
 
     expect(await listRevealingPaths(stranger, upload)).toEqual([]);
+  });
+
+  it('is withheld from a learner who dubbed it before its rejection', async () => {
+    const dubber = await server.createLearner();
+    const upload = await publishUpload(creator);
+    const { id } = await dubUpload(dubber, upload);
+
+    await decideUpload(upload, REJECTION);
+
+    expect(await listRevealingPaths(dubber, upload)).toEqual([]);
+    expect((await dubber.call(getWorkEndpoint, { params: { id } })).mixUrl).toBeNull();
   });
 
   it('is no longer served at a URL that was signed while it was public', async () => {

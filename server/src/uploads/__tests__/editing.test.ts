@@ -3,13 +3,14 @@ import { SAMPLE_LINES, sendUpload } from '@cuebird/dev/server/testing/uploadClie
 import { deleteAccountEndpoint } from '@cuebird/domain/accounts/endpoints';
 import { shiftLines } from '@cuebird/domain/subtitles/lineEditing';
 import { deleteUploadEndpoint, setUploadCoverEndpoint } from '@cuebird/domain/uploads/endpoints';
+import { getReportEndpoint } from '@cuebird/domain/works/endpoints';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createImage } from './mediaFixtures';
 import { createUploadSteps, editUpload, getFirstClip } from './uploadSteps';
 
 const server = await setUpTestServer();
-const { video, runJobsUntilProcessed, processUpload, publishUpload, listStoredFiles } =
+const { video, runJobsUntilProcessed, processUpload, publishUpload, dubUpload, listStoredFiles } =
   await createUploadSteps(server);
 const stranger = await server.createLearner();
 const image = await createImage('red');
@@ -128,6 +129,15 @@ describe('deleting', () => {
 
     await expect(getFirstClip(stranger, upload)).rejects.toMatchObject(NOT_FOUND);
     expect(listStoredFiles(upload)).toEqual([]);
+  });
+
+  it("keeps the report of another learner's work", async () => {
+    const upload = await publishUpload(creator);
+    const params = { id: (await dubUpload(stranger, upload)).id };
+
+    await creator.call(deleteUploadEndpoint, { params: { id: upload.id } });
+
+    expect((await stranger.call(getReportEndpoint, { params })).work.overall).toBe(80);
   });
 
   it('removes the uploads and files of a deleted account', async () => {

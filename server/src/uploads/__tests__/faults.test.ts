@@ -1,6 +1,16 @@
-import { killProcess, spawnServerProcess, startApiProcess } from '@cuebird/dev/server/testing/serverProcess';
+import {
+  killProcess,
+  spawnServerProcess,
+  startApiProcess,
+} from '@cuebird/dev/server/testing/serverProcess';
 import { setUpTestServer } from '@cuebird/dev/server/testing/setUpTestServer';
-import { getConfirmedOffset, openUpload, sendChunk, sendUnfinishedChunk, sendUpload } from '@cuebird/dev/server/testing/uploadClient';
+import {
+  getConfirmedOffset,
+  openUpload,
+  sendChunk,
+  sendUnfinishedChunk,
+  sendUpload,
+} from '@cuebird/dev/server/testing/uploadClient';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { recordHeartbeat } from '../../jobs/heartbeat';

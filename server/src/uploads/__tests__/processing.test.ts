@@ -17,7 +17,7 @@ import {
 import { createUploadSteps, getFirstClip } from './uploadSteps';
 
 const server = await setUpTestServer();
-const { video, processUpload } = await createUploadSteps(server);
+const { video, processUpload, dubUpload } = await createUploadSteps(server);
 const creator = await server.createLearner();
 const [audio, page] = await Promise.all([createAudio(), createImage('red')]);
 const textFile = Buffer.from('This is a shopping list.');
@@ -109,6 +109,15 @@ it('makes a book with one line for each page, and no original voice', async () =
       { startMs: 3500, endMs: 5500, waveform: [] },
     ],
   });
+});
+
+it.each([
+  ['video', [video]],
+  ['picturebook', [page, page]],
+])('lets the owner dub a pending %s', async (type, files) => {
+  const work = await dubUpload(creator, await processUpload(creator, files, { type }));
+
+  expect(work).toMatchObject({ status: 'done', overall: 80, mixUrl: expect.any(String) });
 });
 
 describe('a failed upload names its cause', () => {

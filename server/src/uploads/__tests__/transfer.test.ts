@@ -152,6 +152,13 @@ describe('resuming', () => {
     expect(response.status).toBe(409);
   });
 
+  it('confirms the whole content to a client that lost the last response', async () => {
+    const upload = await openUpload(creator);
+    await sendChunk(creator, upload, 0, content);
+
+    expect(await getConfirmedOffset(creator, upload)).toBe(content.length);
+  });
+
   it('starts processing when the API stopped just after storing the last byte', async () => {
     const upload = await openUpload(creator);
     await mediaStore.writeFile(getContentKey(upload), content);

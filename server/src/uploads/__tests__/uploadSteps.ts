@@ -1,10 +1,13 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { createAudioWithScore } from '@cuebird/dev/server/stand-ins/fileSizeScorer';
+import { completeWork, startWork } from '@cuebird/dev/server/testing/dubbing';
 import { sendUpload } from '@cuebird/dev/server/testing/uploadClient';
 import { getClipEndpoint } from '@cuebird/domain/clips/endpoints';
 import { decideUploadEndpoint } from '@cuebird/domain/moderation/endpoints';
 import { editUploadEndpoint, getUploadEndpoint } from '@cuebird/domain/uploads/endpoints';
+import { getWorkEndpoint } from '@cuebird/domain/works/endpoints';
 
 import { getUploadPrefix } from '../uploadKeys';
 import { createVideo } from './mediaFixtures';
@@ -45,6 +48,14 @@ export async function createUploadSteps(server) {
     return decideUpload(await processUpload(...parameters), { decision: 'approve' });
   }
 
+  /** Returns a finished work with a score of 80. */
+  async function dubUpload(learner, upload) {
+    const { id } = await startWork(learner, upload.outputs[0].id);
+    await completeWork(learner, id, () => createAudioWithScore(80));
+    await server.runJobs();
+    return learner.call(getWorkEndpoint, { params: { id } });
+  }
+
   function listStoredFiles(upload) {
     const directory = join(server.context.config.MEDIA_DIRECTORY, getUploadPrefix(upload));
     const options = { recursive: true, withFileTypes: true };
@@ -59,6 +70,7 @@ export async function createUploadSteps(server) {
     runJobsUntilProcessed,
     processUpload,
     publishUpload,
+    dubUpload,
     listStoredFiles,
   };
 }

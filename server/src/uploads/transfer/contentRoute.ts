@@ -1,5 +1,5 @@
 import { uuidParamsSchema } from '@cuebird/domain/api/endpoint';
-import { Server as TusServer } from '@tus/server';
+import { Server as TusServer, TUS_RESUMABLE } from '@tus/server';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -49,11 +49,13 @@ async function recordActivity(context: ServerContext, uploadId: string): Promise
     .where(and(eq(uploads.id, uploadId), eq(uploads.state, 'uploading')));
 }
 
-/** Finishes a transfer whose last byte was stored by a process that then stopped. */
-async function recoverStoredTransfer(context: ServerContext, transfer: Transfer): Promise<void> {
-  if (transfer.state !== 'uploading') return;
+/** Also finishes a transfer whose last byte was stored by a process that then stopped. */
+async function confirmCompletion(context: ServerContext, transfer: Transfer): Promise<boolean> {
+  if (transfer.state !== 'uploading') return true;
   const storedBytes = await context.mediaStore.getSize(getContentKey(transfer));
-  if (storedBytes === transfer.sizeBytes) await finishTransfer(context, transfer.id);
+  if (storedBytes !== transfer.sizeBytes) return false;
+  await finishTransfer(context, transfer.id);
+  return true;
 }
 
 /** Returns a tus server that can reach only the content of transfer. */
@@ -90,13 +92,21 @@ export function registerContentRoute(server: FastifyInstance, context: ServerCon
     async handler(request, reply) {
       const { learner } = await authenticate(context, request.headers.authorization);
       const transfer = await getTransfer(context, learner.id, request.params.id);
-      if (request.method === 'HEAD') {
-        await recoverStoredTransfer(context, transfer);
-      } else {
+      if (request.method === 'PATCH') {
+        if (transfer.state !== 'uploading') return reply.code(409).send();
         await recordActivity(context, transfer.id);
+      } else if (await confirmCompletion(context, transfer)) {
+        // Some S3 servers list no parts for a completed upload, which tus would report as offset 0.
+        const headers = {
+          'upload-offset': transfer.sizeBytes,
+          'upload-length': transfer.sizeBytes,
+        };
+        return reply
+          .headers({ ...headers, 'tus-resumable': TUS_RESUMABLE, 'cache-control': 'no-store' })
+          .send();
       }
       reply.hijack();
-      await createTusServer(context, transfer).handle(request.raw, reply.raw);
+      return createTusServer(context, transfer).handle(request.raw, reply.raw);
     },
   });
 }

@@ -1,8 +1,7 @@
 import Slider from '@react-native-community/slider';
-import { VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
@@ -10,11 +9,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useClipPlayerState } from '@/hooks/useClipPlayer';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useFormat } from '@/i18n/useFormat';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
-import type { Playback } from './usePlayback';
+import type { SegmentPlayback } from './useSegmentPlayback';
 
 const AUDIO_FRAME_HEIGHT = 120;
 
@@ -46,7 +47,12 @@ export function MediaPreview({
     return <Notice tint="fair" icon="videocam-off" message={failureMessage} />;
   return (
     <View style={styles.card} onLayout={onLayout}>
-      <ClipVideo playback={playback} style={{ aspectRatio: Math.max(16 / 9, width / (isAudio ? AUDIO_FRAME_HEIGHT : maxHeight)) }}>
+      <ClipVideo
+        playback={playback}
+        style={{
+          aspectRatio: Math.max(16 / 9, width / (isAudio ? AUDIO_FRAME_HEIGHT : maxHeight)),
+        }}
+      >
         {isAudio && (
           <Column align="center" style={[StyleSheet.absoluteFill, styles.audioArtwork]}>
             <Icon name="headset" color="accent" size={40} />

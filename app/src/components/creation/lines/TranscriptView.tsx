@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Column } from '@/components/ui/Column';
 import { DetailPaneContext } from '@/components/ui/SplitView';
 import { Text } from '@/components/ui/Text';
+import { useClipPlayerState } from '@/hooks/useClipPlayer';
 import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/theme/tokens';
 
@@ -47,7 +48,8 @@ export function TranscriptView({
   const isInDetailPane = use(DetailPaneContext);
   const isSideBySide = useLayout().isSplit && !isInDetailPane;
   const currentLine = useClipPlayerState(segmentPlayback.playback, ({ positionMs }) =>
- lines.findLast((line) => containsTime(line, segmentPlayback.offsetMs + positionMs)));
+    lines.findLast((line) => containsTime(line, segmentPlayback.offsetMs + positionMs)),
+  );
   const sceneStartIndexes = scenes.map((scene) =>
     lines.findIndex((line) => line.startMs >= scene.startMs),
   );

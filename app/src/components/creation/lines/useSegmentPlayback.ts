@@ -1,11 +1,11 @@
 import type { TimeRange } from '@cuebird/domain/scoring/assessment';
 import type { Upload } from '@cuebird/domain/uploads/upload';
-import { useState } from 'react';
+import { useEventListener } from 'expo';
+import { useEffect, useState } from 'react';
 
 import type { ApiClient } from '@/data/apiClient';
-import { showErrorToast } from '@/services/toasts';
-
-import { usePlayback, type Playback } from './usePlayback';
+import { useClipPlayer, useClipPlayerState } from '@/hooks/useClipPlayer';
+import type { ClipPlayback } from '@/services/audio/clipPlayback';
 
 /** A file that holds part or all of the uploaded media. */
 export interface MediaSegment extends TimeRange {

@@ -49,7 +49,9 @@ const getQueue = () => account.getService(createTransferQueue);
 const listTransfers = () => account.getStore(uploadTransfersStore).getState().transfers;
 
 function waitForStatuses(statuses) {
-  return waitFor(() => expect(listTransfers().map(({ status }) => status)).toEqual(statuses), { timeout: 20_000 });
+  return waitFor(() => expect(listTransfers().map(({ status }) => status)).toEqual(statuses), {
+    timeout: 20_000,
+  });
 }
 
 async function addTransfer({ isReachable }) {
