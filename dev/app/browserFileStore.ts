@@ -38,6 +38,11 @@ export const browserFileStore: FileStore = {
     checkDownloadSize(blob.size, options);
     await writeBlob(path, blob);
   },
+  writeText: (path, text) => writeBlob(path, new Blob([text])),
+  async readText(path) {
+    const response = await (await openCache()).match(`/${path}`);
+    return response ? response.text() : null;
+  },
   createFormPart: readBlob,
   async readRange(uri, start, length) {
     const blob = await readBlob(uri);

@@ -1,1 +1,167 @@
-export const listen = {};
+export const listen = {
+  channelsTitle: { en: 'Channels', zh: '频道' },
+  channels: {
+    dailyLife: {
+      name: { en: 'Daily life', zh: '日常生活' },
+      description: { en: 'Conversations you will really have.', zh: '生活中真正用得上的对话。' },
+    },
+    anime: {
+      name: { en: 'Anime', zh: '动漫' },
+      description: { en: 'Heroes, rivals and big feelings.', zh: '主角、对手和热血故事。' },
+    },
+    literature: {
+      name: { en: 'Classic literature', zh: '经典文学' },
+      description: { en: 'Stories and poems that have lasted.', zh: '流传至今的故事与诗歌。' },
+    },
+    vocabulary: {
+      name: { en: 'Vocabulary', zh: '词汇' },
+      description: { en: 'A few words at a time, heard in use.', zh: '每次几个词，在语境中记住。' },
+    },
+    songs: {
+      name: { en: 'Songs', zh: '歌曲' },
+      description: { en: 'Tunes that make the words stick.', zh: '跟着旋律，记住歌词。' },
+    },
+    speeches: {
+      name: { en: 'Speeches', zh: '演讲' },
+      description: { en: 'One voice with something to say.', zh: '一个声音，一段心里话。' },
+    },
+    community: {
+      name: { en: 'From learners', zh: '学友电台' },
+      description: { en: 'Audio shared by other learners.', zh: '学习者上传分享的音频。' },
+    },
+  },
+  episodeCount_one: { en: '{{count}} episode', zh: '{{count}} 期节目' },
+  episodeCount_other: { en: '{{count}} episodes', zh: '{{count}} 期节目' },
+  heardCount: {
+    en: '{{heardCount}} of {{episodeCount}} heard',
+    zh: '已听 {{heardCount}} / {{episodeCount}} 期',
+  },
+  continueListening: { en: 'Continue listening', zh: '继续收听' },
+  suggested: { en: 'Picked for your level', zh: '适合你的水平' },
+  episode: {
+    heard: { en: 'Heard', zh: '已听完' },
+    heardLabel: { en: 'Heard: {{title}}', zh: '已听完：{{title}}' },
+    timeLeft: { en: '{{time}} left', zh: '还剩 {{time}}' },
+    playing: { en: 'Playing', zh: '正在播放' },
+    progress: { en: 'Listened so far', zh: '收听进度' },
+    pending: { en: 'In review', zh: '审核中' },
+    rejected: { en: 'Only you', zh: '仅自己可见' },
+  },
+  emptyChannel: {
+    title: { en: 'No episodes yet', zh: '还没有节目' },
+    message: {
+      en: 'Have some audio worth hearing? Share it with other learners.',
+      zh: '有值得一听的音频？分享给其他学习者吧。',
+    },
+    action: { en: 'Open Creation Center', zh: '前往创作中心' },
+  },
+  player: {
+    open: { en: 'Open the player: {{title}}', zh: '打开播放器：{{title}}' },
+    minimize: { en: 'Minimise the player', zh: '收起播放器' },
+    dismiss: { en: 'Close the player', zh: '关闭播放器' },
+    level: { en: 'Level {{level}}', zh: '{{level}} 级' },
+    position: { en: 'Position', zh: '播放进度' },
+    skipBack: { en: 'Back {{seconds}} seconds', zh: '后退 {{seconds}} 秒' },
+    skipForward: { en: 'Forward {{seconds}} seconds', zh: '快进 {{seconds}} 秒' },
+    repeat: { en: 'Repeat this sentence', zh: '单句循环' },
+    repeating: { en: 'Repeating', zh: '循环中' },
+    speed: { en: 'Speed', zh: '播放速度' },
+    options: { en: 'Player options', zh: '播放设置' },
+    autoplay: { en: 'Play the next episode', zh: '自动播放下一期' },
+    translation: { en: 'Show translation', zh: '显示译文' },
+    report: { en: 'Report this episode', zh: '举报这期节目' },
+    seekHint: { en: 'Plays from this sentence', zh: '从这句开始播放' },
+    transcriptHint: {
+      en: 'Tap a sentence to play it, then a word to save it.',
+      zh: '点句子跳转播放，再点单词加入生词本。',
+    },
+    noTranscript: {
+      en: 'No transcript for this one. Just listen.',
+      zh: '这期没有文稿，专心听就好。',
+    },
+    next: { en: 'Next episode', zh: '下一期' },
+    audioBusy: {
+      en: 'A call or another app is using the speaker. Try again afterwards.',
+      zh: '通话或其他应用正在使用扬声器，请稍后再试。',
+    },
+  },
+  failures: {
+    interrupted: {
+      title: { en: "Can't reach this episode", zh: '无法加载这期节目' },
+      message: {
+        en: 'Check your connection. Downloaded episodes play without one.',
+        zh: '请检查网络。已下载的节目无需联网也能播放。',
+      },
+      action: { en: 'Retry', zh: '重试' },
+    },
+    missing: {
+      title: { en: "This episode isn't available", zh: '这期节目暂时无法收听' },
+      message: { en: 'Its audio is missing or has been removed.', zh: '音频已丢失或被移除。' },
+      action: { en: 'Retry', zh: '重试' },
+    },
+    locked: {
+      title: { en: 'This episode is for members', zh: '这期节目仅限会员' },
+      message: {
+        en: 'Members can play every episode and scene.',
+        zh: '会员可以畅享全部节目和片段。',
+      },
+      action: { en: 'See membership', zh: '了解会员' },
+    },
+    damaged: {
+      title: { en: 'This download is damaged', zh: '下载的文件已损坏' },
+      message: { en: 'Remove it to play the episode online.', zh: '删除后即可在线播放。' },
+      action: { en: 'Remove and play online', zh: '删除并在线播放' },
+    },
+  },
+  download: {
+    start: { en: 'Download {{title}}, {{size}}', zh: '下载{{title}}，{{size}}' },
+    cancel: { en: 'Cancel downloading {{title}}', zh: '取消下载{{title}}' },
+    remove: { en: 'Remove the download of {{title}}', zh: '删除已下载的{{title}}' },
+    retry: { en: 'Retry downloading {{title}}', zh: '重新下载{{title}}' },
+    removed: { en: 'Download removed', zh: '已删除下载' },
+    waiting: { en: 'Waiting', zh: '等待中' },
+    summary: { en: '{{count}} of {{total}} downloaded', zh: '已下载 {{count}} / {{total}} 期' },
+    remaining: { en: '{{size}} to go', zh: '还需下载 {{size}}' },
+    complete: { en: 'Ready to play offline', zh: '可以离线播放' },
+    all: { en: 'Download all', zh: '全部下载' },
+    interrupted: {
+      en: "Download interrupted. It restarts when you're back online.",
+      zh: '下载中断，联网后会自动重新下载。',
+    },
+    diskFull: {
+      en: 'Not enough space on this device. Free some up, then retry.',
+      zh: '设备空间不足，请清理后重试。',
+    },
+    missing: { en: "This episode's audio is missing.", zh: '这期节目的音频已丢失。' },
+    locked: { en: 'Only members can download this episode.', zh: '仅会员可以下载这期节目。' },
+  },
+  storage: {
+    title: { en: 'Downloads and storage', zh: '下载与存储' },
+    none: { en: 'Listen without a connection', zh: '没有网络也能听' },
+    used: { en: 'Saved on this device', zh: '本机已保存' },
+    episodes: { en: 'Episodes', zh: '节目' },
+    clips: { en: 'Dubbing clips', zh: '配音片段' },
+    free: { en: '{{size}} free', zh: '可用空间 {{size}}' },
+    clipsHint: { en: 'Kept so that you can dub offline', zh: '缓存后可以离线配音' },
+    clearClipsTitle: { en: 'Clear dubbing clips?', zh: '清除配音片段缓存？' },
+    clearClipsMessage: {
+      en: 'Your recordings and drafts stay. A clip downloads again when you next dub it.',
+      zh: '录音和草稿都会保留。下次配音时会重新下载片段。',
+    },
+    removeHeard: { en: 'Remove heard', zh: '删除已听完的' },
+    removeAll: { en: 'Remove all', zh: '全部删除' },
+    remove: { en: 'Remove', zh: '删除' },
+    removeTitle_one: { en: 'Remove {{count}} download?', zh: '删除 {{count}} 期下载？' },
+    removeTitle_other: { en: 'Remove {{count}} downloads?', zh: '删除 {{count}} 期下载？' },
+    removeMessage: {
+      en: 'Your progress stays, and you can download them again.',
+      zh: '收听进度会保留，之后可以重新下载。',
+    },
+    emptyTitle: { en: 'No downloads yet', zh: '还没有下载' },
+    emptyMessage: {
+      en: 'Tap the arrow beside an episode to take it with you.',
+      zh: '点节目旁的下载按钮，就能随身带走。',
+    },
+    browse: { en: 'Browse channels', zh: '浏览频道' },
+  },
+};

@@ -1,0 +1,110 @@
+import type { Line } from '@cuebird/domain/clips/clip';
+import type { Episode } from '@cuebird/domain/listen/episode';
+import { findLineIndex } from '@cuebird/domain/listen/transcript';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LineText } from '@/components/lines/LineText';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { Mascot } from '@/components/ui/Mascot';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
+import { CONTENT_WIDTHS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+
+import { useEpisodePlayer, usePlayerState } from '../listenHooks';
+import { CurrentLine } from './CurrentLine';
+import { useFollowedList } from './useFollowedList';
+
+export function Transcript({ episode }: { episode: Episode }): ReactElement {
+  const { t } = useTranslation('listen');
+  const variant = useLayout().isTablet ? 'headline' : 'section';
+  const player = useEpisodePlayer();
+  const { lines, nextEpisodeId } = episode;
+  const currentIndex = usePlayerState((state) => findLineIndex(lines, state.positionMs));
+  const listProps = useFollowedList<Line>(currentIndex);
+  const isDialogue = lines.some((line) => line.speaker !== lines[0].speaker);
+
+  function renderLine({ item: line, index }: { item: Line; index: number }): ReactElement {
+    if (index === currentIndex) {
+      return (
+        <CurrentLine
+          line={line}
+          variant={variant}
+          showsSpeaker={isDialogue}
+          onWordPress={(word) => player.seekTo(word.startMs)}
+        />
+      );
+    }
+    return (
+      <Touchable
+        label={line.text}
+        accessibilityHint={t('player.seekHint')}
+        onPress={() => player.seekTo(line.startMs)}
+        style={styles.line}
+      >
+        <LineText
+          line={line}
+          variant={variant}
+          weight="medium"
+          color="onMedia"
+          readingColor="onMedia"
+        />
+      </Touchable>
+    );
+  }
+
+  const footer = (
+    <Column gap="md" align="center" style={styles.footer}>
+      <Text variant="caption" color="onMedia" align="center">
+        {t(lines.length > 0 ? 'player.transcriptHint' : 'player.noTranscript')}
+      </Text>
+      {nextEpisodeId && (
+        <Button
+          label={t('player.next')}
+          icon="play-skip-forward"
+          variant="card"
+          size="small"
+          onPress={() => void player.playEpisode(nextEpisodeId)}
+        />
+      )}
+    </Column>
+  );
+  if (lines.length === 0) {
+    return (
+      <Column fill align="center" justify="center">
+        <Mascot pose="listening" />
+        {footer}
+      </Column>
+    );
+  }
+  return (
+    <Column fill style={styles.container}>
+      <FlashList
+        {...listProps}
+        data={lines}
+        keyExtractor={(line) => String(line.index)}
+        renderItem={renderLine}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={{ disabled: true }}
+        indicatorStyle="white"
+        contentContainerStyle={styles.content}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTHS.regular },
+  content: { paddingHorizontal: SPACING.md },
+  line: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  footer: { padding: SPACING.lg },
+});
