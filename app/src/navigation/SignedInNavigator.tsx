@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { OnboardingScreen } from '@/components/account/OnboardingScreen';
+import { useEntitlementSync } from '@/data/membership';
 import { useProfile, useProfileSync } from '@/data/profile';
 
 import { createLinking } from './linking';
@@ -28,6 +29,7 @@ export function SignedInNavigator({ ignoresInitialUrl }: Props): ReactElement {
   const [initialState, setInitialState] = useState(ignoresInitialUrl ? HOME_STATE : undefined);
   const { isOnboarded } = useProfile();
   useProfileSync();
+  useEntitlementSync();
 
   if (!isOnboarded) {
     return (

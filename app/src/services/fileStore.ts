@@ -18,6 +18,9 @@ export interface FileStore {
   moveFile(sourceUri: string, path: string): Promise<void>;
   /** The file appears at path only when it is complete. */
   downloadFile(url: string, path: string, options?: DownloadOptions): Promise<void>;
+  writeText(path: string, text: string): Promise<void>;
+  /** Resolves to null when no file is at path. */
+  readText(path: string): Promise<string | null>;
   /** Returns a value that FormData accepts as a file. */
   createFormPart(uri: string): Promise<Blob>;
   readRange(uri: string, start: number, length: number): Promise<Uint8Array>;
@@ -59,6 +62,11 @@ export const nativeFileStore: FileStore = {
     } finally {
       await nativeFileStore.deleteRecursively(stagingPath);
     }
+  },
+  writeText: async (path, text) => prepareDestination(path).write(text),
+  async readText(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.text() : null;
   },
   // expo/fetch rejects the `{ uri }` objects that React Native's own fetch accepts.
   createFormPart: async (uri) => new File(uri),

@@ -1,48 +1,105 @@
+import { getProfileEndpoint } from '@cuebird/domain/accounts/endpoints';
+import { getMembershipEndpoint } from '@cuebird/domain/membership/endpoints';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MembershipCard } from '@/components/membership/MembershipCard';
+import { MembershipView } from '@/components/membership/MembershipView';
+import type { IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { SplitView } from '@/components/ui/SplitView';
+import { invalidateEndpoints } from '@/data/endpointHooks';
 import { useProfile } from '@/data/profile';
+import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import type { TintName } from '@/theme/theme';
 
 import { AccountActions } from './AccountActions';
+import { EditProfileScreen } from './EditProfileScreen';
 import { LevelCard } from './LevelCard';
 import { ProfileCard } from './ProfileCard';
+import { SettingsScreen } from './SettingsScreen';
 import { UnsentChangesCard } from './UnsentChangesCard';
 
-const ROWS = [
-  { routeName: 'ReportCenter', icon: 'stats-chart', tint: 'indigo' },
-  { routeName: 'StudyPlan', icon: 'calendar', tint: 'green' },
-  { routeName: 'MyWorks', icon: 'mic', tint: 'rose' },
-  { routeName: 'Notebook', icon: 'bookmark', tint: 'amber' },
-  { routeName: 'CreationCenter', icon: 'videocam', tint: 'purple' },
-  { routeName: 'Moderation', icon: 'shield-checkmark', tint: 'teal' },
-] as const;
+/** The destinations that open beside the list when the layout is split. */
+const DETAIL_PANES = {
+  EditProfile: EditProfileScreen,
+  Paywall: MembershipView,
+  Settings: SettingsScreen,
+};
+type PaneName = keyof typeof DETAIL_PANES;
+type RowName =
+  | 'ReportCenter'
+  | 'StudyPlan'
+  | 'MyWorks'
+  | 'Notebook'
+  | 'CreationCenter'
+  | 'Moderation'
+  | 'Settings';
+
+function hasDetailPane(routeName: string): routeName is PaneName {
+  return routeName in DETAIL_PANES;
+}
 
 export function MeScreen(): ReactElement {
   const { t } = useTranslation(['me', 'common']);
   const navigation = useNavigation();
+  const { queryClient } = useAccount();
+  const { isSplit } = useLayout();
   const { role } = useProfile();
-  return (
-    <Screen headerKind="large" title={t('common:tabs.Me')}>
-      <ProfileCard isSelected={false} onPress={() => navigation.navigate('EditProfile')} />
-      <LevelCard />
+  const [paneName, setPaneName] = useState<PaneName>('Paywall');
+  const selectedName = isSplit ? paneName : null;
+  const DetailPane = DETAIL_PANES[paneName];
+
+  function openDestination(routeName: PaneName | RowName): void {
+    if (isSplit && hasDetailPane(routeName)) setPaneName(routeName);
+    else navigation.navigate(routeName);
+  }
+
+  function renderRow(routeName: RowName, icon: IconName, tint: TintName): ReactElement {
+    return (
+      <ListRow
+        title={t(`rows.${routeName}`)}
+        titleColor={routeName === selectedName ? 'primary' : 'text'}
+        icon={icon}
+        tint={tint}
+        onPress={() => openDestination(routeName)}
+      />
+    );
+  }
+
+  const list = (
+    <Screen
+      headerKind="large"
+      title={t('common:tabs.Me')}
+      onRefresh={() =>
+        invalidateEndpoints(queryClient, [getProfileEndpoint, getMembershipEndpoint])
+      }
+    >
+      <ProfileCard
+        isSelected={selectedName === 'EditProfile'}
+        onPress={() => openDestination('EditProfile')}
+      />
       <UnsentChangesCard />
+      <LevelCard />
+      <MembershipCard
+        isSelected={selectedName === 'Paywall'}
+        onPress={() => openDestination('Paywall')}
+      />
       <ListCard>
-        {ROWS.filter(({ routeName }) => routeName !== 'Moderation' || role === 'moderator').map(
-          ({ routeName, ...row }) => (
-            <ListRow
-              key={routeName}
-              {...row}
-              title={t(`rows.${routeName}`)}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ),
-        )}
+        {renderRow('ReportCenter', 'stats-chart', 'indigo')}
+        {renderRow('StudyPlan', 'calendar', 'green')}
+        {renderRow('MyWorks', 'mic', 'rose')}
+        {renderRow('Notebook', 'bookmark', 'amber')}
+        {renderRow('CreationCenter', 'videocam', 'purple')}
+        {role === 'moderator' && renderRow('Moderation', 'shield-checkmark', 'teal')}
+        {renderRow('Settings', 'settings', 'neutral')}
       </ListCard>
       <AccountActions />
     </Screen>
   );
+  return <SplitView list={list} detail={<DetailPane />} />;
 }

@@ -79,12 +79,14 @@ export const me = {
     language: { en: 'App language', zh: '界面语言' },
     appearance: { en: 'Appearance', zh: '外观' },
     system: { en: 'Automatic', zh: '跟随系统' },
-    english: { en: 'English', zh: 'English' },
-    chinese: { en: '简体中文', zh: '简体中文' },
     light: { en: 'Light', zh: '浅色' },
     dark: { en: 'Dark', zh: '深色' },
     account: { en: 'Signed in as', zh: '当前账号' },
     version: { en: 'Cuebird {{version}}', zh: 'Cuebird {{version}}' },
+  },
+  legal: {
+    summary: { en: 'In short', zh: '要点' },
+    updated: { en: 'Last updated on {{date}}', zh: '更新于 {{date}}' },
   },
   licences: {
     introduction: {
