@@ -6,7 +6,6 @@ import {
   type EpisodeProgress,
   type ProgressChange,
 } from '@cuebird/domain/listen/progress';
-import { omit } from 'es-toolkit';
 
 import type { Account } from '@/services/account';
 import { episodeProgressEvent } from '@/services/sync/events/listenEvents';
@@ -32,7 +31,7 @@ export function storeProgress(
   const store = account.getStore(listeningHistoryStore);
   const history = store.getState();
   const progress = applyProgressChange(selectProgress(history, episode), change, Date.now());
-  const otherEntries = Object.entries(omit(history.progressById, [episode.id]));
+  const otherEntries = Object.entries(history.progressById).filter(([id]) => id !== episode.id);
   store.setState({
     progressById: {
       ...Object.fromEntries(otherEntries.slice(1 - MAX_STORED_EPISODE_COUNT)),

@@ -12,6 +12,7 @@ import { Column } from '@/components/ui/Column';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAddToNotebook } from '@/hooks/useAddToNotebook';
 import { useLayout } from '@/hooks/useLayout';
 import { CONTENT_WIDTHS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
@@ -23,7 +24,8 @@ export function Transcript({ episode }: { episode: Episode }): ReactElement {
   const { t } = useTranslation('listen');
   const variant = useLayout().isTablet ? 'headline' : 'section';
   const player = useEpisodePlayer();
-  const { lines, nextEpisodeId } = episode;
+  const addToNotebook = useAddToNotebook();
+  const { lang, lines, nextEpisodeId } = episode;
   const currentIndex = usePlayerState((state) => findLineIndex(lines, state.positionMs));
   const listProps = useFollowedList<Line>(currentIndex);
   const isDialogue = lines.some((line) => line.speaker !== lines[0].speaker);
@@ -35,7 +37,7 @@ export function Transcript({ episode }: { episode: Episode }): ReactElement {
           line={line}
           variant={variant}
           showsSpeaker={isDialogue}
-          onWordPress={(word) => player.seekTo(word.startMs)}
+          onWordPress={(word) => addToNotebook(word, { lang, line, episodeId: episode.id })}
         />
       );
     }
