@@ -8,7 +8,13 @@ import { analyzeSoundtrack } from './analyzeSoundtrack';
 import { SPEECH_BIT_RATE_KBPS, writeM4aFile } from './audio/audioFiles';
 import { createSoundtrack, type Soundtrack } from './createSoundtrack';
 import { hashSources, type SourceHashes } from './hashSources';
-import { getItemFiles, readRenderResult, writeManifest, type Timeline } from './manifests';
+import {
+  createManifest,
+  getItemFiles,
+  readRenderResult,
+  writeManifest,
+  type Timeline,
+} from './manifests';
 import type { ItemScript } from './scripts/itemScript';
 import { animateClip } from './video/animateClip';
 import { composeCoverShot } from './video/composeShots';
