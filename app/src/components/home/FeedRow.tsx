@@ -1,0 +1,31 @@
+import type { ClipSummary } from '@cuebird/domain/clips/clip';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClipCard } from '@/components/clips/ClipCard';
+
+import { HomeRow } from './HomeRow';
+
+const COVER_ASPECT_RATIO = 4 / 5;
+
+export function FeedRow({ clips }: { clips: ClipSummary[] }): ReactElement {
+  const { t } = useTranslation('discovery');
+  const navigation = useNavigation();
+  return (
+    <HomeRow
+      title={t('kinds.feed')}
+      cardShape="portrait"
+      onSeeAll={() => navigation.navigate('Feed')}
+    >
+      {clips.map((clip) => (
+        <ClipCard
+          key={clip.id}
+          clip={clip}
+          aspectRatio={COVER_ASPECT_RATIO}
+          onPress={() => navigation.navigate('Feed', { clipId: clip.id })}
+        />
+      ))}
+    </HomeRow>
+  );
+}
