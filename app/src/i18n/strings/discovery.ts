@@ -84,7 +84,6 @@ export const discovery = {
       en: 'Tap a line to hear it, or a word to add it to your notebook.',
       zh: '点击句子听原声，点击单词加入生词本。',
     },
-    position: { en: 'Position in the clip', zh: '播放进度' },
     lockedTitle: { en: 'For members', zh: '会员专享' },
     lockedMessage: {
       en: 'Members can watch and dub this clip.',
@@ -120,7 +119,6 @@ export const discovery = {
     details: { en: 'Details of {{title}}', zh: '{{title}}的详情' },
     next: { en: 'Next clip', zh: '下一个' },
     previous: { en: 'Previous clip', zh: '上一个' },
-    swipeHint: { en: 'Swipe up for more', zh: '上滑看更多' },
     endTitle: { en: "You're all caught up", zh: '已经全部看完了' },
     endMessage: {
       en: 'Ready to say a few lines yourself?',
@@ -132,6 +130,7 @@ export const discovery = {
   recommendation: {
     request: { en: 'Recommend for me', zh: '为我推荐' },
     title: { en: 'Picked for you', zh: '为你挑选' },
+    why: { en: 'Why this clip', zh: '推荐理由' },
     another: { en: 'Another', zh: '换一个' },
     nextEpisode: { en: 'The next episode of your series', zh: '你正在配的剧集的下一集' },
     weakSound: {

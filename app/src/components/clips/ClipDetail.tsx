@@ -1,0 +1,41 @@
+import { ApiRefusal } from '@cuebird/domain/api/responses';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { useClipQuery } from '@/data/clips';
+
+import { ClipDetailSkeleton } from './ClipDetailSkeleton';
+import { ClipOverview, type ClipOverviewProps } from './ClipOverview';
+
+type Props = Omit<ClipOverviewProps, 'clip'> & { clipId: string };
+
+/** Loads a clip and shows it as a screen, or as the detail pane of a SplitView. */
+export function ClipDetail({ clipId, ...overviewProps }: Props): ReactElement {
+  const { t } = useTranslation('discovery');
+  const navigation = useNavigation();
+  const { data: clip, error, refetch } = useClipQuery(clipId);
+
+  // Checked first, because a cached copy outlives a takedown.
+  if (error instanceof ApiRefusal && error.errorCode === 'notFound') {
+    return (
+      <Screen>
+        <EmptyState
+          pose="puzzled"
+          title={t('clip.missingTitle')}
+          message={t('clip.missingMessage')}
+          action={{ label: t('browse.all'), onPress: () => navigation.navigate('Browse') }}
+        />
+      </Screen>
+    );
+  }
+  if (clip) return <ClipOverview key={clip.id} clip={clip} {...overviewProps} />;
+  return (
+    <Screen title={overviewProps.headerTitle}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <ClipDetailSkeleton />}
+    </Screen>
+  );
+}

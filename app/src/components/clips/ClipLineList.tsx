@@ -1,0 +1,51 @@
+import type { Clip, Line, LineWord } from '@cuebird/domain/clips/clip';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/ui/Column';
+import { ListCard } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
+import { useClipPlayerState } from '@/hooks/useClipPlayer';
+import type { ClipPlayback } from '@/services/audio/clipPlayback';
+
+import { ClipLineRow } from './ClipLineRow';
+import { useCurrentLine } from './useCurrentLine';
+
+interface Props {
+  clip: Clip;
+  playback: ClipPlayback;
+  onWordPress(line: Line, word: LineWord): void;
+}
+
+export function ClipLineList({ clip, playback, onWordPress }: Props): ReactElement {
+  const { t } = useTranslation('discovery');
+  const navigation = useNavigation();
+  const currentLine = useCurrentLine(playback, clip.lines);
+  const isPlaying = useClipPlayerState(playback, (state) => state.isPlaying);
+
+  function playLine({ startMs, endMs }: Line): void {
+    if (clip.mediaUrl === null) navigation.navigate('Paywall', { clipId: clip.id });
+    else void playback.playRange({ startMs, endMs });
+  }
+
+  return (
+    <Column gap="sm">
+      <ListCard>
+        {clip.lines.map((line) => (
+          <ClipLineRow
+            key={line.index}
+            line={line}
+            speaker={clip.speakers.find(({ name }) => name === line.speaker)}
+            isPlaying={isPlaying && line === currentLine}
+            onPlay={() => playLine(line)}
+            onWordPress={(word) => onWordPress(line, word)}
+          />
+        ))}
+      </ListCard>
+      <Text variant="caption" color="muted" align="center">
+        {t('clip.linesHint')}
+      </Text>
+    </Column>
+  );
+}
