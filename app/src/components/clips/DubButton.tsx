@@ -25,7 +25,7 @@ export function DubButton({ clip, speaker }: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
   const [isChoosingRole, setIsChoosingRole] = useState(false);
-  const drafts = useDrafts().filter((draft) => draft.clip.id === clip.id);
+  const drafts = useDrafts().drafts.filter((draft) => draft.clip.id === clip.id);
   const mode = clip.kind === 'song' || clip.kind === 'book' ? clip.kind : 'dub';
   const roles = listRoles(clip);
   const chosenRole = roles.find((role) => role.name === speaker);
@@ -40,7 +40,7 @@ export function DubButton({ clip, speaker }: Props): ReactElement {
     if (draft) {
       return {
         label: t(`clip.resume.${mode}`),
-        onPress: () => navigation.navigate('Studio', { clipId: clip.id, workId: draft.workId }),
+        onPress: () => navigation.navigate('Studio', { clipId: clip.id, workId: draft.id }),
       };
     }
     if (chosenRole) {
