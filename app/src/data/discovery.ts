@@ -68,7 +68,10 @@ export function useLikedClipPages(): UseInfiniteQueryResult<ClipSummary[]> {
   return useEndpointPages(listLikedClipsEndpoint, { query }, useRefetchOnFocusOptions());
 }
 
-export function useFeedPages(visitId: string, firstClipId?: string): UseInfiniteQueryResult<Clip[]> {
+export function useFeedPages(
+  visitId: string,
+  firstClipId?: string,
+): UseInfiniteQueryResult<Clip[]> {
   const query = { lang: useProfile().learnLang, visitId, firstClipId, limit: FEED_PAGE_SIZE };
   return useEndpointPages(listFeedEndpoint, { query });
 }

@@ -30,7 +30,9 @@ export function ClipBadges({ clip }: { clip: ClipSummary }): ReactElement {
           icon="cloud-upload-outline"
         />
       )}
-      {clip.status !== 'approved' && <Badge label={t('clip.private')} icon="eye-off" tint="amber" />}
+      {clip.status !== 'approved' && (
+        <Badge label={t('clip.private')} icon="eye-off" tint="amber" />
+      )}
     </Row>
   );
 }

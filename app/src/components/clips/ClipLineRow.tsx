@@ -19,7 +19,13 @@ interface Props {
   onWordPress(word: LineWord): void;
 }
 
-export function ClipLineRow({ line, speaker, isPlaying, onPlay, onWordPress }: Props): ReactElement {
+export function ClipLineRow({
+  line,
+  speaker,
+  isPlaying,
+  onPlay,
+  onWordPress,
+}: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const translation = useFormat().selectTranslation(line.translations);
   // The row is not an accessibility element, so that a screen reader reaches the words in it.

@@ -52,7 +52,11 @@ export function ClipPlayer({ clip, playback, onWordPress }: Props): ReactElement
   return (
     <View style={frameStyle}>
       <ClipBackdrop coverUrl={clip.coverUrl} />
-      <ClipVideo playback={playback} coverUrl={clip.coverUrl} style={[styles.video, { aspectRatio }]}>
+      <ClipVideo
+        playback={playback}
+        coverUrl={clip.coverUrl}
+        style={[styles.video, { aspectRatio }]}
+      >
         <PlayOverlay
           playback={playback}
           isPaused={!isPlaying}

@@ -27,7 +27,9 @@ export function FeedActions({ clip, onAddWord }: Props): ReactElement {
         variant="onMedia"
         label={t(clip.isLocked ? 'feed.unlock' : 'feed.dub')}
         icon={clip.isLocked ? 'lock-open' : 'mic'}
-        onPress={() => navigation.navigate(clip.isLocked ? 'Paywall' : 'Studio', { clipId: clip.id })}
+        onPress={() =>
+          navigation.navigate(clip.isLocked ? 'Paywall' : 'Studio', { clipId: clip.id })
+        }
       />
       <FeedAction
         label={t('feed.addWord')}

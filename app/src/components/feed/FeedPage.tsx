@@ -12,7 +12,6 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 import { FeedCaption } from './FeedCaption';
 import { FeedSidePanel, SIDE_PANEL_WIDTH } from './FeedSidePanel';
 import { FeedVideo, type SpokenPosition } from './FeedVideo';
-import { WordPickerSheet } from './WordPickerSheet';
 
 // A video fills the page if that enlarges it by no more than this factor over fitting in.
 const MAX_CROP_FACTOR = 1.3;
@@ -30,6 +29,8 @@ interface Props {
   size: PageSize;
   isActive: boolean;
   hasPlayer: boolean;
+  isCovered: boolean;
+  onAddWord(): void;
 }
 
 function calculateVideoWidth(aspectRatio: number, page: PageSize, hasSidePanel: boolean): number {
@@ -42,11 +43,17 @@ function calculateVideoWidth(aspectRatio: number, page: PageSize, hasSidePanel: 
   return fillingWidth / fittingWidth <= MAX_CROP_FACTOR ? fillingWidth : fittingWidth;
 }
 
-export function FeedPage({ clip, size, isActive, hasPlayer }: Props): ReactElement {
+export function FeedPage({
+  clip,
+  size,
+  isActive,
+  hasPlayer,
+  isCovered,
+  onAddWord,
+}: Props): ReactElement {
   const { isSplit } = useLayout();
   const addWord = useAddClipWord(clip);
   const [position, setPosition] = useState(START_POSITION);
-  const [isChoosingWord, setIsChoosingWord] = useState(false);
   const Caption = isSplit ? FeedSidePanel : FeedCaption;
   return (
     <View aria-hidden={!isActive} style={[styles.page, size]}>
@@ -68,23 +75,12 @@ export function FeedPage({ clip, size, isActive, hasPlayer }: Props): ReactEleme
             lines={clip.lines}
             aspectRatio={clip.aspectRatio}
             isActive={isActive}
-            isCovered={isChoosingWord}
+            isCovered={isCovered}
             onPositionChange={setPosition}
           />
         )}
       </ClipCover>
-      <Caption
-        clip={clip}
-        position={position}
-        onWordPress={addWord}
-        onAddWord={() => setIsChoosingWord(true)}
-      />
-      <WordPickerSheet
-        lines={clip.lines}
-        isVisible={isChoosingWord}
-        onWordPress={addWord}
-        onClose={() => setIsChoosingWord(false)}
-      />
+      <Caption clip={clip} position={position} onWordPress={addWord} onAddWord={onAddWord} />
     </View>
   );
 }

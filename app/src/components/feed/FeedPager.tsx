@@ -21,9 +21,12 @@ interface Props {
   feed: Feed;
   /** FlashList caches page heights, so the pager must remount when this changes. */
   pageSize: PageSize;
+  /** Set while a sheet covers the feed. */
+  isCovered: boolean;
+  onAddWord(clip: Clip): void;
 }
 
-export function FeedPager({ feed, pageSize }: Props): ReactElement {
+export function FeedPager({ feed, pageSize, isCovered, onAddWord }: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const { isTablet } = useLayout();
   const { clips, activeIndex } = feed;
@@ -63,6 +66,8 @@ export function FeedPager({ feed, pageSize }: Props): ReactElement {
         size={pageSize}
         isActive={isActive}
         hasPlayer={feed.hasPlayer(index)}
+        isCovered={isCovered}
+        onAddWord={() => onAddWord(page)}
       />
     );
   }

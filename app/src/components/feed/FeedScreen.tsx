@@ -1,3 +1,4 @@
+import type { Clip } from '@cuebird/domain/clips/clip';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -16,6 +17,7 @@ import type { PageSize } from './FeedPage';
 import { FeedPager } from './FeedPager';
 import { Scrim } from './Scrim';
 import { useFeed } from './useFeed';
+import { WordPickerSheet } from './WordPickerSheet';
 
 const HEADER_SCRIM_OPACITIES = [0.7, 0.55, 0.2, 0];
 
@@ -27,6 +29,7 @@ export function FeedScreen({ route }: ScreenProps<'Feed'>): ReactElement {
   const darkTheme = useMemo(() => createTheme('dark', learnLang), [learnLang]);
   const feed = useFeed(route.params?.clipId);
   const [pageSize, setPageSize] = useState<PageSize>();
+  const [wordPickerClip, setWordPickerClip] = useState<Clip | null>(null);
   useActivityTimer('listening');
 
   function measurePage({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -41,12 +44,23 @@ export function FeedScreen({ route }: ScreenProps<'Feed'>): ReactElement {
         onLayout={measurePage}
         style={[styles.screen, { backgroundColor: darkTheme.colors.media }]}
       >
-        {pageSize && <FeedPager key={pageSize.height} feed={feed} pageSize={pageSize} />}
+        {pageSize && (
+          <FeedPager
+            key={pageSize.height}
+            feed={feed}
+            pageSize={pageSize}
+            isCovered={wordPickerClip !== null}
+            onAddWord={setWordPickerClip}
+          />
+        )}
         <View style={[styles.header, { paddingTop: insets.top, paddingHorizontal: insets.left }]}>
           <Scrim opacities={HEADER_SCRIM_OPACITIES} />
           <ScreenHeader title={t('kinds.feed')} />
         </View>
       </View>
+      {wordPickerClip && (
+        <WordPickerSheet clip={wordPickerClip} onClose={() => setWordPickerClip(null)} />
+      )}
     </ThemeContext>
   );
 }

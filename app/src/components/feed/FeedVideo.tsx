@@ -22,7 +22,6 @@ interface Props {
   aspectRatio: number;
   /** False for a neighbour of the visible page, which only preloads. */
   isActive: boolean;
-  /** Set while a sheet covers the video. */
   isCovered: boolean;
   onPositionChange(position: SpokenPosition): void;
 }
@@ -68,7 +67,11 @@ export function FeedVideo({
 
   return (
     <ClipVideo playback={playback} style={[styles.video, { aspectRatio }]}>
-      <PlayOverlay playback={playback} isPaused={isPaused} onToggle={() => setIsPaused(!isPaused)} />
+      <PlayOverlay
+        playback={playback}
+        isPaused={isPaused}
+        onToggle={() => setIsPaused(!isPaused)}
+      />
     </ClipVideo>
   );
 }

@@ -46,7 +46,11 @@ export function ContinueCard(): ReactElement | null {
               {progressText}
             </Text>
           </Column>
-          <ProgressBar label={progressText} progress={recordedLineCount / roleLineCount} height={5} />
+          <ProgressBar
+            label={progressText}
+            progress={recordedLineCount / roleLineCount}
+            height={5}
+          />
         </Column>
         <IconTile icon="mic" />
       </Row>

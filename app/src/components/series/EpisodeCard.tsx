@@ -38,7 +38,12 @@ export function EpisodeCard({ episode, speaker, isSelected, onPress }: Props): R
     score !== null && t('bestScore', { score }),
   ]);
   return (
-    <Card label={labelParts.join(', ')} isSelected={isSelected} onPress={onPress} style={styles.card}>
+    <Card
+      label={labelParts.join(', ')}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.card}
+    >
       <Row gap="md">
         <ClipCover clip={episode} variant="thumbnail" width={104} />
         <Column fill>

@@ -18,8 +18,13 @@ export function SeriesHeader({ series }: { series: Series }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('discovery');
   const { selectText, selectTranslation } = useFormat();
-  const { episodeCount, dubbedEpisodeCount, nextEpisode } = calculateSeriesProgress(series.episodes);
-  const progressText = t('series.progress', { dubbedCount: dubbedEpisodeCount, total: episodeCount });
+  const { episodeCount, dubbedEpisodeCount, nextEpisode } = calculateSeriesProgress(
+    series.episodes,
+  );
+  const progressText = t('series.progress', {
+    dubbedCount: dubbedEpisodeCount,
+    total: episodeCount,
+  });
   const translatedTitle = selectTranslation(series.titleTranslations);
   return (
     <View style={styles.card}>

@@ -105,11 +105,17 @@ export const discovery = {
     episodeCount_other: { en: '{{count}} episodes', zh: '共 {{count}} 集' },
     position: { en: 'Episode {{number}} of {{total}}', zh: '第 {{number}}/{{total}} 集' },
     completed: { en: 'Completed', zh: '已完成' },
-    progress: { en: '{{dubbedCount}} of {{total}} dubbed', zh: '已配 {{dubbedCount}}/{{total}} 集' },
+    progress: {
+      en: '{{dubbedCount}} of {{total}} dubbed',
+      zh: '已配 {{dubbedCount}}/{{total}} 集',
+    },
     characters: { en: 'Pick your character', zh: '选择你的角色' },
     episodes: { en: 'Episodes', zh: '分集' },
     absent: { en: 'Without {{name}}', zh: '{{name}}未出场' },
-    dubEpisode: { en: 'Dub episode {{number}} as {{name}}', zh: '为第 {{number}} 集的{{name}}配音' },
+    dubEpisode: {
+      en: 'Dub episode {{number}} as {{name}}',
+      zh: '为第 {{number}} 集的{{name}}配音',
+    },
   },
   feed: {
     dub: { en: 'Dub', zh: '配音' },
