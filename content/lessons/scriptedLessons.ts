@@ -25,6 +25,11 @@ function createPhrase(
   return { ...example, speech: speech ?? example.text, translations: { en, zh } };
 }
 
+function createPreview(examples: Phrase[], module: LessonModule): string {
+  const texts = examples.map(({ text }) => text);
+  return module === 'grammar' ? texts[0] : texts.map((text) => text.replace(' ', '')).join('  ');
+}
+
 function hideReading(phrase: Phrase): Phrase {
   return { ...phrase, reading: null };
 }
@@ -85,7 +90,7 @@ function buildLesson(script: LessonScript, lang: LearningLanguage, module: Lesso
   return {
     ...heading,
     soundKind: null,
-    keyword: null,
+    preview: createPreview(examples, module),
     explanation,
     examples,
     contrasts,

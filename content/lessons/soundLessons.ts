@@ -63,7 +63,7 @@ function buildLesson(guide: SoundGuide): Lesson {
     rule: guide.cue,
     level: null,
     soundKind: guide.kind,
-    keyword: guide.examples[0].reading ?? guide.examples[0].text,
+    preview: guide.examples[0].reading ?? guide.examples[0].text,
     explanation: guide.detail,
     examples: guide.examples.map(createPhrase),
     contrasts: confusions.flatMap(({ pairs }) => pairs.map((pair) => pair.map(createPhrase))),

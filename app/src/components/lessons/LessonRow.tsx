@@ -27,9 +27,7 @@ export function LessonRow({ lesson, isSelected, onPress }: LessonItemProps): Rea
   const isWeakSound = weakSoundScore !== null;
   const result = isWeakSound ? null : lesson.latestResult;
   const title = selectText(lesson.title);
-  const subtitle = isWeakSound
-    ? t('recentAverage', { score: weakSoundScore })
-    : selectText(lesson.rule);
+  const subtitle = isWeakSound ? t('recentAverage', { score: weakSoundScore }) : lesson.preview;
 
   return (
     <Card

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/hooks/useLayout';
@@ -7,8 +7,9 @@ import { useLayout } from '@/hooks/useLayout';
 /** The card above an exercise's options. Its height is steady, so that they stay in place. */
 export function PromptCard({ children }: { children: ReactNode }): ReactElement {
   const { isShort } = useLayout();
+  const { height } = useWindowDimensions();
   return (
-    <Card gap="sm" style={[styles.card, { minHeight: isShort ? 96 : 190 }]}>
+    <Card gap="sm" style={[styles.card, { minHeight: height * (isShort ? 0.15 : 0.27) }]}>
       {children}
     </Card>
   );

@@ -33,7 +33,7 @@ export function SoundChartCell({ lesson, isSelected, onPress }: LessonItemProps)
       <Row>
         {grade && <Icon name="checkmark" color={grade} size={14} />}
         <Text variant="caption" color={grade ?? 'muted'} numberOfLines={1}>
-          {score ?? lesson.keyword}
+          {score ?? lesson.preview}
         </Text>
       </Row>
     </Card>

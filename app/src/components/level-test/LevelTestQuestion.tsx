@@ -46,7 +46,6 @@ export function LevelTestQuestion({ run, onPause }: Props): ReactElement {
   return (
     <Screen
       headerKind="close"
-      contentWidth="narrow"
       scrollRef={scrollRef}
       onLeave={onPause}
       headerCenter={<ProgressBar label={position} progress={itemIndex / items.length} />}

@@ -65,16 +65,16 @@ const lessonHeadingSchema = z.object({
   /** A few characters that stand for the lesson: "/θ/", "あ", "-ed". */
   badge: z.string(),
   title: localizedTextSchema,
-  /** The point of the lesson in one line. */
-  rule: localizedTextSchema,
+  /** A glimpse of the examples, for lists. */
+  preview: z.string(),
   level: cefrLevelSchema.nullable(),
-  /** The kind of a pronunciation lesson's sound, and a word that has it. */
   soundKind: z.enum(['vowel', 'consonant', 'tone']).nullable(),
-  keyword: z.string().nullable(),
 });
 
 export const lessonSchema = lessonHeadingSchema.extend({
   explanation: localizedTextSchema,
+  /** The point of the lesson in one line. */
+  rule: localizedTextSchema,
   examples: z.array(phraseSchema).min(1),
   /** Words that differ in one sound, to compare by ear. */
   contrasts: z.array(z.array(phraseSchema)),

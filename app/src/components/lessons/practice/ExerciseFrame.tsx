@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
+import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +16,13 @@ import type { OpenLesson } from '@/storage/openLessons';
 
 import { LessonExplanation } from '../LessonExplanation';
 import { AnswerFeedback } from './AnswerFeedback';
+
+const MASCOT_POSES: Record<Exercise['type'], MascotPose> = {
+  choice: 'reading',
+  listen: 'listening',
+  order: 'puzzled',
+  speak: 'speaking',
+};
 
 export interface ExerciseProps<Type extends Exercise['type']> {
   openLesson: OpenLesson;
@@ -46,7 +55,6 @@ export function ExerciseFrame({
   return (
     <Screen
       headerKind="close"
-      contentWidth="narrow"
       headerCenter={<ProgressBar label={stage} progress={scores.length / exercises.length} />}
       headerRight={
         <IconButton
@@ -69,14 +77,17 @@ export function ExerciseFrame({
         )
       }
     >
-      <Column gap="xs">
-        <Text variant="label" color="accent">
-          {stage}
-        </Text>
-        <Text role="heading" variant="section">
-          {t(`tasks.${exercise.type === 'choice' ? exercise.task : exercise.type}`)}
-        </Text>
-      </Column>
+      <Row gap="md">
+        <Mascot pose={MASCOT_POSES[exercise.type]} size={56} />
+        <Column fill>
+          <Text variant="label" color="accent">
+            {stage}
+          </Text>
+          <Text role="heading" variant="section">
+            {t(`tasks.${exercise.type === 'choice' ? exercise.task : exercise.type}`)}
+          </Text>
+        </Column>
+      </Row>
       {children}
       <Sheet
         title={selectText(lesson.title)}
