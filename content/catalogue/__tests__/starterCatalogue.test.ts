@@ -67,6 +67,16 @@ describe('the starter catalogue', () => {
       expect(timesMs, id).toEqual(timesMs.toSorted((first, second) => first - second));
     }
   });
+
+  it('leaves a learner at least 0.7 s before each spoken line of a clip', () => {
+    const gapsMs = clips
+      .filter((clip) => clip.kind !== 'song')
+      .flatMap(({ lines }) =>
+        lines.map((line, index) => line.startMs - (lines[index - 1]?.endMs ?? 0)),
+      );
+
+    expect(Math.min(...gapsMs)).toBeGreaterThanOrEqual(700);
+  });
 });
 
 describe.each(LEARNING_LANGUAGES)('the starter catalogue in %s', (lang) => {

@@ -15,8 +15,7 @@ import { FRAME_MS, type Animation } from './animateClip';
 
 const H264_ARGUMENTS = [
   ...['-c:v', 'libx264', '-preset', 'veryfast', '-tune', 'animation', '-crf', '23'],
-  // A mouth shape that is still among the reference frames costs almost nothing to repeat.
-  ...['-refs', '5', '-bf', '0', '-level', '3.1', '-sc_threshold', '0', '-threads', '1'],
+  ...['-bf', '0', '-level', '3.1', '-sc_threshold', '0', '-threads', '1'],
   ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
 ];
 const COVER_ARGUMENTS = [
