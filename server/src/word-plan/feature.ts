@@ -1,3 +1,42 @@
-import type { Feature } from '../feature';
+import {
+  getDeckEndpoint,
+  getQuickCheckEndpoint,
+  pauseWordPlanEndpoint,
+  recordPlanEventsEndpoint,
+  restoreSkippedWordsEndpoint,
+  saveWordPlanEndpoint,
+  skipEasyWordsEndpoint,
+} from '@cuebird/domain/word-plan/endpoints';
 
-export const wordPlanFeature: Feature = {};
+import type { Feature } from '../feature';
+import { defineRoute } from '../http/route';
+import { findDeck } from './decks';
+import { recordPlanEvents } from './planEvents';
+import { getPlanOwner } from './planOwner';
+import { drawQuickCheck, restoreSkippedWords, skipEasyWords } from './quickChecks';
+import { saveWordPlan, setWordPlanPaused } from './wordPlans';
+
+export const wordPlanFeature: Feature = {
+  routes: [
+    defineRoute(saveWordPlanEndpoint, (context, { learner, body }) =>
+      saveWordPlan(context, learner.id, body),
+    ),
+    defineRoute(pauseWordPlanEndpoint, (context, { learner, body }) =>
+      setWordPlanPaused(context, getPlanOwner(learner), body),
+    ),
+    defineRoute(getDeckEndpoint, async (context, { learner, query }) => {
+      const learnLang = query.lang ?? learner.learnLang;
+      return { deck: await findDeck(context, { ...learner, learnLang }, query.localDate) };
+    }),
+    defineRoute(recordPlanEventsEndpoint, ({ database }, { learner, body }) =>
+      recordPlanEvents(database, learner.id, body.events),
+    ),
+    defineRoute(getQuickCheckEndpoint, (context, { learner }) => drawQuickCheck(context, learner)),
+    defineRoute(skipEasyWordsEndpoint, (context, { learner, body }) =>
+      skipEasyWords(context, getPlanOwner(learner), body),
+    ),
+    defineRoute(restoreSkippedWordsEndpoint, ({ database }, { learner }) =>
+      restoreSkippedWords(database, getPlanOwner(learner)),
+    ),
+  ],
+};

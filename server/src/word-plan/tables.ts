@@ -17,6 +17,7 @@ import {
 
 import { users } from '../accounts/tables';
 import { instant } from '../database/columns';
+import { wordBooks } from '../word-books/tables';
 
 export const wordPlans = pgTable(
   'word_plans',
@@ -25,7 +26,9 @@ export const wordPlans = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     studyLanguage: text().$type<StudyLanguage>().notNull(),
-    bookId: text().notNull(),
+    bookId: text()
+      .notNull()
+      .references(() => wordBooks.id),
     dailyCount: smallint().notNull(),
     startDate: date().notNull(),
     targetFinishDate: date().notNull(),

@@ -66,3 +66,10 @@ export const getWeeklyReportEndpoint = defineEndpoint({
   query: languageQuerySchema.extend({ localDate: localDateSchema }),
   response: weeklyReportSchema,
 });
+
+/** The calls whose responses change with the study plan and with recorded activity. */
+export const STUDY_PROGRESS_ENDPOINTS = [
+  getStudyStatusEndpoint,
+  listStudyDaysEndpoint,
+  getWeeklyReportEndpoint,
+];

@@ -10,7 +10,7 @@ export const REPORT_WEEK_COUNT = 6;
 
 const MIN_SOUND_OCCURRENCE_COUNT = 3;
 const MIN_IMPROVEMENT_POINTS = 5;
-const MAX_LISTED_SOUND_COUNT = 4;
+const MAX_LISTED_SOUND_COUNT = 3;
 
 const weekTotalsSchema = z.object({
   weekStart: localDateSchema,

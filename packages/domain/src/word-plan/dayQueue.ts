@@ -98,3 +98,8 @@ function countLaterAnswers(queue: DayQueue, { progress }: StartedCard): number {
 export function isDayComplete(queue: DayQueue): boolean {
   return queue.leftCount === 0 && queue.answeredCards.length > 0;
 }
+
+/** Returns the share of the day's cards that is done, from 0 to 1. */
+export function getDayProgress({ doneCount, leftCount }: DayQueue): number {
+  return leftCount === 0 ? 1 : doneCount / (doneCount + leftCount);
+}

@@ -1,11 +1,10 @@
-import { groupBy, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import { z } from 'zod';
 
 import { wordSchema } from '../dictionary/word';
 import { localDateSchema } from '../localDate';
 import { wordBookSchema, type WordBook } from '../word-books/wordBook';
-import type { PlanEvent } from './planEvent';
-import { getProgressState, replayWordEvents, wordProgressSchema } from './wordProgress';
+import { getProgressState, wordProgressSchema } from './wordProgress';
 
 export const wordPlanSchema = z.object({
   bookId: z.string(),
@@ -51,15 +50,18 @@ function countBookCards(cards: DeckCard[], state: 'learning' | 'mastered'): numb
   ).length;
 }
 
-/** Returns the deck after events that the device recorded since it downloaded the deck. */
-export function applyPlanEvents(deck: Deck, events: PlanEvent[]): Deck {
-  const cardEvents = events.filter((event) => event.kind !== 'dayCompleted');
-  const dayEvents = events.filter((event) => event.kind === 'dayCompleted');
-  const eventsByWordId = groupBy(cardEvents, (event) => event.wordId);
+export const deckChangesSchema = z.object({
+  progressByWordId: z.record(z.string(), wordProgressSchema.nullable()),
+  completedDates: z.array(localDateSchema),
+});
+/** What a device recorded after it downloaded its deck. */
+export type DeckChanges = z.infer<typeof deckChangesSchema>;
 
+/** A change that the deck already contains has no further effect. */
+export function applyDeckChanges(deck: Deck, changes: DeckChanges): Deck {
   const cards = deck.cards.map((card) => {
-    const wordEvents = eventsByWordId[card.word.id];
-    return wordEvents ? { ...card, progress: replayWordEvents(wordEvents, card.progress) } : card;
+    const progress = changes.progressByWordId[card.word.id];
+    return progress === undefined ? card : { ...card, progress };
   });
   const countChange = (state: 'learning' | 'mastered'): number =>
     countBookCards(cards, state) - countBookCards(deck.cards, state);
@@ -72,9 +74,6 @@ export function applyPlanEvents(deck: Deck, events: PlanEvent[]): Deck {
       learningCount: deck.book.learningCount + countChange('learning'),
       masteredCount: deck.book.masteredCount + countChange('mastered'),
     },
-    completedDates: union(
-      deck.completedDates,
-      dayEvents.map((event) => event.localDate),
-    ),
+    completedDates: union(deck.completedDates, changes.completedDates),
   };
 }

@@ -11,18 +11,14 @@ import { MAX_QUICK_CHECK_QUESTION_COUNT, quickCheckSchema } from './quickCheck';
 
 export const MAX_PLAN_EVENT_BATCH_SIZE = 500;
 
-const wordPlanRequestSchema = z
-  .object({
-    bookId: slugSchema,
-    dailyCount: z.int().min(1).optional(),
-    days: z.int().min(1).optional(),
-    examDate: localDateSchema.nullish(),
-    /** Defaults to the date in UTC. */
-    localDate: localDateSchema.optional(),
-  })
-  .refine((body) => body.dailyCount ?? body.days ?? body.examDate, {
-    message: 'one of dailyCount, days and examDate is required',
-  });
+const wordPlanRequestSchema = z.object({
+  bookId: slugSchema,
+  dailyCount: z.int().min(1).optional(),
+  days: z.int().min(1).optional(),
+  examDate: localDateSchema.nullish(),
+  /** Defaults to the date in UTC. */
+  localDate: localDateSchema.optional(),
+});
 export type WordPlanRequest = z.infer<typeof wordPlanRequestSchema>;
 
 export const saveWordPlanEndpoint = defineEndpoint({

@@ -11,7 +11,7 @@ const DEVICE_EVENT_KINDS = [...GRADES, 'known', 'reset', 'undo'] as const;
 const SERVER_EVENT_KINDS = ['skipped', 'missedInTest'] as const;
 export const WORD_EVENT_KINDS = [...DEVICE_EVENT_KINDS, ...SERVER_EVENT_KINDS] as const;
 
-const cardEventSchema = z.object({
+export const cardEventSchema = z.object({
   id: z.uuid(),
   kind: z.enum(DEVICE_EVENT_KINDS),
   wordId: wordIdSchema,
@@ -27,7 +27,7 @@ export interface WordEvent extends Omit<CardEvent, 'kind'> {
 }
 
 /** The device reports a completed day, so that a later merge cannot take the tick away. */
-const dayCompletedEventSchema = z.object({
+export const dayCompletedEventSchema = z.object({
   kind: z.literal('dayCompleted'),
   studyLanguage: studyLanguageSchema,
   localDate: localDateSchema,

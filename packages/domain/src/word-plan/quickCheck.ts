@@ -7,7 +7,6 @@ const BAND_COUNT = 10;
 /** The hardest bands are never skipped. */
 const CHECKED_BAND_COUNT = 8;
 export const QUESTIONS_PER_BAND = 5;
-export const OPTIONS_PER_QUESTION = 4;
 const MAX_MISS_COUNT = 2;
 export const MIN_QUICK_CHECK_WORD_COUNT = 100;
 export const MAX_QUICK_CHECK_QUESTION_COUNT = CHECKED_BAND_COUNT * QUESTIONS_PER_BAND;

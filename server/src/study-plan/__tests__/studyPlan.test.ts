@@ -5,12 +5,17 @@ import { updateProfileEndpoint } from '@cuebird/domain/accounts/endpoints';
 import { recordActivityEndpoint } from '@cuebird/domain/activity/endpoints';
 import {
   getStudyStatusEndpoint,
+  getWeeklyReportEndpoint,
   listStudyDaysEndpoint,
   saveStudyPlanEndpoint,
   stopStudyPlanEndpoint,
 } from '@cuebird/domain/study-plan/endpoints';
 import { recordPlanEventsEndpoint } from '@cuebird/domain/word-plan/endpoints';
 import { beforeEach, describe, expect, it } from 'vitest';
+
+import { saveLevel } from '../../accounts/learners';
+import { dailySoundScores } from '../../scoring/tables';
+import { works } from '../../works/tables';
 
 const server = await setUpTestServer();
 const PLAN = { modules: ['words', 'grammar'], dailyMinutes: 20 };
@@ -115,5 +120,99 @@ describe('streak', () => {
     await switchLanguage('ja');
 
     expect((await getStatus('2027-01-09')).streak).toBe(1);
+  });
+});
+
+describe('weekly report', () => {
+  const { database } = server.context;
+  const getReport = (localDate = '2027-01-09') =>
+    learner.call(getWeeklyReportEndpoint, { query: { localDate } });
+  const getLastTwoWeeks = async (field) =>
+    (await getReport()).weeks.slice(-2).map((week) => week[field]);
+
+  function saveWork(finishedLocalDate, overall, fields) {
+    const work = {
+      id: randomUUID(),
+      userId: learner.id,
+      clipId: 'en-us-my-homework',
+      lang: 'en-US',
+    };
+    const outcome = {
+      status: 'done',
+      startedAsMember: false,
+      createdAt: new Date(),
+      finishedLocalDate,
+      overall,
+    };
+    return database.insert(works).values({ ...work, ...outcome, ...fields });
+  }
+
+  it('is empty in the first week', async () => {
+    const report = await getReport();
+
+    expect(report).toMatchObject({ hasEarlierWeek: false, levelHistory: [], weakSounds: [] });
+    expect(report.weeks.at(-1)).toEqual({
+      weekStart: '2027-01-04',
+      minutes: 0,
+      averageScore: null,
+      learnedWordCount: 0,
+    });
+  });
+
+  it('divides minutes into weeks from Monday to Sunday', async () => {
+    await recordMinutes('2027-01-03', 5);
+    await recordMinutes('2027-01-04', 10);
+    await recordMinutes('2027-01-10', 20);
+    await recordMinutes('2027-01-11', 40);
+
+    expect(await getLastTwoWeeks('minutes')).toEqual([5, 30]);
+  });
+
+  it('averages the scored works of both English accents and no others', async () => {
+    await saveWork('2027-01-05', 70);
+    await saveWork('2027-01-05', 80, { status: 'published' });
+    await saveWork('2027-01-06', 96, { lang: 'en-GB' });
+    await saveWork('2027-01-06', 10, { lang: 'ja' });
+    await saveWork('2027-01-06', null, { status: 'scoring' });
+
+    expect(await getLastTwoWeeks('averageScore')).toEqual([null, 82]);
+  });
+
+  it('counts a word in the week that it was learned, and a known word never', async () => {
+    const events = [
+      ['en:house', 'gotIt', '2027-01-02'],
+      ['en:house', 'gotIt', '2027-01-05'],
+      ['en:water', 'known', '2027-01-05'],
+    ].map(([wordId, kind, localDate]) => ({
+      id: randomUUID(),
+      wordId,
+      kind,
+      localDate,
+      occurredAt: `${localDate}T08:00:00Z`,
+    }));
+
+    await learner.call(recordPlanEventsEndpoint, { body: { events } });
+
+    expect(await getLastTwoWeeks('learnedWordCount')).toEqual([1, 0]);
+  });
+
+  it('leaves out a level that was reached after the week', async () => {
+    const owner = { userId: learner.id, studyLanguage: 'en' };
+    await saveLevel(database, { ...owner, level: 'A2', localDate: '2026-06-01' });
+    await saveLevel(database, { ...owner, level: 'B1', localDate: '2027-01-11' });
+
+    expect((await getReport()).levelHistory).toEqual([{ level: 'A2', date: '2026-06-01' }]);
+  });
+
+  it('compares each sound with the week before', async () => {
+    const sound = { userId: learner.id, studyLanguage: 'en', soundId: 'TH', occurrenceCount: 10 };
+    await database.insert(dailySoundScores).values([
+      { ...sound, localDate: '2027-01-03', scoreSum: 500 },
+      { ...sound, localDate: '2027-01-04', scoreSum: 850 },
+    ]);
+
+    expect((await getReport()).improvedSounds).toEqual([
+      { soundId: 'TH', score: 85, previousScore: 50 },
+    ]);
   });
 });

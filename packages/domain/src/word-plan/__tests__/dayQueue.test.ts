@@ -2,16 +2,21 @@ import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { buildDayQueue, isDayComplete, selectNextCard } from '../dayQueue';
-import { applyPlanEvents } from '../deck';
+import { applyDeckChanges } from '../deck';
+import { replayWordEvents } from '../wordProgress';
 import { createDeck, createEvent } from './deckFactories';
 
 const TODAY = '2027-01-09';
 
 function answerWords(deck, wordIndexes, kind, localDate = TODAY) {
-  const events = wordIndexes.map((index) =>
-    createEvent(kind, localDate, { wordId: `en:word${index}` }),
-  );
-  return applyPlanEvents(deck, events);
+  const entries = wordIndexes.map((index) => {
+    const { word, progress } = deck.cards[index];
+    return [word.id, replayWordEvents([createEvent(kind, localDate)], progress)];
+  });
+  return applyDeckChanges(deck, {
+    progressByWordId: Object.fromEntries(entries),
+    completedDates: [],
+  });
 }
 
 const getNextWordId = (deck, today = TODAY) => selectNextCard(buildDayQueue(deck, today))?.word.id;

@@ -1,0 +1,36 @@
+import { MAX_BOOK_WORD_COUNT } from '@cuebird/domain/word-books/wordBook';
+import { and, desc, eq, notExists, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import type { Database } from '../database/connection';
+import { bookWords } from '../word-books/tables';
+import { wordProgress, type WordPlanRow } from './tables';
+
+export function isInBook(wordId: PgColumn, bookId: string): SQL<boolean> {
+  const isMatch = and(eq(bookWords.bookId, bookId), eq(bookWords.wordId, wordId));
+  return sql`exists (select from ${bookWords} where ${isMatch})`;
+}
+
+interface UnlearnedWordOptions {
+  limit?: number;
+  isPreferred?: (wordId: PgColumn) => SQL;
+}
+
+/** Lists the new words of the plan's book by frequency, after those that match isPreferred. */
+export async function listUnlearnedWordIds(
+  database: Database,
+  plan: WordPlanRow,
+  { limit = MAX_BOOK_WORD_COUNT, isPreferred }: UnlearnedWordOptions = {},
+): Promise<string[]> {
+  const progress = database
+    .select({ wordId: wordProgress.wordId })
+    .from(wordProgress)
+    .where(and(eq(wordProgress.userId, plan.userId), eq(wordProgress.wordId, bookWords.wordId)));
+  const rows = await database
+    .select({ wordId: bookWords.wordId })
+    .from(bookWords)
+    .where(and(eq(bookWords.bookId, plan.bookId), notExists(progress)))
+    .orderBy(...(isPreferred ? [desc(isPreferred(bookWords.wordId))] : []), bookWords.position)
+    .limit(limit);
+  return rows.map((row) => row.wordId);
+}
