@@ -1,1 +1,76 @@
-export const cards = {};
+export const cards = {
+  progress: { en: 'Cards done', zh: '卡片进度' },
+  kinds: {
+    new: { en: 'New word', zh: '新词' },
+    review: { en: 'Review', zh: '复习' },
+    retry: { en: 'One more try', zh: '再试一次' },
+    notebook: { en: 'From your notebook', zh: '来自生词本' },
+  },
+  recallNew: {
+    en: 'Do you know this word? Think of its meaning, then check.',
+    zh: '认识这个词吗？先想一想，再看释义。',
+  },
+  recall: { en: 'Try to recall its meaning before you look.', zh: '先回想一下词义，再看答案。' },
+  noExample: { en: 'Listen, then say it after me.', zh: '先听一听，再跟我读。' },
+  translation: { en: 'Sentence: {{text}}', zh: '句意：{{text}}' },
+  reveal: { en: 'Show meaning', zh: '查看释义' },
+  grades: {
+    forgot: { en: 'Forgot', zh: '不记得' },
+    unsure: { en: 'Unsure', zh: '模糊' },
+    gotIt: { en: 'Got it', zh: '记得' },
+  },
+  interval: {
+    today: { en: 'again today', zh: '今天再来' },
+    tomorrow: { en: 'tomorrow', zh: '明天' },
+    days: { en: 'in {{dayCount}} days', zh: '{{dayCount}} 天后' },
+  },
+  sayIt: { en: 'Say it', zh: '读一读' },
+  dubScene: { en: 'Dub this scene', zh: '给这段配音' },
+  playScene: { en: 'Play the scene', zh: '播放场景' },
+  alreadyKnown: { en: 'I already know this word', zh: '这个词我已经会了' },
+  autoplayOff: { en: 'Turn autoplay off', zh: '关闭自动播放' },
+  autoplayOn: { en: 'Turn autoplay on', zh: '开启自动播放' },
+  refill: {
+    title: { en: 'Connect to get more cards', zh: '联网获取更多卡片' },
+    message: {
+      en: 'You have been through every card on this device. Your answers are safe.',
+      zh: '这台设备上的卡片已经学完，你的作答都已保存。',
+    },
+  },
+  summary: {
+    title: { en: 'Day {{day}} done!', zh: '第 {{day}} 天完成！' },
+    finish: { en: 'At this pace you finish on {{date}}.', zh: '照这个节奏，你将在{{date}}学完。' },
+    learned: { en: 'learned', zh: '新学' },
+    reviewed: { en: 'reviewed', zh: '复习' },
+    streak: { en: 'day streak', zh: '连续天数' },
+    tomorrow: { en: 'Tomorrow', zh: '明天' },
+    load: {
+      en: '{{newCount}} new · {{reviewCount}} to review',
+      zh: '新词 {{newCount}} · 复习 {{reviewCount}}',
+    },
+    minutes: { en: '{{minutes}} min', zh: '{{minutes}} 分钟' },
+    test: { en: 'Test yourself', zh: '自测一下' },
+    forgotten: { en: 'Worth another look', zh: '再看一眼' },
+    learnMore: { en: 'Learn {{wordCount}} more', zh: '再学 {{wordCount}} 个' },
+  },
+  book: {
+    title: { en: 'Book finished!', zh: '词书学完啦！' },
+    message: {
+      en: 'You have met every word in {{name}}. Reviews will keep them fresh.',
+      zh: '《{{name}}》的每个词你都学过了，接下来的复习会帮你记牢。',
+    },
+    words: { en: 'words', zh: '单词' },
+    mastered: { en: 'mastered', zh: '已掌握' },
+    days_one: { en: 'study day', zh: '学习天数' },
+    days_other: { en: 'study days', zh: '学习天数' },
+    next: { en: 'Choose your next book', zh: '选择下一本词书' },
+  },
+  review: {
+    title_one: { en: '{{count}} word reviewed', zh: '已复习 {{count}} 个词' },
+    title_other: { en: '{{count}} words reviewed', zh: '已复习 {{count}} 个词' },
+    message: {
+      en: 'With a word plan, they come back in your daily cards when they are due.',
+      zh: '有单词计划时，它们会在到期时出现在每日卡片里。',
+    },
+  },
+};

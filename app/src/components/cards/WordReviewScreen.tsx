@@ -1,0 +1,65 @@
+import type { Word } from '@cuebird/domain/dictionary/word';
+import { RETRY_GAP_CARD_COUNT } from '@cuebird/domain/word-plan/dayQueue';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
+import type { ScreenProps } from '@/navigation/routes';
+import { recordAnswer, undoAnswer, type CardAnswer, type RecordedAnswer } from '@/services/deck';
+
+import { CardView } from './CardView';
+
+interface ReviewStep {
+  answer: RecordedAnswer;
+  /** The words that are left after the answer. */
+  queue: Word[];
+}
+
+/** Shows the given words as cards once each. A forgotten word returns until it is recalled. */
+export function WordReviewScreen({ navigation, route }: ScreenProps<'WordReview'>): ReactElement {
+  const { t } = useTranslation(['cards', 'common']);
+  const account = useAccount();
+  const { words } = route.params;
+  const [steps, setSteps] = useState<ReviewStep[]>([]);
+  const queue = steps.at(-1)?.queue ?? words;
+  const [word, ...laterWords] = queue;
+
+  function answerWord(answer: CardAnswer): void {
+    if (answer === 'forgot') laterWords.splice(RETRY_GAP_CARD_COUNT, 0, word);
+    setSteps([...steps, { answer: recordAnswer(account, word.id, answer), queue: laterWords }]);
+  }
+
+  if (queue.length === 0) {
+    return (
+      <Screen
+        headerKind="close"
+        contentWidth="narrow"
+        footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
+      >
+        <EmptyState
+          pose="cheering"
+          title={t('review.title', { count: words.length })}
+          message={t('review.message')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <CardView
+      word={word}
+      kind={steps.some(({ answer }) => answer.wordId === word.id) ? 'retry' : 'notebook'}
+      answerCount={steps.length}
+      doneCount={words.length - queue.length}
+      totalCount={words.length}
+      getIntervalDays={() => null}
+      onAnswer={answerWord}
+      onUndo={() => {
+        undoAnswer(account, steps[steps.length - 1].answer);
+        setSteps(steps.slice(0, -1));
+      }}
+    />
+  );
+}

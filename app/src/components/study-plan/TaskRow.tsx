@@ -1,0 +1,24 @@
+import type { Task } from '@cuebird/domain/study-plan/studyDay';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayMarker } from '@/components/ui/DayMarker';
+import { ListRow } from '@/components/ui/ListRow';
+
+import { MODULE_STYLES } from './moduleStyles';
+
+export function TaskRow({ task, onPress }: { task: Task; onPress?(): void }): ReactElement {
+  const { t } = useTranslation('studyPlan');
+  const { module, doneMin, targetMin, done } = task;
+  const openState = onPress ? 'today' : 'missed';
+  return (
+    <ListRow
+      {...MODULE_STYLES[module]}
+      title={t(`modules.${module}.name`)}
+      subtitle={t('minutesOf', { doneMin, targetMin })}
+      value={done ? t('dayStates.done') : undefined}
+      trailing={<DayMarker state={done ? 'done' : openState} progress={doneMin / targetMin} />}
+      onPress={onPress}
+    />
+  );
+}
