@@ -1,14 +1,35 @@
-import { MAX_BOOK_WORD_COUNT } from '@cuebird/domain/word-books/wordBook';
-import { and, desc, eq, notExists, sql, type SQL } from 'drizzle-orm';
+import { MAX_BOOK_WORD_COUNT, type WordBook } from '@cuebird/domain/word-books/wordBook';
+import { and, count, desc, eq, notExists, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../database/connection';
+import { getWordBookInfo } from '../word-books/bookQueries';
 import { bookWords } from '../word-books/tables';
 import { wordProgress, type WordPlanRow } from './tables';
 
 export function isInBook(wordId: PgColumn, bookId: string): SQL<boolean> {
   const isMatch = and(eq(bookWords.bookId, bookId), eq(bookWords.wordId, wordId));
   return sql`exists (select from ${bookWords} where ${isMatch})`;
+}
+
+export async function getBookProgress(
+  database: Database,
+  userId: string,
+  bookId: string,
+): Promise<WordBook & { skippedCount: number }> {
+  const countWhere = (condition: SQL): SQL<number> => count(sql`case when ${condition} then 1 end`);
+  const [book, [counts]] = await Promise.all([
+    getWordBookInfo(database, bookId),
+    database
+      .select({
+        learningCount: countWhere(eq(wordProgress.state, 'learning')),
+        masteredCount: countWhere(eq(wordProgress.state, 'mastered')),
+        skippedCount: countWhere(eq(wordProgress.isSkipped, true)),
+      })
+      .from(wordProgress)
+      .where(and(eq(wordProgress.userId, userId), isInBook(wordProgress.wordId, bookId))),
+  ]);
+  return { ...book, ...counts };
 }
 
 interface UnlearnedWordOptions {

@@ -8,9 +8,8 @@ import type { Learner } from '../accounts/learners';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { hasScene, loadWords } from '../dictionary/wordQueries';
-import { getWordBook } from '../word-books/service';
 import { getPlanOwner, isOwnedBy } from './planOwner';
-import { isInBook, listUnlearnedWordIds } from './bookQueries';
+import { getBookProgress, isInBook, listUnlearnedWordIds } from './bookQueries';
 import { completedWordDays, wordProgress, type WordPlanRow } from './tables';
 import { convertToWordPlan, findWordPlan } from './wordPlans';
 
@@ -34,15 +33,9 @@ export async function findDeck(
   const plan = await findWordPlan(database, getPlanOwner(learner));
   if (!plan) return null;
 
-  const isSkippedInBook = and(
-    isOwnedBy(wordProgress, plan),
-    wordProgress.isSkipped,
-    isInBook(wordProgress.wordId, plan.bookId),
-  );
-  const [cards, book, skippedCount, scheduledReviewCounts, completedDays] = await Promise.all([
+  const [cards, book, scheduledReviewCounts, completedDays] = await Promise.all([
     loadCards(context, learner, plan, today),
-    getWordBook(context, learner.id, plan.bookId),
-    database.$count(wordProgress, isSkippedInBook),
+    getBookProgress(database, learner.id, plan.bookId),
     countScheduledReviews(database, plan, today),
     database
       .select({ localDate: completedWordDays.localDate })
@@ -53,7 +46,7 @@ export async function findDeck(
   return {
     plan: convertToWordPlan(plan, book),
     book,
-    skippedCount,
+    skippedCount: book.skippedCount,
     scheduledReviewCounts,
     completedDates: completedDays.map((day) => day.localDate),
     cards,

@@ -8,13 +8,12 @@ import {
   derivePaceForGoal,
   type PlanGoal,
 } from '@cuebird/domain/word-plan/schedule';
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/apiError';
-import { getWordBook } from '../word-books/service';
-import { bookWords } from '../word-books/tables';
+import { getBookProgress, isInBook } from './bookQueries';
 import { isOwnedBy, type PlanOwner } from './planOwner';
 import { wordPlans, wordProgress, type WordPlanRow } from './tables';
 
@@ -46,7 +45,7 @@ export async function saveWordPlan(
   const { database, clock } = context;
   const today = request.localDate ?? getLocalDate(clock.getNow(), 'utc');
   const goal = selectGoal(request, today);
-  const book = await getWordBook(context, userId, request.bookId);
+  const book = await getBookProgress(database, userId, request.bookId);
   const owner = { userId, studyLanguage: book.lang };
   const previousPlan = await findWordPlan(database, owner);
   const position = {
@@ -88,15 +87,14 @@ async function countWordsLearnedOn(
   bookId: string,
   date: LocalDate,
 ): Promise<number> {
-  const [{ wordCount }] = await database
-    .select({ wordCount: count() })
-    .from(wordProgress)
-    .innerJoin(
-      bookWords,
-      and(eq(bookWords.bookId, bookId), eq(bookWords.wordId, wordProgress.wordId)),
-    )
-    .where(and(eq(wordProgress.userId, userId), eq(wordProgress.learnedDate, date)));
-  return wordCount;
+  return database.$count(
+    wordProgress,
+    and(
+      eq(wordProgress.userId, userId),
+      eq(wordProgress.learnedDate, date),
+      isInBook(wordProgress.wordId, bookId),
+    ),
+  );
 }
 
 export async function setWordPlanPaused(
@@ -112,6 +110,6 @@ export async function setWordPlanPaused(
     : { pausedDate: null, targetFinishDate: addDays(plan.targetFinishDate, pausedDayCount) };
 
   await context.database.update(wordPlans).set(changes).where(isOwnedBy(wordPlans, owner));
-  const book = await getWordBook(context, owner.userId, plan.bookId);
+  const book = await getBookProgress(context.database, owner.userId, plan.bookId);
   return convertToWordPlan({ ...plan, ...changes }, book);
 }
