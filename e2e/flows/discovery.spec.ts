@@ -111,16 +111,18 @@ test('the feed plays each page on at most three players, up to its end', async (
   await expectOnlyPlaying(page, clips[0].id);
 });
 
-test('rotation keeps the page of the feed', async ({ openPath }) => {
-  const page = await openPath('/feed');
-  await expectOnlyPlaying(page, 'en-gb-lovely-weather');
+test('rotation keeps the page of the feed', async ({ openApp, server }) => {
+  const learner = await server.createLearner({ learnLang: 'en-GB', isMember: true });
+  const { items: clips } = await learner.call(listFeedEndpoint, { query: {} });
+  const page = await openApp({ learner, path: '/feed' });
+  await expectOnlyPlaying(page, String(clips[0].mediaUrl));
   await scrollFeed(page, 4);
-  await expectOnlyPlaying(page, 'en-gb-revision-plan');
+  await expectOnlyPlaying(page, String(clips[4].mediaUrl));
 
   await page.setViewportSize(VIEWPORTS['tablet-landscape']);
   await getButton(page, 'Previous clip').click();
 
-  await expectOnlyPlaying(page, 'en-gb-so-sorry');
+  await expectOnlyPlaying(page, String(clips[3].mediaUrl));
 });
 
 test('the feed adds a word and opens the Studio', async ({ openPath }) => {

@@ -13,8 +13,8 @@ import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 const BADGE_MARGIN = 6;
-// Faces are above the centre of a portrait cover, so a landscape crop starts there.
-const CROP_POSITION = { top: '38%', left: '50%' };
+// Faces are a little below the centre of a portrait cover.
+const CROP_POSITION = { top: '52%', left: '50%' };
 
 interface Props {
   clip: ClipSummary;

@@ -53,6 +53,7 @@ export function ClipOverview({
     if (startsPlaying) autoplay();
   }, [playback, startsPlaying]);
 
+  const actions = <DubButton clip={clip} speaker={speaker} />;
   const facts = (
     <>
       {!isInDetailPane && <ClipHeading clip={clip} />}
@@ -67,7 +68,7 @@ export function ClipOverview({
       title={isInDetailPane ? clip.title : headerTitle}
       eyebrow={eyebrow}
       headerRight={<ClipHeaderButtons clip={clip} />}
-      footer={<DubButton clip={clip} speaker={speaker} />}
+      footer={!hasTwoColumns && actions}
     >
       <View style={[styles.fill, hasTwoColumns && styles.columns]}>
         <View style={hasTwoColumns && styles.playerColumn}>
@@ -76,13 +77,15 @@ export function ClipOverview({
           </View>
           {hasTwoColumns && <ScrollView contentContainerStyle={styles.content}>{facts}</ScrollView>}
         </View>
-        <ScrollView
-          style={styles.fill}
-          contentContainerStyle={[styles.content, hasTwoColumns && styles.lineColumnContent]}
-        >
-          {!hasTwoColumns && facts}
-          <ClipLineList clip={clip} playback={playback} onWordPress={addWord} />
-        </ScrollView>
+        <View style={styles.fill}>
+          <ScrollView
+            contentContainerStyle={[styles.content, hasTwoColumns && styles.lineColumnContent]}
+          >
+            {!hasTwoColumns && facts}
+            <ClipLineList clip={clip} playback={playback} onWordPress={addWord} />
+          </ScrollView>
+          {hasTwoColumns && <View style={styles.columnActions}>{actions}</View>}
+        </View>
       </View>
     </Screen>
   );
@@ -94,5 +97,6 @@ const styles = StyleSheet.create({
   playerColumn: { flex: 1.6 },
   insetPlayer: { paddingHorizontal: SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  columnActions: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm, paddingLeft: 0 },
   lineColumnContent: { paddingTop: 0, paddingLeft: 0 },
 });

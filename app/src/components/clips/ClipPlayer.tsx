@@ -51,15 +51,13 @@ export function ClipPlayer({ clip, playback, onWordPress }: Props): ReactElement
   }
   return (
     <View style={frameStyle}>
-      <ClipBackdrop coverUrl={clip.coverUrl} />
-      <ClipVideo
-        playback={playback}
-        coverUrl={clip.coverUrl}
-        style={[styles.video, { aspectRatio }]}
-      >
+      {aspectRatio > clip.aspectRatio && <ClipBackdrop coverUrl={clip.coverUrl} />}
+      <ClipCover clip={clip} variant="plain" aspectRatio={clip.aspectRatio} style={styles.poster} />
+      <ClipVideo playback={playback} style={[styles.video, { aspectRatio }]}>
         <PlayOverlay
           playback={playback}
           isPaused={!isPlaying}
+          isInCorner={line !== undefined}
           onToggle={() => (isPlaying ? playback.pause() : void playback.playRange())}
         />
         {line && (
@@ -83,6 +81,14 @@ export function ClipPlayer({ clip, playback, onWordPress }: Props): ReactElement
 
 const useStyles = createStylesHook(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: 0 },
+  // The video view is transparent until its first frame is decoded.
+  poster: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: 'auto',
+    height: '100%',
+    borderRadius: 0,
+  },
   roundedFrame: { borderRadius: RADIUS.card },
   video: { alignItems: 'center', justifyContent: 'flex-end', backgroundColor: 'transparent' },
   subtitle: {

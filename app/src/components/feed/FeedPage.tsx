@@ -54,14 +54,16 @@ export function FeedPage({
   const { isSplit } = useLayout();
   const addWord = useAddClipWord(clip);
   const [position, setPosition] = useState(START_POSITION);
+  const videoWidth = calculateVideoWidth(clip.aspectRatio, size, isSplit);
+  const fillsPage = videoWidth >= Math.max(size.width, size.height * clip.aspectRatio);
   const Caption = isSplit ? FeedSidePanel : FeedCaption;
   return (
     <View aria-hidden={!isActive} style={[styles.page, size]}>
-      <ClipBackdrop coverUrl={clip.coverUrl} />
+      {!fillsPage && <ClipBackdrop coverUrl={clip.coverUrl} />}
       <ClipCover
         clip={clip}
         variant="plain"
-        width={calculateVideoWidth(clip.aspectRatio, size, isSplit)}
+        width={videoWidth}
         aspectRatio={clip.aspectRatio}
         style={[
           isSplit ? styles.roundedVideo : styles.video,

@@ -16,6 +16,7 @@ const TABLET_CARD_WIDTHS = {
   landscape: { min: 190, max: 400 },
   portrait: { min: 140, max: 220 },
 };
+const MAX_SPLIT_CARD_WIDTH = 285;
 
 interface Props {
   title: string;
@@ -32,12 +33,13 @@ export function HomeRow({
   onSeeAll,
   children,
 }: Props): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isSplit } = useLayout();
   const [rowWidth, onLayout] = useMeasuredWidth();
   const cardCount = Children.count(children);
   const { min, max } = TABLET_CARD_WIDTHS[cardShape];
+  const maxCardWidth = isSplit ? Math.min(max, MAX_SPLIT_CARD_WIDTH) : max;
   const columnCount = isTablet
-    ? clamp(cardCount, Math.ceil(rowWidth / max), Math.round(rowWidth / (min + CARD_GAP)))
+    ? clamp(cardCount, Math.ceil(rowWidth / maxCardWidth), Math.round(rowWidth / (min + CARD_GAP)))
     : PHONE_COLUMN_COUNT;
   const usableWidth = rowWidth - (cardCount > columnCount ? OVERFLOW_HINT_WIDTH : 0);
   const cardWidth = (usableWidth + CARD_GAP) / columnCount - CARD_GAP;
