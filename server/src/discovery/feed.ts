@@ -68,9 +68,15 @@ export async function listFeed(
     query.limit,
     (row) => {
       const summary = convertToClipSummary(context, learner, row);
-      const { id, mediaKey, speakers, tempo } = row.clip;
-      const mediaUrl = summary.isLocked ? null : signOptionalMediaUrl(context, mediaKey);
-      return { ...summary, mediaUrl, speakers, tempo, lines: linesByClipId[id] ?? [] };
+      const { id, mediaKey, backgroundKey, speakers, tempo } = row.clip;
+      return {
+        ...summary,
+        mediaUrl: summary.isLocked ? null : signOptionalMediaUrl(context, mediaKey),
+        backgroundUrl: summary.isLocked ? null : signOptionalMediaUrl(context, backgroundKey),
+        speakers,
+        tempo,
+        lines: linesByClipId[id] ?? [],
+      };
     },
     (row) => ({ rank: row.rank, sortOrder: row.clip.sortOrder, id: row.clip.id }),
   );

@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { StreakPill } from '@/components/study-plan/StreakPill';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -37,12 +38,13 @@ export function HomeScreen(): ReactElement {
             variant="card"
             onPress={() => navigation.navigate('Browse', { focusesSearch: true })}
           />
+          <StreakPill />
         </>
       }
       scrollRef={scrollRef}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <TodayCards />
+      <TodayCards nextSeries={homeQuery.data?.series.at(0)} />
       <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
         {(home) => <HomeRows home={home} />}
       </QueryView>

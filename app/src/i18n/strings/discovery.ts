@@ -30,6 +30,7 @@ export const discovery = {
     },
     upload: { en: 'Upload a video', zh: '上传视频' },
     continue: { en: 'Continue', zh: '继续上次' },
+    upNext: { en: 'Up next', zh: '接下来' },
     draftProgress: {
       en: '{{recordedCount}} of {{lineCount}} recorded',
       zh: '已录 {{recordedCount}}/{{lineCount}} 句',

@@ -121,7 +121,7 @@ describe('feed', () => {
     const [freeClip, lockedClip] = (await getFeed()).items;
 
     expect(freeClip.mediaUrl).toContain('/media/');
-    expect(lockedClip).toMatchObject({ isLocked: true, mediaUrl: null });
+    expect(lockedClip).toMatchObject({ isLocked: true, mediaUrl: null, backgroundUrl: null });
   });
 
   it('starts at firstClipId and lists it once', async () => {
