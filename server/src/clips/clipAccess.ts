@@ -34,3 +34,11 @@ export async function getUnlockedClipRow(
     throw new ApiError(403, 'membershipRequired', `Clip ${clipId} is members-only`);
   return clip;
 }
+
+export async function getClipTitle(database: Database, clipId: string): Promise<string> {
+  const [{ title }] = await database
+    .select({ title: clips.title })
+    .from(clips)
+    .where(eq(clips.id, clipId));
+  return title;
+}

@@ -11,9 +11,10 @@ export const inboxItems = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    senderId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     event: jsonb().$type<InboxEvent>().notNull(),
     isRead: boolean().notNull().default(false),
     createdAt: instant().notNull().defaultNow(),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [index().on(table.userId, table.id), index().on(table.senderId)],
 );

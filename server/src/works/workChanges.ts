@@ -11,11 +11,21 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/apiError';
 import { enqueueMediaDeletion } from '../media/jobs';
-import { enqueueMix, removeVoicesFromPartnerMixes } from '../mix/jobs';
+import { enqueueMix } from '../mix/jobs';
 import { works, type TakeRow, type WorkRow } from './tables';
 import { getOwnWorkRow, getWorkMediaPrefix, listCurrentTakeRows, lockWorkRow } from './workRows';
 
 type NewWork = Pick<WorkRow, 'id' | 'clipId' | 'speaker'>;
+
+export async function checkSpeakerHasLines(
+  database: Database,
+  clipId: string,
+  speaker: string | null,
+): Promise<void> {
+  if (selectRoleLines(await listClipLines(database, clipId), speaker).length === 0) {
+    throw new ApiError(400, 'speakerUnknown', `Clip ${clipId} has no lines for speaker ${speaker}`);
+  }
+}
 
 /** Starts a work. Repeating the call changes nothing. */
 export async function createWork(
@@ -27,13 +37,7 @@ export async function createWork(
   const isWork = eq(works.id, newWork.id);
   if ((await database.$count(works, isWork)) === 0) {
     const clip = await getUnlockedClipRow(database, learner, newWork.clipId);
-    if (selectRoleLines(await listClipLines(database, clip.id), newWork.speaker).length === 0) {
-      throw new ApiError(
-        400,
-        'speakerUnknown',
-        `Clip ${clip.id} has no lines for speaker ${newWork.speaker}`,
-      );
-    }
+    await checkSpeakerHasLines(database, clip.id, newWork.speaker);
     await database
       .insert(works)
       .values({
@@ -149,7 +153,6 @@ export async function deleteWork(
   await getOwnWorkRow(context.database, learner, workId);
   await context.database.transaction(async (transaction) => {
     const work = await lockWorkRow(transaction, workId);
-    await removeVoicesFromPartnerMixes(transaction, eq(works.id, workId));
     for (const feature of context.features)
       await feature.beforeWorkWithdrawn?.(context, transaction, work);
     await transaction.delete(works).where(eq(works.id, workId));

@@ -1,10 +1,11 @@
 import { selectCurrentTakes } from '@cuebird/domain/works/work';
-import { and, eq } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
+import { and, eq, inArray } from 'drizzle-orm';
+import { compact, sortBy } from 'es-toolkit';
 
 import type { Learner } from '../accounts/learners';
 import type { Database } from '../database/connection';
 import { createNotFoundError } from '../http/apiError';
+import { enqueueMediaDeletion } from '../media/jobs';
 import { getAccountMediaPrefix } from '../media/mediaStore';
 import { takes, works, type TakeRow, type WorkRow } from './tables';
 
@@ -48,4 +49,16 @@ export async function listCurrentTakeRows(database: Database, workId: string): P
 
 export function getWorkMediaPrefix(work: WorkRow): string {
   return `${getAccountMediaPrefix(work.userId)}/works/${work.id}`;
+}
+
+/** Deletes those of the works that hold no audible take, as when their invitation has ended. */
+export async function deleteEmptyDrafts(
+  transaction: Database,
+  workIds: (string | null)[],
+): Promise<void> {
+  const deletedWorks = await transaction
+    .delete(works)
+    .where(and(inArray(works.id, compact(workIds)), eq(works.status, 'draft')))
+    .returning();
+  await enqueueMediaDeletion(transaction, deletedWorks.map(getWorkMediaPrefix));
 }

@@ -13,6 +13,8 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
 export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {

@@ -1,1 +1,11 @@
-export type CommunityErrorCode = never;
+export type CommunityErrorCode =
+  | 'cannotInviteSelf'
+  | 'learnerUnavailable'
+  | 'notFriends'
+  | 'friendCodeUnknown'
+  | 'invitationAnswered'
+  | 'invitationExpired'
+  | 'rolesMustDiffer'
+  | 'clipNotPublic'
+  | 'workNotPublishable'
+  | 'contestEntryHidden';

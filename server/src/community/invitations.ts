@@ -1,0 +1,51 @@
+import type { InvitationAnswer } from '@cuebird/domain/community/invitations';
+
+import type { Learner } from '../accounts/learners';
+import { getUnlockedClipRow } from '../clips/clipAccess';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { ApiError } from '../http/apiError';
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rateLimits';
+
+const INVITATION_LIMIT: RateLimit = {
+  name: 'Sending invitations',
+  maxCount: 50,
+  windowSec: 24 * 60 * 60,
+  errorCode: 'rateLimited',
+};
+
+/** Throws unless learner may dub clipId together with others. */
+export async function checkClipIsShareable(
+  database: Database,
+  learner: Learner,
+  clipId: string,
+): Promise<void> {
+  const clip = await getUnlockedClipRow(database, learner, clipId);
+  if (clip.status !== 'approved')
+    throw new ApiError(409, 'clipNotPublic', `Clip ${clipId} has status ${clip.status}`);
+}
+
+export function consumeInvitationLimit(context: ServerContext, learner: Learner): Promise<void> {
+  return consumeRateLimit(context, INVITATION_LIMIT, learner.id);
+}
+
+/** Throws unless a contest or joint-dub invitation can take this answer from the caller. */
+export function checkCanAnswer(
+  invitation: { id: string; state: string },
+  answer: InvitationAnswer,
+  isInviter: boolean,
+): void {
+  if (isInviter && answer === 'accept')
+    throw new ApiError(400, 'cannotInviteSelf', 'The inviter cannot accept');
+  if (isInviter !== (answer === 'cancel'))
+    throw new ApiError(403, 'forbidden', `answer ${answer} is for the other learner`);
+  if (invitation.state === 'expired')
+    throw new ApiError(409, 'invitationExpired', `Invitation ${invitation.id} has expired`);
+  if (invitation.state !== 'invited' && invitation.state !== 'pending') {
+    throw new ApiError(
+      409,
+      'invitationAnswered',
+      `Invitation ${invitation.id} has state ${invitation.state}`,
+    );
+  }
+}
