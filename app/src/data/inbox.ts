@@ -1,3 +1,36 @@
+import {
+  getUnreadCountEndpoint,
+  listInboxEndpoint,
+  markInboxReadEndpoint,
+  type InboxItem,
+} from '@cuebird/domain/community/inbox';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useRefetchOnFocusOptions } from '@/hooks/useRefetchOnFocusOptions';
+
+import { useEndpointMutation, useEndpointPages, useEndpointQuery } from './endpointHooks';
+
+const UNREAD_POLL_INTERVAL_MS = 60_000;
+
 export function useUnreadInboxCount(): number {
-  return 0;
+  return (
+    useEndpointQuery(getUnreadCountEndpoint, undefined, {
+      refetchInterval: UNREAD_POLL_INTERVAL_MS,
+    }).data?.unreadCount ?? 0
+  );
+}
+
+/** Loads the inbox and marks what it shows as read. Items keep their unread mark until a refetch. */
+export function useInboxPages(): UseInfiniteQueryResult<InboxItem[]> {
+  const query = useEndpointPages(listInboxEndpoint, { query: {} }, useRefetchOnFocusOptions());
+  const { mutate: markRead } = useEndpointMutation(markInboxReadEndpoint, {
+    invalidates: [getUnreadCountEndpoint],
+    showsErrorToast: false,
+  });
+  const lastSeenId = query.data?.find((item) => !item.isRead)?.id;
+  useEffect(() => {
+    if (lastSeenId !== undefined) markRead({ body: { lastSeenId } });
+  }, [lastSeenId, markRead]);
+  return query;
 }

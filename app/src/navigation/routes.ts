@@ -20,7 +20,7 @@ export type TabParams = {
   Home: undefined;
   Listen: undefined;
   Words: undefined;
-  Community: { section?: string } | undefined;
+  Community: undefined;
   Me: undefined;
 };
 

@@ -1,29 +1,63 @@
 import type { Report } from '@cuebird/domain/works/report';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PublishButton } from '@/components/community/PublishButton';
+import type { CommunityItem } from '@/components/community/useOpenCommunityItem';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { usePublicationQuery } from '@/data/publications';
 
 export function ReportActions({ report: { work } }: { report: Report }): ReactElement {
   const { t } = useTranslation('report');
   const navigation = useNavigation();
-  return (
-    <Row gap="sm" align="stretch">
+  const publication = usePublicationQuery(work.id, work.status !== 'scoring').data;
+
+  function renderItemButton(label: string, item: CommunityItem): ReactElement {
+    // The Studio is usually opened from this item, so the learner returns to it.
+    return (
       <Button
         fill
-        label={t('practiseSounds')}
-        variant="soft"
-        onPress={() => navigation.navigate('LessonList', { module: 'pronunciation' })}
+        label={label}
+        onPress={() => navigation.navigate('CommunityItem', item, { pop: true })}
       />
+    );
+  }
+
+  function renderPrimaryAction(): ReactElement {
+    if (publication?.jointDubId && work.partnerId)
+      return renderItemButton(t('seeJointDub'), { kind: 'joint-dub', id: publication.jointDubId });
+    if (publication?.state !== 'unavailable')
+      return <PublishButton workId={work.id} publication={publication} />;
+    const studioParams = { clipId: work.clipId, speaker: work.speaker ?? undefined };
+    return (
       <Button
         fill
         label={t('dubAgain')}
-        onPress={() =>
-          navigation.navigate('Studio', { clipId: work.clipId, speaker: work.speaker ?? undefined })
-        }
+        isDisabled={work.mixUrl === null}
+        onPress={() => navigation.dispatch(StackActions.push('Studio', studioParams))}
       />
+    );
+  }
+
+  return (
+    <Row gap="sm" align="stretch">
+      {publication?.contestId && publication.state !== 'unavailable' ? (
+        <PublishButton workId={work.id} publication={publication} variant="soft" />
+      ) : (
+        <Button
+          fill
+          label={t('practiseSounds')}
+          variant="soft"
+          onPress={() =>
+            navigation.navigate('LessonList', { module: 'pronunciation', lang: work.clip.lang })
+          }
+        />
+      )}
+      {publication?.contestId
+        ? renderItemButton(t('seeContest'), { kind: 'contest', id: publication.contestId })
+        : renderPrimaryAction()}
     </Row>
   );
 }

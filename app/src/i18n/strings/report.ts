@@ -18,6 +18,8 @@ export const report = {
   },
   omitted: { en: 'Not heard: {{words}}', zh: '漏读：{{words}}' },
   practiseSounds: { en: 'Practise sounds', zh: '专项练音' },
+  seeContest: { en: 'See contest', zh: '查看比赛' },
+  seeJointDub: { en: 'See joint dub', zh: '查看合配' },
   dubAgain: { en: 'Dub again', zh: '再配一次' },
   copiedTake: {
     en: "A take matches the original recording exactly, so this dub isn't ranked.",

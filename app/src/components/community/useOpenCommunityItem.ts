@@ -1,0 +1,26 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { createContext, use } from 'react';
+
+export interface CommunityItem {
+  kind: 'work' | 'learner' | 'contest' | 'joint-dub';
+  id: string;
+}
+
+/** Present while Community shows its items in a detail pane. */
+export const CommunityPaneContext = createContext<{
+  selectedId?: string;
+  selectItem(item: CommunityItem): void;
+} | null>(null);
+
+/** Returns a function that opens an item in the detail pane, or else on a screen of its own. */
+export function useOpenCommunityItem(): (item: CommunityItem) => void {
+  const navigation = useNavigation();
+  return (
+    use(CommunityPaneContext)?.selectItem ??
+    ((item) => navigation.dispatch(StackActions.push('CommunityItem', item)))
+  );
+}
+
+export function useIsItemSelected(id: string): boolean {
+  return use(CommunityPaneContext)?.selectedId === id;
+}

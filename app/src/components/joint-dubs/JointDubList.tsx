@@ -1,0 +1,48 @@
+import type { JointDub } from '@cuebird/domain/community/jointDubs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InvitationRow } from '@/components/community/InvitationRow';
+import { useFindSceneAction } from '@/components/community/useFindSceneAction';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { useJointDubPages } from '@/data/invitations';
+import { useProfile } from '@/data/profile';
+
+import { getJointDubSides, getJointDubStatus, JOINT_DUB_STATUS_TINTS } from './jointDubStatus';
+
+export function JointDubList({ header }: { header: ReactElement }): ReactElement {
+  const { t } = useTranslation('community');
+  const viewerId = useProfile().id;
+  const findSceneAction = useFindSceneAction();
+
+  function renderRow(jointDub: JointDub): ReactElement {
+    const status = getJointDubStatus(jointDub, viewerId);
+    const { other } = getJointDubSides(jointDub, viewerId);
+    return (
+      <InvitationRow
+        item={{ kind: 'joint-dub', id: jointDub.id }}
+        clip={jointDub.clip}
+        otherLearner={other}
+        subtitle={other.displayName}
+        status={{ label: t(`jointDubs.statuses.${status}`), tint: JOINT_DUB_STATUS_TINTS[status] }}
+      />
+    );
+  }
+
+  return (
+    <PagedList
+      query={useJointDubPages()}
+      header={header}
+      getKey={(jointDub) => jointDub.id}
+      renderItem={renderRow}
+      emptyState={
+        <EmptyState
+          title={t('jointDubs.emptyTitle')}
+          message={t('jointDubs.emptyMessage')}
+          action={findSceneAction}
+        />
+      }
+    />
+  );
+}
