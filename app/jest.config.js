@@ -22,6 +22,7 @@ module.exports = {
     testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/mockNativeModules.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',

@@ -5,6 +5,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { OnboardingScreen } from '@/components/account/OnboardingScreen';
 import { useEntitlementSync } from '@/data/membership';
 import { useProfile, useProfileSync } from '@/data/profile';
+import { useReminderSync } from '@/hooks/useReminderSync';
 
 import { createLinking } from './linking';
 import { STACK_SCREENS } from './stackScreens';
@@ -29,6 +30,7 @@ export function SignedInNavigator({ ignoresInitialUrl }: Props): ReactElement {
   const [initialState, setInitialState] = useState(ignoresInitialUrl ? HOME_STATE : undefined);
   const { isOnboarded } = useProfile();
   useProfileSync();
+  useReminderSync();
   useEntitlementSync();
 
   if (!isOnboarded) {
