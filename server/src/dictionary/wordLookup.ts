@@ -4,17 +4,19 @@ import { and, getTableColumns, arrayOverlaps, eq, or } from 'drizzle-orm';
 import { pick, uniq } from 'es-toolkit';
 
 import type { Database } from '../database/connection';
-import { words } from './tables';
+import { words, type WordRow } from './tables';
 import { equalsAny } from './wordQueries';
 
 /** A possessive or a contracted verb, as in "Mia's" and "they'll". */
 const CLITIC_PATTERN = /'(s|d|ll|re|ve|m)$/;
 
+type MatchedWord = Pick<WordRow, 'id' | 'phonetic'>;
+
 export interface WordMatch {
   /** The word whose headword is the text. */
-  headwordId: string | undefined;
+  headwordMatch: MatchedWord | undefined;
   /** The commonest word of which the text is a form. */
-  formOwnerId: string | undefined;
+  formMatch: MatchedWord | undefined;
 }
 
 /** Returns a function that gives the matches of each of texts, after one query for all of them. */
@@ -26,7 +28,7 @@ export async function createWordMatcher(
   const forms = uniq(texts.map(normalizeWordText));
   const headwordIds = forms.map((form) => createWordId(studyLanguage, form));
   const rows = await database
-    .select(pick(getTableColumns(words), ['id', 'forms']))
+    .select(pick(getTableColumns(words), ['id', 'phonetic', 'forms']))
     .from(words)
     .where(
       and(
@@ -38,17 +40,14 @@ export async function createWordMatcher(
       ),
     )
     .orderBy(words.frequencyRank, words.id);
-  const storedIds = new Set(rows.map((row) => row.id));
-  const ownerIdsByForm = new Map(
-    rows.toReversed().flatMap((row) => row.forms.map((form) => [form, row.id] as const)),
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const rowsByForm = new Map(
+    rows.toReversed().flatMap((row) => row.forms.map((form) => [form, row] as const)),
   );
-  return (text) => {
-    const headwordId = createWordId(studyLanguage, text);
-    return {
-      headwordId: storedIds.has(headwordId) ? headwordId : undefined,
-      formOwnerId: ownerIdsByForm.get(normalizeWordText(text)),
-    };
-  };
+  return (text) => ({
+    headwordMatch: rowsById.get(createWordId(studyLanguage, text)),
+    formMatch: rowsByForm.get(normalizeWordText(text)),
+  });
 }
 
 /** Returns the dictionary word that each text of a sentence denotes: "saw" finds "see". */
@@ -62,7 +61,7 @@ export async function findWordIds(
   return texts.map((text, index) =>
     [text, stems[index]]
       .map(matchText)
-      .map((match) => match.formOwnerId ?? match.headwordId)
+      .map((match) => (match.formMatch ?? match.headwordMatch)?.id)
       .find((wordId) => wordId !== undefined),
   );
 }

@@ -16,6 +16,7 @@ import { pick } from 'es-toolkit';
 
 import { clipLines, clips } from '../clips/tables';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
 import { signMediaUrl, signOptionalMediaUrl } from '../media/mediaUrls';
 import { words, wordScenes, type WordRow } from './tables';
 
@@ -29,7 +30,7 @@ const SUMMARY_COLUMN_NAMES = [
   'meaning',
 ] as const;
 export const WORD_SUMMARY_COLUMNS = pick(getTableColumns(words), SUMMARY_COLUMN_NAMES);
-type WordSummaryRow = Pick<WordRow, (typeof SUMMARY_COLUMN_NAMES)[number]>;
+export type WordSummaryRow = Pick<WordRow, (typeof SUMMARY_COLUMN_NAMES)[number]>;
 
 /** Like inArray, but sends one array parameter, so that it takes any number of values. */
 export function equalsAny(column: Column, values: string[]): SQL {
@@ -121,29 +122,35 @@ async function loadScenes(
   return scenes;
 }
 
-/** Returns the words in the order of wordIds, in the learner's accent. Unknown ids are left out. */
+/** Returns the words in the order of wordIds, in the accent of lang. Unknown ids are left out. */
+export async function loadWordsWithoutScenes(
+  database: Database,
+  lang: LearningLanguage,
+  wordIds: string[],
+): Promise<Omit<Word, 'scene'>[]> {
+  const rows = await database
+    .select({ ...WORD_SUMMARY_COLUMNS, secondSense: words.secondSense, example: words.example })
+    .from(words)
+    .where(equalsAny(words.id, wordIds));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return wordIds
+    .flatMap((wordId) => rowsById.get(wordId) ?? [])
+    .map((row) => ({
+      ...convertToWordSummary(row, lang),
+      secondSense: row.secondSense ?? undefined,
+      example: row.example,
+    }));
+}
+
+/** Returns the words in the order of wordIds, in the learner's accent and with their scenes. */
 export async function loadWords(
   context: ServerContext,
   { learnLang }: { learnLang: LearningLanguage },
   wordIds: string[],
 ): Promise<Word[]> {
-  const [rows, scenes] = await Promise.all([
-    context.database
-      .select({
-        ...WORD_SUMMARY_COLUMNS,
-        ...pick(getTableColumns(words), ['secondSense', 'example']),
-      })
-      .from(words)
-      .where(equalsAny(words.id, wordIds)),
+  const [loadedWords, scenes] = await Promise.all([
+    loadWordsWithoutScenes(context.database, learnLang, wordIds),
     loadScenes(context, learnLang, wordIds),
   ]);
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return wordIds
-    .flatMap((wordId) => rowsById.get(wordId) ?? [])
-    .map((row) => ({
-      ...convertToWordSummary(row, learnLang),
-      secondSense: row.secondSense ?? undefined,
-      example: row.example,
-      scene: scenes.get(row.id) ?? null,
-    }));
+  return loadedWords.map((word) => ({ ...word, scene: scenes.get(word.id) ?? null }));
 }

@@ -16,3 +16,6 @@ export interface DictionaryEntry extends Sense {
   /** Other texts that denote this word: inflections, other spellings, traditional characters. */
   forms: string[];
 }
+
+/** Ends the id of a second spelling that a book lists beside the first. Search leaves these out. */
+export const VARIANT_ID_SUFFIX = '#2';

@@ -7,7 +7,7 @@ export interface GlossGroup {
   glosses: string[];
 }
 
-const PARTS_OF_SPEECH_BY_MARK: Record<string, PartOfSpeech> = {
+export const PARTS_OF_SPEECH_BY_MARK: Record<string, PartOfSpeech> = {
   n: 'noun',
   pl: 'noun',
   v: 'verb',

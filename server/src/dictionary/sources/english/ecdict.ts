@@ -45,7 +45,8 @@ export async function loadEcdictRows(): Promise<EcdictRow[]> {
 const MISSING_RANK = 50_000;
 
 /** Returns the geometric mean of the two ranks, which favours words common in both accents. */
-export function combineRanks(americanRank: number, britishRank: number): number {
+export function combineRanks(americanRank: number, britishRank: number): number | undefined {
+  if (Math.min(americanRank, britishRank) === Infinity) return undefined;
   const ranks = [americanRank, britishRank].map((rank) => Math.min(rank, MISSING_RANK));
   return Math.round(Math.exp(mean(ranks.map(Math.log))));
 }

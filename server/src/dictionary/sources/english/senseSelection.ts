@@ -16,8 +16,10 @@ const MAX_GLOSS_COUNT = 3;
 /** ECDICT lists the commonest gloss first, so agreement with a later one counts for less. */
 const GLOSS_WEIGHT_DECAY = 0.6;
 const MAX_COMPARED_GLOSS_COUNT = 8;
-const AGREEMENT_WEIGHT = 0.9;
-const SENSE_NUMBER_PENALTY = 0.7;
+/** Most tag counts are 1 or 2, too few to outweigh the other evidence. */
+const TAG_COUNT_SCALE = 3;
+const CONCRETE_SENSE_BONUS = 0.3;
+const SENSE_NUMBER_PENALTY = 0.5;
 const SENSITIVE_SENSE_PENALTY = 2;
 const FIRST_GROUP_BONUS = 0.8;
 
@@ -27,24 +29,28 @@ function scoreSense(headword: string, sense: WordNetSense, glosses: string[]): n
     (value, glossIndex) => value * GLOSS_WEIGHT_DECAY ** glossIndex,
   );
   return (
-    Math.log1p(sense.tagCount) +
-    AGREEMENT_WEIGHT * agreement -
+    Math.log1p(sense.tagCount / TAG_COUNT_SCALE) +
+    agreement +
+    (sense.isConcrete ? CONCRETE_SENSE_BONUS : 0) -
     SENSE_NUMBER_PENALTY * Math.log(sense.senseNumber) -
     (isSensitive(sense) ? SENSITIVE_SENSE_PENALTY : 0)
   );
 }
 
-/** Returns the leading glosses, with those that express sense or translate back first. */
+/** Returns the first gloss and later ones that CC-CEDICT confirms, those that express sense first. */
 function selectGlosses(headword: string, sense: WordNetSense, glosses: string[]): string[] {
   const agreements = measureAgreements(headword, sense, glosses);
-  const scoredGlosses = glosses.map((gloss, index) => ({
-    gloss,
-    score:
-      Math.sign(agreements[index] ?? 0) * 0.7 +
-      Number(translatesBack(gloss, headword)) * 0.5 +
-      GLOSS_WEIGHT_DECAY ** index,
-  }));
-  return sortBy(scoredGlosses, [({ score }) => -score])
+  const ratedGlosses = glosses
+    .map((gloss, index) => ({
+      gloss,
+      confirmationCount: Math.sign(agreements[index]) + Number(translatesBack(gloss, headword)),
+      weight: GLOSS_WEIGHT_DECAY ** index,
+    }))
+    .filter(({ confirmationCount }, index) => index === 0 || confirmationCount > 0);
+  if (ratedGlosses.every(({ confirmationCount }) => confirmationCount === 0)) {
+    return glosses.slice(0, MAX_GLOSS_COUNT);
+  }
+  return sortBy(ratedGlosses, [({ confirmationCount, weight }) => -confirmationCount / 2 - weight])
     .slice(0, MAX_GLOSS_COUNT)
     .map(({ gloss }) => gloss);
 }

@@ -53,6 +53,7 @@ export function selectExample(sense: WordNetSense, forms: string[]): string | un
     return (
       words.length >= MIN_EXAMPLE_WORD_COUNT &&
       example.length <= MAX_EXAMPLE_LENGTH &&
+      !example.includes('...') &&
       forms.some((form) => spacedText.includes(` ${form.toLowerCase()} `)) &&
       !SENSITIVE_SUBJECT.test(example) &&
       !UNSUITABLE_EXAMPLE.test(example)

@@ -9,6 +9,8 @@ export interface WordNetSense {
   senseNumber: number;
   /** Occurrences in the sense-tagged corpus. */
   tagCount: number;
+  /** True for an animal, plant, body part, food, substance or other physical thing. */
+  isConcrete: boolean;
   /** The words of the synset, with their capitals. */
   synonyms: string[];
   /** The words of the synsets that this one is a kind of, or similar to. */
@@ -34,6 +36,8 @@ const SYNSET_TYPES: Record<string, { fileKey: FileKey; partOfSpeech: PartOfSpeec
   5: { fileKey: 'a', partOfSpeech: 'adjective' },
 };
 const SENSE_LINE_PATTERN = /^(.+?)%(\d)\S* (\d+) (\d+) (\d+)/gm;
+/** Numbers of lexicographer files, listed in lexnames(5). */
+const CONCRETE_FILE_PATTERN = /^\d+ (05|06|08|13|17|20|27) /;
 const FIRST_WORD_FIELD_INDEX = 4;
 
 function readWordNetFile(fileName: string): Promise<string> {
@@ -93,6 +97,7 @@ export async function loadWordNet(): Promise<WordNet> {
         partOfSpeech: synsetType.partOfSpeech,
         senseNumber: Number(senseNumber),
         tagCount: Number(tagCount),
+        isConcrete: CONCRETE_FILE_PATTERN.test(line),
         synonyms: parseSynonyms(line),
         relatedWords: followPointers(line, type === '5' ? / & (\d{8})/g : / @ (\d{8})/g, fileText),
         usageLabels: followPointers(line, / ;u (\d{8}) n/g, files.n),

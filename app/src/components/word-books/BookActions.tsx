@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { useOpenTestBuilder } from '@/components/word-tests/useOpenTestBuilder';
+
+interface Props {
+  bookId: string;
+  isPlanBook: boolean;
+}
+
+export function BookActions({ bookId, isPlanBook }: Props): ReactElement {
+  const { t } = useTranslation('wordBooks');
+  const navigation = useNavigation();
+  const openTestBuilder = useOpenTestBuilder();
+  return (
+    <Row gap="sm" align="stretch">
+      <Button
+        label={t('testMe')}
+        variant="soft"
+        onPress={() => openTestBuilder({ rangeKind: 'book', bookId })}
+      />
+      {isPlanBook ? (
+        <Button fill label={t('openPlan')} onPress={() => navigation.navigate('WordPlan')} />
+      ) : (
+        <Button
+          fill
+          label={t('startPlan')}
+          onPress={() => navigation.navigate('WordPlanSetup', { bookId })}
+        />
+      )}
+    </Row>
+  );
+}

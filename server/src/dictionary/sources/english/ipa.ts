@@ -1,0 +1,52 @@
+import type { EnglishAccent } from '@cuebird/scorer/text/english/arpabet';
+import { parsePairs } from '@cuebird/scorer/text/parsePairs';
+
+/** The symbols of learner's dictionaries. A key with a stress digit overrides the bare key. */
+const SHARED_SYMBOLS = parsePairs(`
+  AA:ɑː AE:æ AH:ʌ AH0:ə AO:ɔː AW:aʊ AY:aɪ EH:e EY:eɪ IH:ɪ IY:iː IY0:i OH:ɒ OY:ɔɪ UH:ʊ UW:uː UW0:u
+  CH:tʃ DH:ð G:ɡ HH:h JH:dʒ NG:ŋ SH:ʃ TH:θ Y:j ZH:ʒ
+`);
+const SYMBOLS: Record<EnglishAccent, Record<string, string>> = {
+  'en-US': { ...SHARED_SYMBOLS, ER: 'ɜːr', ER0: 'ər', OW: 'oʊ' },
+  'en-GB': { ...SHARED_SYMBOLS, ER: 'ɜː', ER0: 'ə', OW: 'əʊ' },
+};
+
+/** The longest run of consonants before a vowel that can begin an English syllable. */
+const ONSET_PATTERN =
+  /(?:^| )((?:S )?(?:[PK] [LRY]|[TK] [RW]|[PTKMNLWF])|[BGF] [LR]|(?:D|TH|SH) R|[DG] W|(?:S )?(?:[BDFGMNTV]|HH|TH) Y|(?!NG)[A-Z]+)$/;
+
+function isVowel(symbol: string): boolean {
+  return /\d$/.test(symbol);
+}
+
+function countOnsetSymbols(precedingSymbols: string[]): number {
+  return ONSET_PATTERN.exec(precedingSymbols.join(' '))?.[1].split(' ').length ?? 0;
+}
+
+/** Converts the ARPAbet of one word to IPA, with stress marks at the start of their syllables. */
+export function convertToIpa(arpabet: string, accent: EnglishAccent): string {
+  // The r of "around" begins the next syllable. CMUdict stresses "-y" and "im-" more than we do.
+  const symbols = arpabet
+    .replace(/ER0(?= [AEIOU])/g, 'AH0 R')
+    .replace(/IY2$/, 'IY0')
+    .replace(/^(IH2|EH[02])(?=\D+1)/, 'IH0')
+    .split(' ');
+  const ipaSymbols = symbols.map(
+    (symbol) =>
+      SYMBOLS[accent][symbol] ?? SYMBOLS[accent][symbol.replace(/\d$/, '')] ?? symbol.toLowerCase(),
+  );
+  if (symbols.filter(isVowel).length > 1 && !/^\D*[IEU]H1 AH0\D*$/.test(arpabet)) {
+    const primaryIndex = symbols.findLastIndex((symbol) => symbol.endsWith('1'));
+    const firstStressIndex = symbols.findIndex((symbol) => /[12]$/.test(symbol));
+    const marks = new Map([
+      [firstStressIndex, 'ˌ'],
+      [primaryIndex, 'ˈ'],
+    ]);
+    marks.delete(-1);
+    for (const [vowelIndex, mark] of marks) {
+      const markIndex = vowelIndex - countOnsetSymbols(symbols.slice(0, vowelIndex));
+      ipaSymbols[markIndex] = mark + ipaSymbols[markIndex];
+    }
+  }
+  return ipaSymbols.join('');
+}

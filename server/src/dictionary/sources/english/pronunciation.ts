@@ -1,0 +1,87 @@
+import type { PartOfSpeech } from '@cuebird/domain/dictionary/word';
+import type { EnglishAccent } from '@cuebird/scorer/text/english/arpabet';
+import { convertToBritish } from '@cuebird/scorer/text/english/britishRules';
+import { isInDictionary, listPronunciations } from '@cuebird/scorer/text/english/lexicon';
+import { maxBy, minBy, uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { readContentTable } from '../contentFiles';
+import type { DictionaryEntry } from '../entry';
+import { convertToIpa } from './ipa';
+
+export const GENERATED_PHONETICS_PATH = 'english/generated-phonetics.tsv';
+const OWN_PHONETICS_PATH = 'english/phonetics.tsv';
+
+const phoneticsRowSchema = z.object({
+  headword: z.string(),
+  american: z.string(),
+  british: z.string(),
+});
+export type Phonetics = Omit<z.infer<typeof phoneticsRowSchema>, 'headword'>;
+
+/** The ARPAbet of one word in each accent. */
+export type Pronunciation = Record<EnglishAccent, string>;
+type Pronouncer = (
+  word: string,
+  partOfSpeech: PartOfSpeech | null,
+) => Promise<Pronunciation | undefined>;
+
+export function getStressIndex(arpabet: string): number {
+  return arpabet.replace(/\D/g, '').lastIndexOf('1');
+}
+
+/** The verb "separate" ends in /eɪt/, and the adjective in /ət/. */
+export function hasVerbEnding(arpabet: string): boolean {
+  return /EY\d T$/.test(arpabet);
+}
+
+/** A verb takes the later stress, as in "record", and the full vowel of -ate. */
+function selectVariant(variants: string[], isVerb: boolean): string {
+  const selectedVariant =
+    uniq(variants.map(getStressIndex)).length > 1
+      ? (isVerb ? maxBy : minBy)(variants, getStressIndex)
+      : variants.find((variant) => hasVerbEnding(variant) === isVerb);
+  return selectedVariant ?? variants[0];
+}
+
+/** Looks word up in CMUdict and derives the British pronunciation by rule. */
+export const pronounceFromDictionary: Pronouncer = async (word, partOfSpeech) => {
+  if (!isInDictionary(word)) return undefined;
+  const allVariants = (await listPronunciations(word, 'en-US')).map((symbols) => symbols.join(' '));
+  const stressedVariants = allVariants.filter((variant) => variant.includes('1'));
+  const variants = stressedVariants.length > 0 ? stressedVariants : allVariants;
+  const american = selectVariant(variants, partOfSpeech === 'verb');
+  return { 'en-US': american, 'en-GB': convertToBritish(word.toLowerCase(), american) };
+};
+
+/** Returns the IPA of a headword in each accent; empty when pronounce lacks one of its words. */
+export async function transcribeHeadword(
+  { headword, partOfSpeech }: Pick<DictionaryEntry, 'headword' | 'partOfSpeech'>,
+  pronounce: Pronouncer,
+): Promise<Phonetics> {
+  const pronunciations: Pronunciation[] = [];
+  for (const word of headword.split(/[ -]/)) {
+    const pronunciation = await pronounce(word, partOfSpeech);
+    if (!pronunciation) return { american: '', british: '' };
+    pronunciations.push(pronunciation);
+  }
+  const formatAccent = (accent: EnglishAccent): string =>
+    pronunciations.map((pronunciation) => convertToIpa(pronunciation[accent], accent)).join(' ');
+  return { american: formatAccent('en-US'), british: formatAccent('en-GB') };
+}
+
+/** Sets the phonetics of entries from our own file, else the generated one, else CMUdict. */
+export async function addPhonetics(entries: DictionaryEntry[]): Promise<void> {
+  const storedRows = [
+    ...(await readContentTable(GENERATED_PHONETICS_PATH, phoneticsRowSchema)),
+    ...(await readContentTable(OWN_PHONETICS_PATH, phoneticsRowSchema)),
+  ];
+  const storedByHeadword = new Map(storedRows.map((row) => [row.headword, row]));
+  for (const entry of entries) {
+    const { american, british } =
+      storedByHeadword.get(entry.headword) ??
+      (await transcribeHeadword(entry, pronounceFromDictionary));
+    entry.phonetic = american;
+    entry.britishPhonetic = british === american ? undefined : british;
+  }
+}
