@@ -1,45 +1,52 @@
-import { getStudyLanguage } from '@cuebird/domain/languages';
-import { and, getTableColumns, eq } from 'drizzle-orm';
-import { pick, uniqBy } from 'es-toolkit';
+import { getStudyLanguage, LEARNING_LANGUAGES, type LearningLanguage } from '@cuebird/domain/languages';
+import { and, eq } from 'drizzle-orm';
+import { chunk, uniqBy } from 'es-toolkit';
 
-import { clipLines, clips, type ClipRow } from '../clips/tables';
+import { clipLines, clips } from '../clips/tables';
 import type { Database } from '../database/connection';
 import { wordScenes } from './tables';
 import { findWordIds } from './wordLookup';
 import { equalsAny } from './wordQueries';
 
-async function indexClip(database: Database, clip: Pick<ClipRow, 'id' | 'lang'>): Promise<void> {
-  const lines = await database
-    .select(pick(getTableColumns(clipLines), ['index', 'words']))
+const INSERT_BATCH_SIZE = 2000;
+
+async function indexLanguage(
+  transaction: Database,
+  lang: LearningLanguage,
+  clipIds: string[] | undefined,
+): Promise<void> {
+  const lines = await transaction
+    .select({ clipId: clipLines.clipId, lineIndex: clipLines.index, words: clipLines.words })
     .from(clipLines)
-    .where(eq(clipLines.clipId, clip.id))
+    .innerJoin(clips, eq(clips.id, clipLines.clipId))
+    .where(
+      and(
+        eq(clips.lang, lang),
+        eq(clips.status, 'approved'),
+        eq(clips.membersOnly, false),
+        clipIds && equalsAny(clips.id, clipIds),
+      ),
+    )
     .orderBy(clipLines.index);
-  const occurrences = lines.flatMap((line) =>
-    line.words.map((word, wordIndex) => ({ word, lineIndex: line.index, wordIndex })),
+  if (lines.length === 0) return;
+
+  const occurrences = lines.flatMap(({ words, ...line }) =>
+    words.map(({ baseForm }, wordIndex) => ({ ...line, lang, wordIndex, baseForm })),
   );
-  const baseForms = occurrences.map(({ word }) => word.baseForm);
-  const wordIds = await findWordIds(database, getStudyLanguage(clip.lang), baseForms);
-  const scenes = occurrences.flatMap(({ lineIndex, wordIndex }, index) => {
+  const baseForms = occurrences.map(({ baseForm }) => baseForm);
+  const wordIds = await findWordIds(transaction, getStudyLanguage(lang), baseForms);
+  const scenes = occurrences.flatMap((occurrence, index) => {
     const wordId = wordIds[index];
-    return wordId ? { wordId, clipId: clip.id, lang: clip.lang, lineIndex, wordIndex } : [];
+    return wordId ? { ...occurrence, wordId } : [];
   });
-  if (scenes.length > 0) {
-    await database.insert(wordScenes).values(uniqBy(scenes, (scene) => scene.wordId));
+  const firstScenes = uniqBy(scenes, ({ clipId, wordId }) => `${clipId}/${wordId}`);
+  for (const batch of chunk(firstScenes, INSERT_BATCH_SIZE)) {
+    await transaction.insert(wordScenes).values(batch);
   }
 }
 
 /** Rebuilds the scenes of clipIds, or of every clip. Only public, free clips have scenes. */
 export async function indexScenes(transaction: Database, clipIds?: string[]): Promise<void> {
   await transaction.delete(wordScenes).where(clipIds && equalsAny(wordScenes.clipId, clipIds));
-  const publicClips = await transaction
-    .select(pick(getTableColumns(clips), ['id', 'lang']))
-    .from(clips)
-    .where(
-      and(
-        eq(clips.status, 'approved'),
-        eq(clips.membersOnly, false),
-        clipIds && equalsAny(clips.id, clipIds),
-      ),
-    );
-  for (const clip of publicClips) await indexClip(transaction, clip);
+  for (const lang of LEARNING_LANGUAGES) await indexLanguage(transaction, lang, clipIds);
 }
