@@ -32,8 +32,22 @@ export function ScheduleCard({ planDay }: { planDay: PlanDay }): ReactElement {
   });
   const dates = { date: formatPlanDate(finishDate), targetDate: formatPlanDate(targetFinishDate) };
 
+  /** Saving a pace, even the current one, makes its finish date the new target. */
+  function renderPaceButton(choice: 'keepDate' | 'acceptDate', dailyCount: number): ReactElement {
+    const body = { bookId, dailyCount, examDate: upcomingExamDate, localDate: today };
+    return (
+      <Button
+        label={t(`schedule.${choice}`, { dailyCount, date: dates.date })}
+        variant={choice === 'keepDate' ? 'soft' : 'plain'}
+        size="small"
+        isLoading={saveMutation.isPending && saveMutation.variables.body.dailyCount === dailyCount}
+        onPress={() => saveMutation.mutate({ body })}
+      />
+    );
+  }
+
   return (
-    <Card>
+    <Card gap="sm">
       <Row gap="md" align="flex-start">
         <IconTile
           icon={isBehind ? 'time-outline' : 'trending-up'}
@@ -53,23 +67,8 @@ export function ScheduleCard({ planDay }: { planDay: PlanDay }): ReactElement {
           message={t('schedule.afterExam', { date: formatPlanDate(upcomingExamDate) })}
         />
       )}
-      {catchUpDailyCount !== null && (
-        <Button
-          label={t('schedule.keepDate', { dailyCount: catchUpDailyCount })}
-          variant="soft"
-          isLoading={saveMutation.isPending}
-          onPress={() =>
-            saveMutation.mutate({
-              body: {
-                bookId,
-                dailyCount: catchUpDailyCount,
-                examDate: upcomingExamDate,
-                localDate: today,
-              },
-            })
-          }
-        />
-      )}
+      {catchUpDailyCount !== null && renderPaceButton('keepDate', catchUpDailyCount)}
+      {isBehind && renderPaceButton('acceptDate', planDay.deck.plan.dailyCount)}
     </Card>
   );
 }

@@ -173,6 +173,7 @@ export const wordPlan = {
       en: 'That is too late for your exam on {{date}}.',
       zh: '这样赶不上{{date}}的考试。',
     },
+    acceptDate: { en: '{{date}} is fine', zh: '就在{{date}}完成' },
     keepDate: {
       en: 'Keep my finish date: {{dailyCount}} a day',
       zh: '按原日期完成：每天 {{dailyCount}} 词',

@@ -128,6 +128,16 @@ describe('deck', () => {
     expect(sceneFlags.lastIndexOf(true) + 1).toBe(sceneFlags.indexOf(false));
   });
 
+  it('keeps reviewing the words of an earlier book', async () => {
+    await studyOnline();
+    await savePlan({ bookId: 'gre', dailyCount: 20 });
+
+    const { reviewCards } = buildDayQueue(await getDeck('2027-01-12'), '2027-01-12');
+
+    expect(reviewCards).toHaveLength(20);
+    expect(reviewCards.map((card) => card.isInBook)).toContain(false);
+  });
+
   it('lasts a week without a connection', async () => {
     let deck = await getDeck();
 
