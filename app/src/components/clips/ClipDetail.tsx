@@ -1,6 +1,6 @@
 import { ApiRefusal } from '@cuebird/domain/api/responses';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,6 +18,8 @@ export function ClipDetail({ clipId, ...overviewProps }: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
   const { data: clip, error, refetch } = useClipQuery(clipId);
+  // A dub made on the next screen changes bestScore.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   // Checked first, because a cached copy outlives a takedown.
   if (error instanceof ApiRefusal && error.errorCode === 'notFound') {
