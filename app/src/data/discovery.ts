@@ -15,7 +15,6 @@ import {
 import type { Recommendation } from '@cuebird/domain/discovery/recommendation';
 import type { Series } from '@cuebird/domain/discovery/series';
 import { getLocalDate } from '@cuebird/domain/localDate';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -24,6 +23,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/useAccount';
+import { useRefetchOnFocusOptions } from '@/hooks/useRefetchOnFocusOptions';
 import { showErrorToast } from '@/services/toasts';
 
 import {
@@ -40,11 +40,6 @@ const FEED_PAGE_SIZE = 8;
 const NO_LIKES: ClipLike = { isLiked: false, likeCount: 0 };
 
 type ClipFilters = Pick<ClipListQuery, 'kind' | 'level' | 'search'>;
-
-/** Returns options that refetch whenever the screen regains focus, as after a dub. */
-function useRefetchOnFocusOptions(): { enabled: boolean; staleTime: number } {
-  return { enabled: useIsFocused(), staleTime: 0 };
-}
 
 export function useHomeQuery(): UseQueryResult<Home> {
   const query = { lang: useProfile().learnLang };

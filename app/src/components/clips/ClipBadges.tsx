@@ -3,6 +3,7 @@ import { getScoreGrade } from '@cuebird/domain/scoring/scoreRules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TopScoreBadge } from '@/components/rankings/TopScoreBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { useProfile } from '@/data/profile';
@@ -17,6 +18,7 @@ export function ClipBadges({ clip }: { clip: ClipSummary }): ReactElement {
       <Badge label={clip.level} />
       <Badge label={t('lineCount', { count: clip.lineCount })} />
       <Badge label={formatDurationMs(clip.durationSec * 1000)} />
+      {clip.status === 'approved' && <TopScoreBadge clipId={clip.id} />}
       {clip.bestScore !== null && (
         <Badge
           label={t('bestScore', { score: clip.bestScore })}

@@ -2,6 +2,8 @@ import type { Clip } from '@cuebird/domain/clips/clip';
 import { use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ClipCommunityButtons } from '@/components/community/ClipCommunityButtons';
+import { ClipLeaderboard } from '@/components/rankings/ClipLeaderboard';
 import { Screen } from '@/components/ui/Screen';
 import { DetailPaneContext } from '@/components/ui/SplitView';
 import { useAccount } from '@/hooks/useAccount';
@@ -53,7 +55,12 @@ export function ClipOverview({
     if (startsPlaying) autoplay();
   }, [playback, startsPlaying]);
 
-  const actions = <DubButton clip={clip} speaker={speaker} />;
+  const actions = (
+    <>
+      <DubButton clip={clip} speaker={speaker} />
+      <ClipCommunityButtons clip={clip} />
+    </>
+  );
   const facts = (
     <>
       {!isInDetailPane && <ClipHeading clip={clip} />}
@@ -83,6 +90,7 @@ export function ClipOverview({
           >
             {!hasTwoColumns && facts}
             <ClipLineList clip={clip} playback={playback} onWordPress={addWord} />
+            {clip.status === 'approved' && <ClipLeaderboard clipId={clip.id} />}
           </ScrollView>
           {hasTwoColumns && <View style={styles.columnActions}>{actions}</View>}
         </View>
