@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAccountStore } from '@/hooks/useAccount';
@@ -33,14 +34,14 @@ export function ChannelDownloadSummary({ episodes }: { episodes: EpisodeSummary[
           {isComplete ? t('download.complete') : t('download.remaining', { size })}
         </Text>
       </Column>
-      <Button
+      {isComplete ? <Icon name="checkmark-circle" color="good" size={28} /> : <Button
         label={t('download.all')}
         icon="download-outline"
         variant="soft"
         size="small"
         isDisabled={statuses.every((status) => status === 'queued' || status === 'downloaded')}
         onPress={() => remainingEpisodes.forEach((episode) => manager.downloadEpisode(episode))}
-      />
+      />}
     </Row>
   );
 }

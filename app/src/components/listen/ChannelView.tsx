@@ -1,6 +1,6 @@
 import { isEpisodeLocked, type ChannelTheme } from '@cuebird/domain/listen/episode';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CHANNEL_HUES, ChannelArt } from '@/components/artwork/ChannelArt';
@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { DetailPaneContext } from '@/components/ui/SplitView';
 import { Text } from '@/components/ui/Text';
 import { useEpisodePages } from '@/data/listen';
 import { useProfile } from '@/data/profile';
@@ -16,11 +17,13 @@ import { useLayout } from '@/hooks/useLayout';
 
 import { ChannelDownloadSummary } from './ChannelDownloadSummary';
 import { EpisodeRow } from './EpisodeRow';
+import { MiniPlayer } from './MiniPlayer';
 
 export function ChannelView({ theme }: { theme: ChannelTheme }): ReactElement {
   const { t } = useTranslation('listen');
   const navigation = useNavigation();
   const { isTablet } = useLayout();
+  const isAboveTabBar = use(DetailPaneContext);
   const profile = useProfile();
   const query = useEpisodePages(theme);
   const playableEpisodes =
@@ -58,6 +61,7 @@ export function ChannelView({ theme }: { theme: ChannelTheme }): ReactElement {
           />
         }
       />
+      {!isAboveTabBar && <MiniPlayer />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
 
 import { ChannelThumbnail } from './ChannelThumbnail';
@@ -16,6 +17,7 @@ import { useEpisodeProgress, useOpenEpisode, usePlayerState } from './listenHook
 export function ContinueCard({ episode }: { episode: EpisodeSummary }): ReactElement {
   const { t } = useTranslation('listen');
   const { formatDurationMs } = useFormat();
+  const { isShort } = useLayout();
   const openEpisode = useOpenEpisode();
   const savedPositionMs = useEpisodeProgress(episode).positionMs;
   const playingPositionSec = usePlayerState(({ episodeId, status, positionMs }) =>
@@ -32,7 +34,7 @@ export function ContinueCard({ episode }: { episode: EpisodeSummary }): ReactEle
           <Text variant="label" color="accent">
             {heading}
           </Text>
-          <Text variant="section" numberOfLines={2}>
+          <Text variant={isShort ? 'row' : 'section'} numberOfLines={2}>
             {episode.title}
           </Text>
           <Text variant="caption" color="muted">

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +19,7 @@ import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { DownloadButton } from './DownloadButton';
-import { useEpisodeProgress, useOpenEpisode, usePlayerState } from './listenHooks';
+import { useDownloadManager, useEpisodeProgress, useOpenEpisode, usePlayerState } from './listenHooks';
 import { useDownloadFailureMessage } from './useDownloadControl';
 
 interface Props {
@@ -32,6 +33,7 @@ export function EpisodeRow({ episode, isInDownloads }: Props): ReactElement {
   const { t } = useTranslation(['listen', 'common']);
   const { formatDurationMs, selectTranslation } = useFormat();
   const account = useAccount();
+  const downloadManager = useDownloadManager();
   const openEpisode = useOpenEpisode();
   const isLocked = isEpisodeLocked(episode, useProfile());
   const { positionMs, isHeard } = useEpisodeProgress(episode);
@@ -117,6 +119,9 @@ export function EpisodeRow({ episode, isInDownloads }: Props): ReactElement {
       ) : (
         <DownloadButton episode={episode} />
       )}
+      {failureMessage && (
+<IconButton label={t('download.cancel', { title })} icon="close" color="muted" onPress={() => void downloadManager.removeDownloads([episode.id])} />
+)}
     </Row>
   );
 }

@@ -3,7 +3,7 @@ export const listen = {
   channels: {
     dailyLife: {
       name: { en: 'Daily life', zh: '日常生活' },
-      description: { en: 'Conversations you will really have.', zh: '生活中真正用得上的对话。' },
+      description: { en: 'Conversations you will really have.', zh: '衣食住行，都是用得上的对话。' },
     },
     anime: {
       name: { en: 'Anime', zh: '动漫' },
@@ -159,7 +159,7 @@ export const listen = {
     },
     emptyTitle: { en: 'No downloads yet', zh: '还没有下载' },
     emptyMessage: {
-      en: 'Tap the arrow beside an episode to take it with you.',
+      en: 'Tap the arrow beside an episode to save it.',
       zh: '点节目旁的下载按钮，就能随身带走。',
     },
     browse: { en: 'Browse channels', zh: '浏览频道' },

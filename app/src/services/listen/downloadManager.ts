@@ -23,7 +23,6 @@ export class DownloadManager implements AccountService {
   private readonly unsubscribeFromReconnect = subscribeToReconnect(() => this.resumeDownloads());
 
   constructor(private readonly account: Account) {
-    // Deferred, since a service can be created while React renders.
     void this.findDeletedFiles()
       .catch(reportStorageError)
       .then(() => this.resumeDownloads());

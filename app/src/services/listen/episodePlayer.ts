@@ -13,7 +13,7 @@ import { listenSettingsStore } from '@/storage/listenStores';
 import { AudioOutput } from './audioOutput';
 import {
   classifyRequestFailure,
-  diagnoseMediaFailure,
+  diagnoseSourceFailure,
   loadEpisodeSource,
   type EpisodeSource,
 } from './episodeSources';
@@ -208,10 +208,13 @@ export class EpisodePlayer implements AccountService {
     const { source, loadId } = this;
     if (!source) return;
     this.session?.flushChanges();
-    const failure = source.isDownloaded
-      ? 'damaged'
-      : await diagnoseMediaFailure(this.account, source.audioUri);
-    if (loadId === this.loadId) this.store.setState({ status: 'failed', failure });
+    const failure = await diagnoseSourceFailure(this.account, source);
+    if (loadId !== this.loadId) return;
+    const wasPlaying = this.store.getState().status === 'playing';
+    this.store.setState({ status: 'failed', failure });
+    // A download that was removed while it played continues as a stream.
+    if (wasPlaying && source.isDownloaded && failure === 'interrupted')
+      await this.playEpisode(source.episode.id);
   }
 }
 

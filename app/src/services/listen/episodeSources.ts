@@ -15,6 +15,7 @@ export interface EpisodeSource {
 }
 
 export type MediaFailure = 'interrupted' | 'missing' | 'locked';
+export type PlaybackFailure = MediaFailure | 'damaged';
 
 export function getEpisodePaths(
   account: Account,
@@ -74,4 +75,9 @@ export async function diagnoseMediaFailure(
     withTimeout(() => account.services.fetch(mediaUrl, { method: 'HEAD' }), PROBE_TIMEOUT_MS),
   );
   return response?.status === 404 ? 'missing' : 'interrupted';
+}
+
+export async function diagnoseSourceFailure(account: Account, source: EpisodeSource): Promise<PlaybackFailure> {
+  if (!source.isDownloaded) return diagnoseMediaFailure(account, source.audioUri);
+  return (await readDownloadedSource(account, source.episode.id)) ? 'damaged' : 'interrupted';
 }

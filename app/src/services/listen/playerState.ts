@@ -1,8 +1,6 @@
 import type { Episode } from '@cuebird/domain/listen/episode';
 
-import type { MediaFailure } from './episodeSources';
-
-export type PlaybackFailure = MediaFailure | 'damaged';
+import type { PlaybackFailure } from './episodeSources';
 
 export interface PlayerState {
   status: 'idle' | 'loading' | 'playing' | 'paused' | 'ended' | 'failed';

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccountStore } from '@/hooks/useAccount';
 import { useFormat } from '@/i18n/useFormat';
 import { listenSettingsStore } from '@/storage/listenStores';
+import { useTheme } from '@/theme/theme';
 import { SPACING, type TextVariant } from '@/theme/tokens';
 
 import { usePlayerState } from '../listenHooks';
@@ -23,18 +24,19 @@ interface Props {
 
 export function CurrentLine({ line, variant, showsSpeaker, onWordPress }: Props): ReactElement {
   const { t } = useTranslation('listen');
+  const isDark = useTheme().scheme === 'dark';
   const translation = useFormat().selectTranslation(line.translations);
   const showsTranslation = useAccountStore(listenSettingsStore, (state) => state.showsTranslation);
   const isRepeating = usePlayerState((state) => state.repeatedLineIndex !== null);
   const labels = compact([showsSpeaker && line.speaker, isRepeating && t('player.repeating')]);
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs" isSelected={isDark} style={styles.card}>
       {labels.length > 0 && (
         <Text variant="label" color="muted">
           {labels.join(' · ')}
         </Text>
       )}
-      <LineText line={line} variant={variant} color="accent" onWordPress={onWordPress} />
+      <LineText line={line} variant={variant} color={isDark ? 'text' : 'accent'} onWordPress={onWordPress} />
       {showsTranslation && translation ? <Text color="muted">{translation}</Text> : null}
     </Card>
   );

@@ -50,6 +50,6 @@ export function EpisodeHeading({ episode }: { episode: Episode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
-  short: { paddingTop: 0, paddingBottom: SPACING.sm },
+  container: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+  short: { paddingTop: 0 },
 });

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { PlaybackFailure } from '@/services/listen/playerState';
+import type { PlaybackFailure } from '@/services/listen/episodeSources';
 import { CONTENT_WIDTHS, SPACING } from '@/theme/tokens';
 
 import { useDownloadManager, useEpisodePlayer } from '../listenHooks';

@@ -31,7 +31,7 @@ export function PlayerBody({ episode, onSpeedPress }: Props): ReactElement {
   }
   return (
     <Row fill gap="lg" align="stretch" style={styles.landscape}>
-      <Column justify="center" style={styles.controlPane}>
+      <Column gap="lg" justify="center" style={styles.controlPane}>
         {heading}
         {controls}
       </Column>

@@ -36,7 +36,7 @@ export function PlayerControls({ episode, onSpeedPress }: Props): ReactElement {
   return (
     <Column gap={isShort ? 'xs' : 'md'} style={styles.container}>
       <Scrubber durationMs={episode.durationMs} />
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.buttons}>
         <Touchable
           label={`${t('player.speed')}: ${playbackRate}×`}
           onPress={onSpeedPress}
@@ -72,6 +72,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.xl,
     paddingBottom: SPACING.xl,
   },
+  buttons: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTHS.narrow },
   sideButton: {
     width: 48,
     height: 48,

@@ -4,7 +4,6 @@ import { findLineIndex } from '@cuebird/domain/listen/transcript';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { LineText } from '@/components/lines/LineText';
 import { Button } from '@/components/ui/Button';
@@ -14,13 +13,16 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAddToNotebook } from '@/hooks/useAddToNotebook';
 import { useLayout } from '@/hooks/useLayout';
+import { createStylesHook } from '@/theme/theme';
 import { CONTENT_WIDTHS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { useEpisodePlayer, usePlayerState } from '../listenHooks';
 import { CurrentLine } from './CurrentLine';
+import { FADE_HEIGHT, FadedEdge } from './FadedEdge';
 import { useFollowedList } from './useFollowedList';
 
 export function Transcript({ episode }: { episode: Episode }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation('listen');
   const variant = useLayout().isTablet ? 'headline' : 'section';
   const player = useEpisodePlayer();
@@ -95,18 +97,21 @@ export function Transcript({ episode }: { episode: Episode }): ReactElement {
         indicatorStyle="white"
         contentContainerStyle={styles.content}
       />
+      <FadedEdge edge="top" />
+      <FadedEdge edge="bottom" />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ scheme }) => ({
   container: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTHS.regular },
-  content: { paddingHorizontal: SPACING.md },
+  content: { paddingHorizontal: SPACING.md, paddingTop: FADE_HEIGHT },
   line: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
+    opacity: scheme === 'dark' ? 0.65 : 0.92,
   },
   footer: { padding: SPACING.lg },
-});
+}));

@@ -12,6 +12,7 @@ import { downloadsStore, summarizeDownloads } from '@/storage/listenStores';
 import { SPACING } from '@/theme/tokens';
 
 import { EpisodeRow } from '../EpisodeRow';
+import { MiniPlayer } from '../MiniPlayer';
 import { RemoveDownloadsButtons } from './RemoveDownloadsButtons';
 import { StorageSummary } from './StorageSummary';
 
@@ -53,6 +54,7 @@ export function StorageScreen(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
+      {!isBesideChannels && <MiniPlayer />}
     </Screen>
   );
 }

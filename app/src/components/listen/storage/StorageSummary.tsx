@@ -16,7 +16,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/i18n/useFormat';
 import { showErrorToast } from '@/services/toasts';
 import { createStylesHook } from '@/theme/theme';
-import { RADIUS } from '@/theme/tokens';
+import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { getClipCacheDirectory, useStorageUsage } from './useStorageUsage';
 
@@ -49,8 +49,9 @@ export function StorageSummary({ episodeByteCount }: { episodeByteCount: number 
             <Text color="muted">{t('storage.free', { size: formatBytes(freeByteCount) })}</Text>
           </Row>
           <Row aria-hidden align="stretch" style={styles.bar}>
-            <View style={[styles.episodeShare, { flexGrow: episodeByteCount }]} />
-            <View style={[styles.clipShare, { flexGrow: clipByteCount }]} />
+            {episodeByteCount > 0 && <View style={[styles.episodeShare, { flexGrow: episodeByteCount }]} />}
+            {clipByteCount > 0 && <View style={[styles.clipShare, { flexGrow: clipByteCount }]} />}
+<View style={{ flexGrow: freeByteCount }} />
           </Row>
           <Column>
             <ListRow
@@ -97,6 +98,6 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     overflow: 'hidden',
     backgroundColor: colors.border,
   },
-  episodeShare: { backgroundColor: colors.primary },
-  clipShare: { backgroundColor: tints.amber.solid },
+  episodeShare: { minWidth: SPACING.sm, backgroundColor: colors.primary },
+  clipShare: { minWidth: SPACING.sm, backgroundColor: tints.amber.solid },
 }));
