@@ -9,7 +9,10 @@ const { id, title, secondLine, thirdLine } = BREAKFAST_EPISODE;
 const CHANNEL_PATH = '/listen/channels/dailyLife';
 const EPISODE_ROW = { name: new RegExp(`^${title}`) };
 
-test('Listen plays while the Studio asks for the denied microphone', async ({ openApp, server }) => {
+test('Listen plays while the Studio asks for the denied microphone', async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp({
     learner: await server.createLearner(),
     hasMicrophonePermission: false,
@@ -25,7 +28,10 @@ test('Listen plays while the Studio asks for the denied microphone', async ({ op
   await expect(getSpokenWord(page, 'scrambled')).toBeVisible();
 });
 
-test('a download plays offline after a restart, and is marked heard later', async ({ openApp, server }) => {
+test('a download plays offline after a restart, and is marked heard later', async ({
+  openApp,
+  server,
+}) => {
   const learner = await server.createLearner();
   const page = await openApp({ learner, path: CHANNEL_PATH });
   await page.getByRole('button', { name: `Download ${title}` }).click();
@@ -44,8 +50,14 @@ test('a download plays offline after a restart, and is marked heard later', asyn
     .toBe(true);
 });
 
-test('an episode paused from the mini player resumes after a restart', async ({ openApp, server }) => {
-  const page = await openApp({ learner: await server.createLearner(), path: `/listen/episodes/${id}` });
+test('an episode paused from the mini player resumes after a restart', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({
+    learner: await server.createLearner(),
+    path: `/listen/episodes/${id}`,
+  });
   await page.getByRole('button', { name: thirdLine }).click();
   await page.getByRole('switch', { name: 'Repeat this sentence' }).click();
   await page.getByRole('button', { name: 'Minimise the player' }).click();

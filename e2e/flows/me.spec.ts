@@ -16,7 +16,11 @@ test('a learner edits the profile and changes the app language', async ({ openAp
 });
 
 test('signing out with unsent changes warns first', async ({ openApp, server }) => {
-  const page = await openApp({ learner: await server.createLearner(), path: '/listen', viewport: 'tablet-landscape' });
+  const page = await openApp({
+    learner: await server.createLearner(),
+    path: '/listen',
+    viewport: 'tablet-landscape',
+  });
   const heardMark = page.getByRole('checkbox', { name: /^Heard/ }).first();
   await heardMark.waitFor();
   await disconnectFromApi(page);

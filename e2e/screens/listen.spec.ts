@@ -49,7 +49,11 @@ test('Listen failures', async ({ openApp, server }) => {
   await captureScreen(page, 'listen-channel-empty');
 
   const upload = { lang: 'en-GB', theme: 'community', ownerId: learner.id } as const;
-  await addEpisode(server, { ...upload, title: 'My First Week in a New City, and What Went Wrong', status: 'pending' });
+  await addEpisode(server, {
+    ...upload,
+    title: 'My First Week in a New City, and What Went Wrong',
+    status: 'pending',
+  });
   await addEpisode(server, { ...upload, title: 'The Lost Tape', mediaKey: 'catalogue/absent.m4a' });
   await addEpisode(server, { ...upload, title: 'A Night at the Opera', membersOnly: true });
   await page.reload();

@@ -7,8 +7,16 @@ function clickButton(page, name) {
 }
 
 test('Me and Settings', async ({ openApp, server }) => {
-  const learner = await server.createLearner({ recipient: 'mia.chen@example.com', role: 'moderator' });
-  await saveLevel(server.context.database, { userId: learner.id, studyLanguage: 'en', level: 'B2', localDate: '2027-01-01' });
+  const learner = await server.createLearner({
+    recipient: 'mia.chen@example.com',
+    role: 'moderator',
+  });
+  await saveLevel(server.context.database, {
+    userId: learner.id,
+    studyLanguage: 'en',
+    level: 'B2',
+    localDate: '2027-01-01',
+  });
   const page = await openApp({ learner, path: '/me' });
   await expect(page.getByRole('button', { name: 'Your level' })).toBeVisible();
   await captureScreen(page, 'me');

@@ -16,9 +16,18 @@ export const BREAKFAST_EPISODE = {
 /** Adds an episode with the audio and transcript of BREAKFAST_EPISODE, and returns its id. */
 export async function addEpisode(server: TestServer, columns: Partial<EpisodeRow>) {
   const { database } = server.context;
-  const [episode] = await database.select().from(episodes).where(eq(episodes.id, BREAKFAST_EPISODE.id));
+  const [episode] = await database
+    .select()
+    .from(episodes)
+    .where(eq(episodes.id, BREAKFAST_EPISODE.id));
   const id = randomUUID();
-  await saveEpisode(database, { ...episode, id, sortOrder: 1000, titleTranslations: {}, ...columns });
+  await saveEpisode(database, {
+    ...episode,
+    id,
+    sortOrder: 1000,
+    titleTranslations: {},
+    ...columns,
+  });
   return id;
 }
 

@@ -34,14 +34,18 @@ export function ChannelDownloadSummary({ episodes }: { episodes: EpisodeSummary[
           {isComplete ? t('download.complete') : t('download.remaining', { size })}
         </Text>
       </Column>
-      {isComplete ? <Icon name="checkmark-circle" color="good" size={28} /> : <Button
-        label={t('download.all')}
-        icon="download-outline"
-        variant="soft"
-        size="small"
-        isDisabled={statuses.every((status) => status === 'queued' || status === 'downloaded')}
-        onPress={() => remainingEpisodes.forEach((episode) => manager.downloadEpisode(episode))}
-      />}
+      {isComplete ? (
+        <Icon name="checkmark-circle" color="good" size={28} />
+      ) : (
+        <Button
+          label={t('download.all')}
+          icon="download-outline"
+          variant="soft"
+          size="small"
+          isDisabled={statuses.every((status) => status === 'queued' || status === 'downloaded')}
+          onPress={() => remainingEpisodes.forEach((episode) => manager.downloadEpisode(episode))}
+        />
+      )}
     </Row>
   );
 }

@@ -19,7 +19,12 @@ import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { DownloadButton } from './DownloadButton';
-import { useDownloadManager, useEpisodeProgress, useOpenEpisode, usePlayerState } from './listenHooks';
+import {
+  useDownloadManager,
+  useEpisodeProgress,
+  useOpenEpisode,
+  usePlayerState,
+} from './listenHooks';
 import { useDownloadFailureMessage } from './useDownloadControl';
 
 interface Props {
@@ -120,8 +125,13 @@ export function EpisodeRow({ episode, isInDownloads }: Props): ReactElement {
         <DownloadButton episode={episode} />
       )}
       {failureMessage && (
-<IconButton label={t('download.cancel', { title })} icon="close" color="muted" onPress={() => void downloadManager.removeDownloads([episode.id])} />
-)}
+        <IconButton
+          label={t('download.cancel', { title })}
+          icon="close"
+          color="muted"
+          onPress={() => void downloadManager.removeDownloads([episode.id])}
+        />
+      )}
     </Row>
   );
 }

@@ -4,9 +4,9 @@ import {
   type ProfileFields,
 } from '@cuebird/domain/accounts/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
-import { use, useEffect, useState, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +14,8 @@ import { AvatarPicker } from '@/components/account/AvatarPicker';
 import { GoalPicker } from '@/components/account/GoalPicker';
 import { IdentityPicker } from '@/components/account/IdentityPicker';
 import { LanguagePicker } from '@/components/account/LanguagePicker';
+import { DiscardGuard } from '@/components/creation/form/DiscardGuard';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { DetailPaneContext } from '@/components/ui/SplitView';
@@ -30,16 +30,12 @@ export function EditProfileScreen(): ReactElement {
   const isInDetailPane = use(DetailPaneContext);
   const profile = useProfile();
   const updateProfile = useUpdateProfileMutation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { control, formState, handleSubmit, reset } = useForm<ProfileFields>({
     resolver: zodResolver(profileFieldsSchema),
     values: pick(profile, profileFieldsSchema.keyof().options),
   });
 
   const shouldClose = updateProfile.isSuccess && !isInDetailPane;
-  usePreventRemove(formState.isDirty && !isInDetailPane && !shouldClose, ({ data }) =>
-    setBlockedAction(data.action),
-  );
   useEffect(() => {
     if (shouldClose) navigation.goBack();
   }, [navigation, shouldClose]);
@@ -109,15 +105,7 @@ export function EditProfileScreen(): ReactElement {
         name="goal"
         render={({ field }) => <GoalPicker value={field.value} onChange={field.onChange} />}
       />
-      <ConfirmSheet
-        isVisible={blockedAction !== null}
-        title={t('profile.discardTitle')}
-        message={t('profile.discardMessage')}
-        confirmLabel={t('profile.discard')}
-        cancelLabel={t('profile.keepEditing')}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
-      />
+      <DiscardGuard isActive={formState.isDirty && !isInDetailPane && !shouldClose} />
     </Screen>
   );
 }

@@ -16,11 +16,13 @@ const BAR_HEIGHT_STEP = 7;
 
 export function LevelCard(): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation('me');
+  const { t } = useTranslation(['me', 'levelTest']);
   const navigation = useNavigation();
   const { cefrLevel, learnLang } = useProfile();
   const filledBarCount = cefrLevel ? CEFR_LEVELS.indexOf(cefrLevel) + 1 : 0;
-  const levelName = cefrLevel ? `${cefrLevel} · ${t(`level.${cefrLevel}`)}` : t('level.unknown');
+  const levelName = cefrLevel
+    ? `${cefrLevel} · ${t(`levelTest:levelNames.${cefrLevel}`)}`
+    : t('level.unknown');
   const testAction = t(cefrLevel ? 'level.retakeTest' : 'level.takeTest');
   const action = getStudyLanguage(learnLang) === 'en' ? testAction : t('level.choose');
   return (

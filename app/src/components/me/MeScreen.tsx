@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MembershipCard } from '@/components/membership/MembershipCard';
 import { MembershipView } from '@/components/membership/MembershipView';
+import { ReportCenterScreen } from '@/components/progress/ReportCenterScreen';
+import { StudyPlanScreen } from '@/components/study-plan/StudyPlanScreen';
 import type { IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -28,6 +30,8 @@ import { UnsentChangesCard } from './UnsentChangesCard';
 const DETAIL_PANES = {
   EditProfile: EditProfileScreen,
   Paywall: MembershipView,
+  ReportCenter: ReportCenterScreen,
+  StudyPlan: StudyPlanScreen,
   Settings: SettingsScreen,
 };
 type PaneName = keyof typeof DETAIL_PANES;
@@ -50,7 +54,7 @@ export function MeScreen(): ReactElement {
   const { queryClient } = useAccount();
   const { isSplit } = useLayout();
   const { role } = useProfile();
-  const [paneName, setPaneName] = useState<PaneName>('Paywall');
+  const [paneName, setPaneName] = useState<PaneName>('ReportCenter');
   const selectedName = isSplit ? paneName : null;
   const DetailPane = DETAIL_PANES[paneName];
 

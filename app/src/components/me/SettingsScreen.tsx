@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StorageRow } from '@/components/listen/StorageRow';
+import { ReminderSetting } from '@/components/study-plan/ReminderSetting';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactElement {
           onChange={(appearance) => useSettingsStore.setState({ appearance })}
         />
       </Card>
+      <ReminderSetting />
       <ListCard>
         <StorageRow onPress={() => navigation.navigate('Storage')} />
         <ListRow title={t('settings.account')} subtitle={recipient} icon="person" />

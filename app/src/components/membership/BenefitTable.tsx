@@ -40,7 +40,7 @@ export function BenefitTable(): ReactElement {
           </Text>
         </Column>
         <Column style={styles.memberCell}>
-          <Text {...heading} color="fair">
+          <Text {...heading} color="primary">
             {t('common:member')}
           </Text>
         </Column>
@@ -60,7 +60,7 @@ export function BenefitTable(): ReactElement {
             <Icon name={isFree ? 'checkmark' : 'remove'} color={isFree ? 'muted' : 'faint'} />
           </Column>
           <Column style={styles.memberCell}>
-            <Icon name="checkmark-circle" color="gold" size={24} />
+            <Icon name="checkmark-circle" color="primary" size={24} />
           </Column>
         </Row>
       ))}

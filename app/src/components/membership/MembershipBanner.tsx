@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
 import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -32,9 +33,14 @@ export function MembershipBanner({
   const { title, message } = useMembershipTexts(subscription);
   const status = getMembershipStatus(subscription);
   return (
-    <Card tint={status === 'grace' ? 'red' : 'amber'}>
+    <Card tint="primary">
       <Row gap="md">
         <Column fill gap="xs">
+          {status === 'grace' ? (
+            <Icon name="alert-circle" color="weak" size={28} />
+          ) : (
+            <Icon name="diamond" color="fair" size={28} />
+          )}
           <Text role="heading" variant={isTablet ? 'title' : 'section'}>
             {title}
           </Text>

@@ -3,7 +3,10 @@ export const listen = {
   channels: {
     dailyLife: {
       name: { en: 'Daily life', zh: '日常生活' },
-      description: { en: 'Conversations you will really have.', zh: '衣食住行，都是用得上的对话。' },
+      description: {
+        en: 'Conversations you will really have.',
+        zh: '衣食住行，都是用得上的对话。',
+      },
     },
     anime: {
       name: { en: 'Anime', zh: '动漫' },

@@ -6,12 +6,6 @@ export const me = {
     takeTest: { en: 'Take the 5-minute Level Test', zh: '做个 5 分钟的水平测试' },
     retakeTest: { en: 'Take the test again', zh: '重新测试' },
     choose: { en: 'Choose what you can do', zh: '选出你能做到的' },
-    A1: { en: 'Beginner', zh: '入门' },
-    A2: { en: 'Elementary', zh: '初级' },
-    B1: { en: 'Intermediate', zh: '中级' },
-    B2: { en: 'Upper intermediate', zh: '中高级' },
-    C1: { en: 'Advanced', zh: '高级' },
-    C2: { en: 'Proficient', zh: '精通' },
   },
   rows: {
     ReportCenter: { en: 'Report Center', zh: '学习报告' },
@@ -70,10 +64,6 @@ export const me = {
     identity: { en: 'Stage of life', zh: '当前阶段' },
     goal: { en: 'Goal', zh: '学习目标' },
     saved: { en: 'Profile saved', zh: '资料已保存' },
-    discardTitle: { en: 'Discard your changes?', zh: '放弃修改？' },
-    discardMessage: { en: "They haven't been saved yet.", zh: '这些修改还没有保存。' },
-    discard: { en: 'Discard', zh: '放弃' },
-    keepEditing: { en: 'Keep editing', zh: '继续编辑' },
   },
   settings: {
     language: { en: 'App language', zh: '界面语言' },

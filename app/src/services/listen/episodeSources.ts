@@ -77,7 +77,10 @@ export async function diagnoseMediaFailure(
   return response?.status === 404 ? 'missing' : 'interrupted';
 }
 
-export async function diagnoseSourceFailure(account: Account, source: EpisodeSource): Promise<PlaybackFailure> {
+export async function diagnoseSourceFailure(
+  account: Account,
+  source: EpisodeSource,
+): Promise<PlaybackFailure> {
   if (!source.isDownloaded) return diagnoseMediaFailure(account, source.audioUri);
   return (await readDownloadedSource(account, source.episode.id)) ? 'damaged' : 'interrupted';
 }

@@ -36,7 +36,12 @@ export function CurrentLine({ line, variant, showsSpeaker, onWordPress }: Props)
           {labels.join(' · ')}
         </Text>
       )}
-      <LineText line={line} variant={variant} color={isDark ? 'text' : 'accent'} onWordPress={onWordPress} />
+      <LineText
+        line={line}
+        variant={variant}
+        color={isDark ? 'text' : 'accent'}
+        onWordPress={onWordPress}
+      />
       {showsTranslation && translation ? <Text color="muted">{translation}</Text> : null}
     </Card>
   );

@@ -49,9 +49,11 @@ export function StorageSummary({ episodeByteCount }: { episodeByteCount: number 
             <Text color="muted">{t('storage.free', { size: formatBytes(freeByteCount) })}</Text>
           </Row>
           <Row aria-hidden align="stretch" style={styles.bar}>
-            {episodeByteCount > 0 && <View style={[styles.episodeShare, { flexGrow: episodeByteCount }]} />}
+            {episodeByteCount > 0 && (
+              <View style={[styles.episodeShare, { flexGrow: episodeByteCount }]} />
+            )}
             {clipByteCount > 0 && <View style={[styles.clipShare, { flexGrow: clipByteCount }]} />}
-<View style={{ flexGrow: freeByteCount }} />
+            <View style={{ flexGrow: freeByteCount }} />
           </Row>
           <Column>
             <ListRow

@@ -11,7 +11,16 @@ import { createEpisodePlayer } from '../episodePlayer';
 export const EPISODE_DURATION_MS = 100_000;
 
 function createLine(index, startMs, endMs) {
-  return { index, startMs, endMs, text: 'Hello.', speaker: '', translations: {}, words: [], waveform: [] };
+  return {
+    index,
+    startMs,
+    endMs,
+    text: 'Hello.',
+    speaker: '',
+    translations: {},
+    words: [],
+    waveform: [],
+  };
 }
 
 export function createEpisode(id, changes = {}) {
@@ -66,10 +75,14 @@ export async function openListenAccount(accountId = createId(), isOnline = true)
     if (!environment.isOnline) throw new Error('The network is unreachable');
     if (route.startsWith('GET /episodes/'))
       return createEpisode(route.split('/')[2], environment.episodeChanges);
-    if (route.startsWith('HEAD') && environment.isMediaMissing) return createRefusal(404, 'notFound');
+    if (route.startsWith('HEAD') && environment.isMediaMissing)
+      return createRefusal(404, 'notFound');
     return route.endsWith('/progress') ? body : undefined;
   });
-  const fileStore = { ...services.fileStore, getFreeByteCount: async () => environment.freeByteCount };
+  const fileStore = {
+    ...services.fileStore,
+    getFreeByteCount: async () => environment.freeByteCount,
+  };
   const account = await openAccount(
     { ...services, fileStore },
     { ...TEST_PROFILE, id: accountId },

@@ -39,7 +39,11 @@ async function advancePlayback(durationSec) {
 }
 
 function finishEpisode() {
-  return emitStatus({ didJustFinish: true, playing: false, currentTime: EPISODE_DURATION_MS / 1000 });
+  return emitStatus({
+    didJustFinish: true,
+    playing: false,
+    currentTime: EPISODE_DURATION_MS / 1000,
+  });
 }
 
 function listRequestBodies(expectedRoute) {
@@ -68,7 +72,9 @@ function getDownloadStatus() {
 }
 
 function getAudioUri() {
-  return device.account.services.fileStore.getUri(getEpisodePaths(device.account, 'first').audioPath);
+  return device.account.services.fileStore.getUri(
+    getEpisodePaths(device.account, 'first').audioPath,
+  );
 }
 
 describe('playback', () => {
@@ -127,7 +133,9 @@ describe('playback', () => {
   it('loads only the later of two episodes requested together', async () => {
     await Promise.all([device.player.playEpisode('first'), device.player.playEpisode('second')]);
 
-    expect(getNativePlayer().replace.mock.calls).toEqual([[{ uri: expect.stringContaining('second') }]]);
+    expect(getNativePlayer().replace.mock.calls).toEqual([
+      [{ uri: expect.stringContaining('second') }],
+    ]);
   });
 
   it('seeks exactly to the start of a repeated line when it ends', async () => {
@@ -186,7 +194,10 @@ describe('progress', () => {
 
     await finishEpisode();
 
-    expect(listRequestBodies('PUT /episodes/first/progress').at(-1)).toMatchObject({ isHeard: true, positionMs: 0 });
+    expect(listRequestBodies('PUT /episodes/first/progress').at(-1)).toMatchObject({
+      isHeard: true,
+      positionMs: 0,
+    });
   });
 });
 
