@@ -24,13 +24,13 @@ export function spawnServerProcess(
       ...textSettings,
       PATH: process.env.PATH,
       PORT: String(port),
-      SCORER_THREAD_COUNT: '1',
+      SCORER_THREAD_COUNT: String(config.SCORER_THREAD_COUNT),
     },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
