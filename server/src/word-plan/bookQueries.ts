@@ -1,8 +1,10 @@
+import type { LearningLanguage } from '@cuebird/domain/languages';
 import { MAX_BOOK_WORD_COUNT, type WordBook } from '@cuebird/domain/word-books/wordBook';
 import { and, count, desc, eq, notExists, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../database/connection';
+import { wordScenes } from '../dictionary/tables';
 import { getWordBookInfo } from '../word-books/bookQueries';
 import { bookWords } from '../word-books/tables';
 import { wordProgress, type WordPlanRow } from './tables';
@@ -32,16 +34,22 @@ export async function getBookProgress(
   return { ...book, ...counts };
 }
 
-interface UnlearnedWordOptions {
-  limit?: number;
-  isPreferred?: (wordId: PgColumn) => SQL;
+function hasScene(lang: LearningLanguage): SQL {
+  const isMatch = and(eq(wordScenes.wordId, bookWords.wordId), eq(wordScenes.lang, lang));
+  return sql`exists (select from ${wordScenes} where ${isMatch})`;
 }
 
-/** Lists the new words of the plan's book by frequency, after those that match isPreferred. */
+interface UnlearnedWordOptions {
+  limit?: number;
+  /** Words with a scene in this language come first. */
+  sceneLang?: LearningLanguage;
+}
+
+/** Lists the new words of the plan's book by frequency. */
 export async function listUnlearnedWordIds(
   database: Database,
   plan: WordPlanRow,
-  { limit = MAX_BOOK_WORD_COUNT, isPreferred }: UnlearnedWordOptions = {},
+  { limit = MAX_BOOK_WORD_COUNT, sceneLang }: UnlearnedWordOptions = {},
 ): Promise<string[]> {
   const progress = database
     .select({ wordId: wordProgress.wordId })
@@ -51,7 +59,7 @@ export async function listUnlearnedWordIds(
     .select({ wordId: bookWords.wordId })
     .from(bookWords)
     .where(and(eq(bookWords.bookId, plan.bookId), notExists(progress)))
-    .orderBy(...(isPreferred ? [desc(isPreferred(bookWords.wordId))] : []), bookWords.position)
+    .orderBy(...(sceneLang ? [desc(hasScene(sceneLang))] : []), bookWords.position)
     .limit(limit);
   return rows.map((row) => row.wordId);
 }

@@ -7,7 +7,7 @@ import { clamp, keyBy } from 'es-toolkit';
 import type { Learner } from '../accounts/learners';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { hasScene, loadWords } from '../dictionary/wordQueries';
+import { loadWords } from '../dictionary/wordQueries';
 import { getPlanOwner, isOwnedBy } from './planOwner';
 import { getBookProgress, isInBook, listUnlearnedWordIds } from './bookQueries';
 import { completedWordDays, wordProgress, type WordPlanRow } from './tables';
@@ -68,7 +68,7 @@ async function loadCards(
     listStartedCardStates(context.database, plan, today, dayCount),
     listUnlearnedWordIds(context.database, plan, {
       limit: plan.dailyCount * dayCount + SPARE_NEW_WORD_COUNT,
-      isPreferred: (wordId) => hasScene(wordId, learner.learnLang),
+      sceneLang: learner.learnLang,
     }),
   ]);
   const newStates = newWordIds.map((wordId) => ({ wordId, progress: null, isInBook: true }));
