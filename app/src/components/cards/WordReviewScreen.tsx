@@ -1,11 +1,13 @@
 import type { Word } from '@cuebird/domain/dictionary/word';
 import { RETRY_GAP_CARD_COUNT } from '@cuebird/domain/word-plan/dayQueue';
+import type { NotebookEntry } from '@cuebird/domain/notebook/notebookEntry';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useNotebookActions, useNotebookQuery } from '@/data/notebook';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/routes';
 import { recordAnswer, undoAnswer, type CardAnswer, type RecordedAnswer } from '@/services/deck';
@@ -16,12 +18,16 @@ interface ReviewStep {
   answer: RecordedAnswer;
   /** The words that are left after the answer. */
   queue: Word[];
+  /** The notebook entry that the answer marked as mastered. */
+  masteredEntry?: NotebookEntry;
 }
 
 /** Shows the given words as cards once each. A forgotten word returns until it is recalled. */
 export function WordReviewScreen({ navigation, route }: ScreenProps<'WordReview'>): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
   const account = useAccount();
+  const entries = useNotebookQuery().data?.entries;
+  const { setMastered } = useNotebookActions();
   const { words } = route.params;
   const [steps, setSteps] = useState<ReviewStep[]>([]);
   const queue = steps.at(-1)?.queue ?? words;
@@ -29,7 +35,18 @@ export function WordReviewScreen({ navigation, route }: ScreenProps<'WordReview'
 
   function answerWord(answer: CardAnswer): void {
     if (answer === 'forgot') laterWords.splice(RETRY_GAP_CARD_COUNT, 0, word);
-    setSteps([...steps, { answer: recordAnswer(account, word.id, answer), queue: laterWords }]);
+    const entry = entries?.find(({ wordId, text }) => wordId === word.id || text === word.headword);
+    const masteredEntry = answer === 'known' && !entry?.isMastered ? entry : undefined;
+    if (masteredEntry) setMastered(masteredEntry, true);
+    const recordedAnswer = recordAnswer(account, word.id, answer);
+    setSteps([...steps, { answer: recordedAnswer, queue: laterWords, masteredEntry }]);
+  }
+
+  function undoLastStep(): void {
+    const { answer, masteredEntry } = steps[steps.length - 1];
+    undoAnswer(account, answer);
+    if (masteredEntry) setMastered(masteredEntry, false);
+    setSteps(steps.slice(0, -1));
   }
 
   if (queue.length === 0) {
@@ -56,10 +73,7 @@ export function WordReviewScreen({ navigation, route }: ScreenProps<'WordReview'
       totalCount={words.length}
       getIntervalDays={() => null}
       onAnswer={answerWord}
-      onUndo={() => {
-        undoAnswer(account, steps[steps.length - 1].answer);
-        setSteps(steps.slice(0, -1));
-      }}
+      onUndo={undoLastStep}
     />
   );
 }
