@@ -50,7 +50,7 @@ export function convertToWordSummary(row: WordSummaryRow, lang: LearningLanguage
 /** Returns a condition that holds when a clip in lang says the word. */
 export function hasScene(wordIdColumn: Column, lang: LearningLanguage): SQL {
   return exists(
-    new QueryBuilder()
+    new QueryBuilder({ casing: 'snake_case' })
       .select({ wordId: wordScenes.wordId })
       .from(wordScenes)
       .where(and(eq(wordScenes.wordId, wordIdColumn), eq(wordScenes.lang, lang))),
