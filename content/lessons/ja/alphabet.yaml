@@ -71,10 +71,10 @@
     en: ほ has one more bar than は.
     zh: ほ 比 は 多一横。
   examples:
-    - { text: は | ha }
+    - { text: は | ha, speech: ハ }
     - { text: ひ | hi }
     - { text: ふ | fu }
-    - { text: へ | he }
+    - { text: へ | he, speech: ヘ }
     - { text: ほ | ho }
     - { text: ま | ma }
     - { text: み | mi }

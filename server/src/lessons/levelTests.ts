@@ -16,11 +16,19 @@ import type { ServerContext } from '../context';
 import { createNotFoundError } from '../http/apiError';
 import { createPage, decodeCursor } from '../http/cursors';
 import { signOptionalMediaUrl } from '../media/mediaUrls';
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rateLimits';
 import { drawItems } from './drawItems';
 import { levelTests, type DrawnItem, type LevelTestRow } from './tables';
 
 /** The bank has three items of each level and skill, so two tests leave one of each unseen. */
 const RECENT_TEST_COUNT = 2;
+
+const START_LIMIT: RateLimit = {
+  name: 'levelTestStarts',
+  maxCount: 100,
+  windowSec: 24 * 60 * 60,
+  errorCode: 'rateLimited',
+};
 
 function matchTest(userId: string, id: string): SQL | undefined {
   return and(eq(levelTests.userId, userId), eq(levelTests.id, id));
@@ -79,6 +87,7 @@ export async function startLevelTest(
   learner: Learner,
   id: string,
 ): Promise<{ id: string; items: LevelTestItem[] }> {
+  await consumeRateLimit(context, START_LIMIT, learner.id);
   const recentTests = await context.database
     .select({ items: levelTests.items })
     .from(levelTests)

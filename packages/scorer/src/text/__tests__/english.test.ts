@@ -28,6 +28,14 @@ describe('words', () => {
     expect(await listVariants('Zorblax', 'en-US')).toEqual(['Z AO R B L AE K S']);
   });
 
+  it('reads a stretched word as the plain one', async () => {
+    expect(await listVariants('Noooooo', 'en-US')).toContain('N OW');
+  });
+
+  it('skips a run of letters that is too long to be a word', async () => {
+    expect(await listWordTexts(`see ${'ab'.repeat(500)}`, 'en-US')).toEqual(['see']);
+  });
+
   it('reads am as letters after a time', async () => {
     expect(await listVariants('7 am', 'en-US', 1)).toEqual(['EY EH M']);
   });

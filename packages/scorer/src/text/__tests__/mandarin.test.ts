@@ -30,6 +30,7 @@ describe('words', () => {
     ['我得走', 'wǒ děi zǒu'],
     ['慢慢地走', 'màn màn de zǒu'],
     ['名字', 'míng zi'],
+    ['对不起', 'duì bu qǐ'],
     ['女儿', 'nǚ ér'],
     ['2024年', 'èr líng èr sì nián'],
     ['2个', 'liǎng gè'],

@@ -17,6 +17,9 @@ const TOKEN_PATTERN = new RegExp(
 const COMPOUND_PATTERN =
   /(?<![\p{L}'-])(?:[a-z]+(?:-[a-z]+)+|'(?:em|til|cause|bout)|[a-z]+in')(?![\p{L}'-])/giu;
 
+/** A longer run of letters or digits is not speech. */
+const MAX_WORD_LENGTH = 60;
+
 const SPOKEN_FORMS = new Map(
   Object.entries({
     '&': ['and'],
@@ -113,7 +116,9 @@ function findTokenRanges(text: string): TextRange[] {
 }
 
 export function draftEnglishWords(text: string, accent: EnglishAccent): Promise<WordDraft[]> {
-  const ranges = findTokenRanges(text);
+  const ranges = findTokenRanges(text).filter(
+    (range) => range.endOffset - range.startOffset <= MAX_WORD_LENGTH,
+  );
   return Promise.all(
     ranges.map(async (range) => {
       const token = {

@@ -55,6 +55,14 @@ export function listDictionaryEntries(key: string): string[] {
   return entries;
 }
 
+/** Lists the words that a stretched spelling such as "sooo" or "goood" can stand for. */
+function listUnstretchedWords(key: string): string[] {
+  if (isInDictionary(key)) return [];
+  return ['$1', '$1$1']
+    .map((run) => key.replace(/(.)\1{2,}/g, run))
+    .filter((word) => word.length > 1 && isInDictionary(word));
+}
+
 function convertToAccent(key: string, entries: string[], accent: EnglishAccent): string[] {
   return accent === 'en-GB' ? entries.map((entry) => convertToBritish(key, entry)) : entries;
 }
@@ -66,6 +74,11 @@ function splitSymbols(entries: string[]): string[][] {
 /** Returns the ARPAbet symbols of each way to say word on its own, preferred first. */
 export async function listPronunciations(word: string, accent: EnglishAccent): Promise<string[][]> {
   const key = getDictionaryKey(word);
+  const plainWords = listUnstretchedWords(key);
+  if (plainWords.length > 0) {
+    return (await Promise.all(plainWords.map((plain) => listPronunciations(plain, accent)))).flat();
+  }
+
   const entries = convertToAccent(key, listDictionaryEntries(key), accent);
   if (accent === 'en-US' && entries.length > 0) return splitSymbols(entries);
   // Capitals tell espeak-ng that an unknown word may be initials.

@@ -19,7 +19,7 @@ interface Segment {
 
 /** Words of one character that Intl.Segmenter joins to their neighbours, as in 我是 and 很好. */
 const FUNCTION_WORD_PATTERN =
-  /[我你他她它您是想的了不很在有去也都一这那个要会就没和吗呢吧啊得地着过给到把太请再两几]/;
+  /[我你他她它您是想的了不很在有去也都一这那个要会就没和吗呢吧啊得地着过给到把太请再越两几三五六七八九十]/;
 const SUBJECT_OR_ADVERB_PATTERN = /^$|[我你他她您们还就也都总可]$/;
 
 const wordSegmenter = new Intl.Segmenter('zh', { granularity: 'word' });
@@ -54,7 +54,11 @@ function splitSegments(hanText: string): Segment[] {
   let offset = 0;
   for (const characters of segment(hanText, { format: OutputFormat.AllArray, toneSandhi: false })) {
     const text = characters.map(({ origin }) => origin).join('');
-    const pinyin = characters.map(({ result }) => result);
+    // Without toneSandhi, pinyin-pro also undoes the neutral 不 of words such as 对不起.
+    const entrySyllables = modernDictionary[text]?.[0].split(' ') ?? [];
+    const pinyin = characters.map(({ result }, index) =>
+      entrySyllables[index] === 'bu' ? 'bu' : result,
+    );
     const previous = segments.at(-1);
     const knownWord = knownWords.containing(offset);
     const continuesName =

@@ -2,8 +2,8 @@ import { uniq } from 'es-toolkit';
 import { NEUTRAL_TONE, type Syllable } from './pinyin';
 
 const DIGIT_PATTERN = /[零〇一二三四五六七八九十]/;
-/** Directions, positions and measure words, which are often unstressed after another syllable. */
-const OFTEN_NEUTRAL_PATTERN = /[个上下里来去过边面]/;
+/** Directions, positions, 个 and 不, which are often unstressed after another syllable. */
+const OFTEN_NEUTRAL_PATTERN = /[个上下里来去过边面不]/;
 
 /** The syllables of the same phrase that surround a word. */
 export interface SandhiContext {
@@ -45,7 +45,7 @@ export function applyWrittenSandhi(word: Syllable[], { before, after }: SandhiCo
     } else if (character === '不' && syllable.tone === 4 && next?.tone === 4) {
       result = setTones(syllable, 2);
     }
-    const isBetweenRepeats = /[一不]/.test(character) && previousCharacter === next?.character;
+    const isBetweenRepeats = character === '一' && previousCharacter === next?.character;
     const mayBeNeutral =
       isBetweenRepeats || character === previousCharacter || OFTEN_NEUTRAL_PATTERN.test(character);
     return previousCharacter && mayBeNeutral ? setTones(result, result.tone, NEUTRAL_TONE) : result;
