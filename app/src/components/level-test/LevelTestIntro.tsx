@@ -2,6 +2,7 @@ import { LEVEL_TEST_SKILLS } from '@cuebird/domain/lessons/levelTest';
 import { getRemainingMs, type LevelTestRun } from '@cuebird/domain/lessons/levelTestRun';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -59,25 +60,27 @@ export function LevelTestIntro({ pausedRun, headerRight, onStart }: Props): Reac
 
   return (
     <Screen title={t('title')} contentWidth="narrow" headerRight={headerRight} footer={footer}>
-      <Column gap="md" align="center">
-        <Mascot pose="reading" size={isShort ? 96 : 150} />
-        <Text role="heading" variant="headline" align="center">
-          {t('intro.heading')}
-        </Text>
-        <Row wrap gap="xs" justify="center">
-          <Badge icon="list-outline" label={t('intro.questionCount')} />
-          <Badge icon="time-outline" label={t('intro.duration')} />
-          <Badge icon="volume-medium-outline" label={t('intro.sound')} />
-        </Row>
-        <Text color="muted" align="center">
-          {t('intro.message')}
-        </Text>
+      <Column gap="xl" justify="center" style={styles.summary}>
+        <Column gap="md" align="center">
+          <Mascot pose="reading" size={isShort ? 96 : 170} />
+          <Text role="heading" variant="headline" align="center">
+            {t('intro.heading')}
+          </Text>
+          <Row wrap gap="xs" justify="center">
+            <Badge icon="list-outline" label={t('intro.questionCount')} />
+            <Badge icon="time-outline" label={t('intro.duration')} />
+            <Badge icon="volume-medium-outline" label={t('intro.sound')} />
+          </Row>
+          <Text color="muted" align="center">
+            {t('intro.message')}
+          </Text>
+        </Column>
+        <Grid columnCount={2} gap="sm">
+          {LEVEL_TEST_SKILLS.map((skill) => (
+            <SkillCard key={skill} skill={skill} />
+          ))}
+        </Grid>
       </Column>
-      <Grid columnCount={2} gap="sm">
-        {LEVEL_TEST_SKILLS.map((skill) => (
-          <SkillCard key={skill} skill={skill} />
-        ))}
-      </Grid>
       <LevelTestHistory />
       <ConfirmSheet
         isVisible={isConfirmingRestart}
@@ -90,3 +93,5 @@ export function LevelTestIntro({ pausedRun, headerRight, onStart }: Props): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1 } });

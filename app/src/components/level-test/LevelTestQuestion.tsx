@@ -8,13 +8,13 @@ import { GapText } from '@/components/lessons/GapText';
 import { PromptCard } from '@/components/lessons/PromptCard';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
 import { dispatchRunEvent, getItemAudioPath } from '@/services/lessons/levelTestRuns';
 
 import { Countdown } from './Countdown';
@@ -29,6 +29,7 @@ interface Props {
 export function LevelTestQuestion({ run, onPause }: Props): ReactElement {
   const { t } = useTranslation('levelTest');
   const account = useAccount();
+  const { isTablet } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
   const { items, selectedIndex } = run;
   const itemIndex = run.answers.length;
@@ -81,11 +82,11 @@ export function LevelTestQuestion({ run, onPause }: Props): ReactElement {
         />
       ) : null}
       {passage ? (
-        <Card>
-          <Text variant="row" weight="regular">
+        <PromptCard>
+          <Text variant={isTablet ? 'section' : 'row'} weight="regular">
             {passage}
           </Text>
-        </Card>
+        </PromptCard>
       ) : null}
       {audioUrl || passage ? (
         <GapText role="heading" variant="section" text={question} />

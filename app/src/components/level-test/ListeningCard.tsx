@@ -2,9 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
+import { PromptCard } from '@/components/lessons/PromptCard';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useAudioClipPlayer } from '@/hooks/useAudioClipPlayer';
@@ -30,19 +29,17 @@ export function ListeningCard({ audioPath, audioUrl }: Props): ReactElement {
   }, [playAudio, uri]);
 
   return (
-    <Card tint="primary">
-      <Row gap="lg">
-        <IconButton
-          label={t(isPlaying ? 'question.stop' : 'question.play')}
-          icon={isPlaying ? 'stop' : 'play'}
-          variant="primary"
-          size={60}
-          onPress={() => (isPlaying || !uri ? stopAudio() : playAudio(uri))}
-        />
-        <Text variant="row" color="accent">
-          {t(isPlaying ? 'question.playing' : 'question.replay')}
-        </Text>
-      </Row>
-    </Card>
+    <PromptCard>
+      <IconButton
+        label={t(isPlaying ? 'question.stop' : 'question.play')}
+        icon={isPlaying ? 'stop' : 'play'}
+        variant="primary"
+        size={72}
+        onPress={() => (isPlaying || !uri ? stopAudio() : playAudio(uri))}
+      />
+      <Text variant="row" color="accent">
+        {t(isPlaying ? 'question.playing' : 'question.replay')}
+      </Text>
+    </PromptCard>
   );
 }
