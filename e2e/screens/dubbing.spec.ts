@@ -15,7 +15,7 @@ import { recordTake } from '../support/studio';
 function createMuffledAudio(clipId, lineIndex) {
   return createLineAudio(clipId, lineIndex, {
     tempo: 0.8,
-    filters: ['lowpass=1500', 'lowpass=1500', 'lowpass=1500', 'aecho=0.8:0.7:50:0.4'],
+    filters: ['aresample=3500', 'aresample=16000'],
   });
 }
 
@@ -38,7 +38,10 @@ test('Studio', async ({ openApp, server, microphone }) => {
   await page.getByRole('button', { name: 'Next line' }).click();
   await page.getByRole('button', { name: 'Record', exact: true }).click();
   await expect(page.getByText('Speak now')).toBeVisible();
+  // A fixed clock keeps the recording from reaching its end.
+  await page.clock.setFixedTime(Date.now() + 800);
   await captureScreen(page, 'studio-recording');
+  await page.clock.setSystemTime(Date.now());
   await expect(page.getByText("We couldn't hear you")).toBeVisible();
   await captureScreen(page, 'studio-silence');
 

@@ -19,6 +19,7 @@ interface Props {
   coverUrl?: string | null;
   /** Set to false when style gives the height; otherwise the frame is 16:9. */
   hasAspectRatio?: boolean;
+  contentFit?: 'contain' | 'cover';
   style?: StyleProp<ViewStyle>;
   /** Overlays, such as subtitles and controls. */
   children?: ReactNode;
@@ -28,6 +29,7 @@ export function ClipVideo({
   playback,
   coverUrl,
   hasAspectRatio = true,
+  contentFit = 'contain',
   style,
   children,
 }: Props): ReactElement {
@@ -39,7 +41,7 @@ export function ClipVideo({
   return (
     <View style={[styles.frame, hasAspectRatio && styles.widescreen, style]}>
       {/* The blurred cover fills the bars beside a video of another shape. */}
-      {coverUrl ? (
+      {coverUrl && contentFit === 'contain' ? (
         <Image
           source={api.resolveUrl(coverUrl)}
           alt=""
@@ -51,13 +53,18 @@ export function ClipVideo({
       <VideoView
         player={playback.videoPlayer}
         nativeControls={false}
-        contentFit="contain"
+        contentFit={contentFit}
         surfaceType="textureView"
         allowsVideoFrameAnalysis={false}
         style={styles.layer}
       />
       {coverUrl && (!hasStarted || hasFailed) ? (
-        <Image source={api.resolveUrl(coverUrl)} alt="" contentFit="contain" style={styles.layer} />
+        <Image
+          source={api.resolveUrl(coverUrl)}
+          alt=""
+          contentFit={contentFit}
+          style={styles.layer}
+        />
       ) : null}
       {hasFailed ? (
         <Column gap="md" align="center" justify="center" style={[styles.layer, styles.failure]}>

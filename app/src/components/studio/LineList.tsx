@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -19,8 +19,13 @@ import type { StudioController } from './useStudio';
 
 const SCROLL_MARGIN = 200;
 
-/** The whole dialogue beside the video. A line of another role plays in its original voice. */
-export function LineList({ studio }: { studio: StudioController }): ReactElement {
+interface Props {
+  studio: StudioController;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The whole dialogue, on a tablet. A line of another role plays in its original voice. */
+export function LineList({ studio, style }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('studio');
   const { formatDurationMs } = useFormat();
@@ -35,7 +40,7 @@ export function LineList({ studio }: { studio: StudioController }): ReactElement
   }, [studio.line.index]);
 
   return (
-    <ScrollView ref={scrollRef} style={styles.list} contentContainerStyle={styles.content}>
+    <ScrollView ref={scrollRef} style={style} contentContainerStyle={styles.content}>
       {clip.lines.map((line) => {
         const take = draft.currentTakes.get(line.index);
         const isOwnLine = draft.roleLines.includes(line);
@@ -81,7 +86,6 @@ export function LineList({ studio }: { studio: StudioController }): ReactElement
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  list: { flexGrow: 0, width: '34%' },
   content: { gap: SPACING.sm + 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   toRecord: {

@@ -25,7 +25,7 @@ export function LinePanel({ studio }: { studio: StudioController }): ReactElemen
   const styles = useStyles();
   const { t } = useTranslation('studio');
   const { selectTranslation } = useFormat();
-  const { isShort, isSplit } = useLayout();
+  const { isShort, isTablet } = useLayout();
   const addToNotebook = useAddToNotebook();
   const { clip, line, promptLine, draft, isRecording } = studio;
   const take = isRecording ? undefined : studio.take;
@@ -43,7 +43,7 @@ export function LinePanel({ studio }: { studio: StudioController }): ReactElemen
 
   return (
     <Column gap="sm">
-      {promptLine && !isSplit && !take && (
+      {promptLine && !isTablet && !take && (
         <Row gap="sm" style={styles.prompt}>
           <SpeakerAvatar clip={clip} line={promptLine} size={24} />
           <Text variant="caption" color="muted">

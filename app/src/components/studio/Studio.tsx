@@ -70,8 +70,12 @@ export function Studio({ source, videoUri, initialLineIndex }: Props): ReactElem
       contentWidth={isSplit ? 'wide' : 'regular'}
       footer={!isSplit && controls}
     >
-      <Row fill gap="lg" align="stretch" style={isSplit && styles.splitContent}>
-        <Column fill gap={isSplit ? 'md' : 'xs'}>
+      <Column
+        fill
+        gap="md"
+        style={[isTablet && styles.tabletContent, isSplit && styles.splitContent]}
+      >
+        <Column fill={isSplit || !isTablet} gap={isTablet ? 'md' : 'xs'}>
           <StudioVideo
             studio={studio}
             style={[
@@ -79,10 +83,10 @@ export function Studio({ source, videoUri, initialLineIndex }: Props): ReactElem
               isTablet && styles.rounded,
             ]}
           />
-          {isSplit ? (
+          {isTablet ? (
             <Card gap="lg">
               <LinePanel studio={studio} />
-              {controls}
+              {isSplit && controls}
             </Card>
           ) : (
             <>
@@ -96,19 +100,17 @@ export function Studio({ source, videoUri, initialLineIndex }: Props): ReactElem
             </>
           )}
         </Column>
-        {isSplit && <LineList studio={studio} />}
-      </Row>
+        {isTablet && <LineList studio={studio} style={isSplit && styles.splitList} />}
+      </Column>
       <MicrophoneSheet recorder={studio.recorder} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  splitContent: {
-    paddingTop: SPACING.xs,
-    paddingHorizontal: SPACING.xl,
-    paddingBottom: SPACING.lg,
-  },
+  tabletContent: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
+  splitContent: { flexDirection: 'row', gap: SPACING.lg, paddingBottom: SPACING.lg },
+  splitList: { flexGrow: 0, width: '34%' },
   splitVideo: { flex: 1 },
   rounded: { borderRadius: RADIUS.card },
   scrollContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

@@ -25,11 +25,15 @@ export function StudioVideo({ studio, style }: Props): ReactElement {
   const remainingBeatCount = useRecordingState(studio.recorder, (state) =>
     state.phase === 'countdown' ? Math.ceil((countdownMs - state.elapsedMs) / beatMs) : 0,
   );
+  // The frame is always close to 16:9, so such a video loses only its margins.
+  const isCroppable =
+    studio.clip.kind !== 'book' && Math.abs(studio.clip.aspectRatio - 16 / 9) < 0.1;
   return (
     <ClipVideo
       playback={studio.playback}
       coverUrl={studio.clip.coverUrl}
       hasAspectRatio={false}
+      contentFit={isCroppable ? 'cover' : 'contain'}
       style={style}
     >
       {remainingBeatCount > 0 && (
