@@ -50,3 +50,25 @@ test('a pronunciation lesson plays minimal pairs and leads to the next lesson', 
   await pressButton(page, 'Open the lesson');
   await expect(page.getByRole('heading', { name: '/ɪ/ as in “sit”' })).toBeVisible();
 });
+
+test('saying the wrong words gives the lesson a low score', async ({
+  openApp,
+  server,
+  microphone,
+}) => {
+  const page = await openApp({
+    learner: await server.createLearner(),
+    path: '/lesson/pronunciation-TH',
+  });
+  await microphone.feedLine('en-gb-just-a-coffee', 0, 300);
+  await pressButton(page, 'Start practice');
+
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Continue');
+  const spokenExercises = listExercises('en-US', 'pronunciation-TH').filter(
+    ({ type }) => type === 'speak',
+  );
+  for (const exercise of spokenExercises.slice(1)) await completeExercise(page, exercise);
+
+  await expect(page.getByRole('heading', { name: 'Keep practising' })).toBeVisible();
+});

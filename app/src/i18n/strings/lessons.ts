@@ -37,7 +37,7 @@ export const lessons = {
   examples: { en: 'Examples', zh: '示例' },
   contrasts: { en: 'Hear the difference', zh: '对比听辨' },
   hear: { en: 'Hear {{text}}', zh: '听“{{text}}”' },
-  hearExample: { en: 'Hear it first', zh: '先听一遍' },
+  hearExample: { en: 'Hear it', zh: '听示范' },
   voiceMissing: {
     en: "To hear the examples and practise listening, install a voice for {{language}} in your device's speech settings.",
     zh: '如需收听示例并练习听辨，请在设备的语音设置中安装{{language}}语音。',

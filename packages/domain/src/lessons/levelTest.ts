@@ -27,7 +27,7 @@ export const levelTestAnswerSchema = z.object({
   /** The time on the countdown that had been used when the learner answered. */
   elapsedMs: z.int().min(0),
 });
-export type LevelTestAnswer = z.infer<typeof levelTestAnswerSchema>;
+type LevelTestAnswer = z.infer<typeof levelTestAnswerSchema>;
 
 const outcomeSchema = z.enum(['correct', 'wrong', 'unknown', 'unanswered']);
 export type AnswerOutcome = z.infer<typeof outcomeSchema>;

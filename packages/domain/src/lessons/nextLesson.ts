@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { LocalDate } from '../localDate';
 import type { LessonSummary } from './lesson';
 
-export interface NextLesson {
+interface NextLesson {
   lesson: LessonSummary;
   reason: 'weakSound' | 'new' | 'review';
 }

@@ -18,7 +18,7 @@ export const practiceSchema = z.object({
   /** The answer whose feedback is showing; null while the learner is answering. */
   chosenIndexes: z.array(z.int()).nullable(),
 });
-export type Practice = z.infer<typeof practiceSchema>;
+type Practice = z.infer<typeof practiceSchema>;
 
 export type PracticeEvent =
   | { type: 'answered'; chosenIndexes: number[] }

@@ -11,7 +11,7 @@ import mandarinSounds from './data/mandarin.json' with { type: 'json' };
 import { parseExample, type Example } from './example';
 import { CONSONANTS } from './inventories';
 
-export interface SoundConfusion {
+interface SoundConfusion {
   /** The sound that learners say instead. */
   soundId: string;
   tip: LocalizedText;

@@ -3,15 +3,18 @@ import { getSoundTip } from '@cuebird/domain/sounds/soundGuide';
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SayItPanel } from '@/components/scoring/SayItPanel';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useFormat } from '@/i18n/useFormat';
+import { SPACING } from '@/theme/tokens';
 
+import { PromptCard } from '../PromptCard';
 import { ExerciseFrame, type ExerciseProps } from './ExerciseFrame';
 
 export function SpeakExercise(props: ExerciseProps<'speak'>): ReactElement {
@@ -47,21 +50,23 @@ export function SpeakExercise(props: ExerciseProps<'speak'>): ReactElement {
 
   return (
     <ExerciseFrame {...props} footer={footer}>
-      <Card gap="lg">
-        <SayItPanel
-          lang={lang}
-          text={prompt.text}
-          reading={wordReading}
-          onScored={(take) =>
-            setBestScore((score = 0) => Math.max(score, calculateSpokenScore(take, soundId)))
-          }
-        />
-        {captions.length > 0 && (
-          <Text color="muted" align="center">
-            {captions.join('\n')}
-          </Text>
-        )}
-      </Card>
+      <PromptCard>
+        <Column gap="lg" style={styles.panel}>
+          <SayItPanel
+            lang={lang}
+            text={prompt.text}
+            reading={wordReading}
+            onScored={(take) =>
+              setBestScore((score = 0) => Math.max(score, calculateSpokenScore(take, soundId)))
+            }
+          />
+          {captions.length > 0 && (
+            <Text color="muted" align="center">
+              {captions.join('\n')}
+            </Text>
+          )}
+        </Column>
+      </PromptCard>
       {voiceStatus === 'available' && (
         <Button
           label={t('hearExample')}
@@ -80,3 +85,5 @@ export function SpeakExercise(props: ExerciseProps<'speak'>): ReactElement {
     </ExerciseFrame>
   );
 }
+
+const styles = StyleSheet.create({ panel: { alignSelf: 'stretch', paddingVertical: SPACING.xl } });
