@@ -4,13 +4,18 @@ import { getNotebookEndpoint } from '@cuebird/domain/notebook/endpoints';
 import { disconnectFromApi, reconnectToApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
-test('tapping "harbour" twice during a dub adds it to the notebook once', async ({ server, openApp }) => {
+test('tapping "harbour" twice during a dub adds it to the notebook once', async ({
+  server,
+  openApp,
+}) => {
   const learner = await server.createLearner({ learnLang: 'en-GB' });
   const page = await openApp({ learner, path: '/dictionary' });
   await page.getByLabel('Search for a word').fill('harbour');
   await page.getByRole('button', { name: /^harbour, / }).click();
   await page.getByRole('button', { name: 'Dub this scene' }).click();
-  const subtitleWord = page.getByRole('button', { name: /^harbour\W?$/i }).filter({ visible: true });
+  const subtitleWord = page
+    .getByRole('button', { name: /^harbour\W?$/i })
+    .filter({ visible: true });
 
   await subtitleWord.click();
   await expect(page.getByText('Added “harbour” to your notebook')).toBeVisible();
@@ -21,7 +26,10 @@ test('tapping "harbour" twice during a dub adds it to the notebook once', async 
   await expect(page.getByRole('button', { name: /^harbour, a sheltered place/ })).toHaveCount(1);
 });
 
-test("offline changes survive a restart and merge with another device's", async ({ server, openApp }) => {
+test("offline changes survive a restart and merge with another device's", async ({
+  server,
+  openApp,
+}) => {
   const learner = await server.createLearner();
   await addToNotebook(learner, ['ferry', 'ticket']);
   const page = await openApp({ learner, path: '/notebook' });
@@ -36,7 +44,11 @@ test("offline changes survive a restart and merge with another device's", async 
 
   await expect(page.getByRole('button', { name: /^island, / })).toBeVisible();
   await expect
-    .poll(async () => (await learner.call(getNotebookEndpoint, { query: {} })).items.filter((entry) => entry.isMastered))
+    .poll(async () =>
+      (await learner.call(getNotebookEndpoint, { query: {} })).items.filter(
+        (entry) => entry.isMastered,
+      ),
+    )
     .toMatchObject([{ text: 'ferry' }]);
 });
 

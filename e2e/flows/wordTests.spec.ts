@@ -17,9 +17,16 @@ function setVisibility(page: Page, visibilityState: DocumentVisibilityState) {
   }, visibilityState);
 }
 
-test('10 spelling questions at 5 s advance every 5 s, and the result lists the missed words', async ({ server, openApp }) => {
+test('10 spelling questions at 5 s advance every 5 s, and the result lists the missed words', async ({
+  server,
+  openApp,
+}) => {
   const learner = await server.createLearner();
-  const page = await openApp({ learner, path: '/test-builder', beforeLoad: (device) => device.clock.install() });
+  const page = await openApp({
+    learner,
+    path: '/test-builder',
+    beforeLoad: (device) => device.clock.install(),
+  });
   await page.getByRole('checkbox', { name: 'Meaning' }).click();
   await page.getByRole('checkbox', { name: 'Listening' }).click();
   await page.getByRole('button', { name: 'Questions: fewer' }).click({ clickCount: 2 });
@@ -45,13 +52,17 @@ test('10 spelling questions at 5 s advance every 5 s, and the result lists the m
   );
 });
 
-test('the timer waits for playback and stands still in the background', async ({ server, openApp }) => {
+test('the timer waits for playback and stands still in the background', async ({
+  server,
+  openApp,
+}) => {
   const learner = await server.createLearner();
   const { id } = await createWordTest(learner, { types: ['listening'], secondsPerQuestion: 30 });
   const page = await openApp({
     learner,
     path: `/word-tests/${id}`,
-    beforeLoad: (device) => Promise.all([device.clock.install(), installDeviceVoice(device, 600_000)]),
+    beforeLoad: (device) =>
+      Promise.all([device.clock.install(), installDeviceVoice(device, 600_000)]),
   });
   await expect(page.getByRole('timer')).toHaveText('30 s');
   await pauseClock(page);
@@ -67,10 +78,17 @@ test('the timer waits for playback and stands still in the background', async ({
   await expect(page.getByRole('timer')).toHaveText(/^2[78] s$/);
 });
 
-test('a test that is finished offline is scored at once and kept later', async ({ server, openApp }) => {
+test('a test that is finished offline is scored at once and kept later', async ({
+  server,
+  openApp,
+}) => {
   const learner = await server.createLearner();
   const { id } = await createWordTest(learner, { types: ['meaning'], secondsPerQuestion: 5 });
-  const page = await openApp({ learner, path: `/word-tests/${id}`, beforeLoad: (device) => device.clock.install() });
+  const page = await openApp({
+    learner,
+    path: `/word-tests/${id}`,
+    beforeLoad: (device) => device.clock.install(),
+  });
   await expect(page.getByRole('timer')).toBeVisible();
 
   await disconnectFromApi(page);
@@ -78,7 +96,9 @@ test('a test that is finished offline is scored at once and kept later', async (
   await expect(page.getByText('0 of 10 correct')).toBeVisible();
   await reconnectToApi(page);
 
-  await expect.poll(() => learner.call(listWordTestsEndpoint, { query: {} })).toMatchObject({ items: [{ id, score: 0 }] });
+  await expect
+    .poll(() => learner.call(listWordTestsEndpoint, { query: {} }))
+    .toMatchObject({ items: [{ id, score: 0 }] });
   await page.getByRole('button', { name: 'Retest missed words' }).click();
   await expect(page.getByText('1 / 10', { exact: true })).toBeVisible();
 });

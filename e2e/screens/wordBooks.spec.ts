@@ -13,7 +13,10 @@ import { expect, test } from '../support/fixtures';
 test('shelf and book', async ({ server, openApp }) => {
   const learner = await server.createLearner();
   await learner.call(saveWordPlanEndpoint, { body: { bookId: 'toeic', dailyCount: 20 } });
-  const { items } = await learner.call(listBookWordsEndpoint, { params: { id: 'toeic' }, query: { limit: 100 } });
+  const { items } = await learner.call(listBookWordsEndpoint, {
+    params: { id: 'toeic' },
+    query: { limit: 100 },
+  });
   const now = new Date();
   const events = items.slice(1).map((word, index) => ({
     id: randomUUID(),
@@ -52,7 +55,10 @@ test('shelf while loading', async ({ server, openApp }) => {
 });
 
 test('dictionary', async ({ server, openApp }) => {
-  const page = await openApp({ learner: await server.createLearner({ learnLang: 'en-GB' }), path: '/dictionary' });
+  const page = await openApp({
+    learner: await server.createLearner({ learnLang: 'en-GB' }),
+    path: '/dictionary',
+  });
   await expect(page.getByText('Look up any word')).toBeVisible();
   await captureScreen(page, 'dictionary-empty');
 

@@ -22,7 +22,11 @@ test('builder, history and results', async ({ server, openApp }) => {
   await captureScreen(page, 'test-builder-too-few');
 
   await finishWordTest(learner, await createWordTest(learner), 0);
-  await finishWordTest(learner, await createWordTest(learner, { range: { kind: 'book', bookId: 'ielts' }, questionCount: 20 }), 5);
+  await finishWordTest(
+    learner,
+    await createWordTest(learner, { range: { kind: 'book', bookId: 'ielts' }, questionCount: 20 }),
+    5,
+  );
   await installDeviceVoice(page);
   await page.reload();
   await page.getByRole('radio', { name: 'Book', exact: true }).click();
@@ -46,7 +50,11 @@ for (const type of ['meaning', 'listening'] as const) {
   test(`${type} question`, async ({ server, openApp }) => {
     const learner = await server.createLearner();
     const { id } = await createWordTest(learner, { types: [type] });
-    const page = await openApp({ learner, path: `/word-tests/${id}`, beforeLoad: installDeviceVoice });
+    const page = await openApp({
+      learner,
+      path: `/word-tests/${id}`,
+      beforeLoad: installDeviceVoice,
+    });
     await stopQuestionTimer(page);
     await captureScreen(page, `test-${type}`);
 
@@ -62,7 +70,10 @@ for (const [learnLang, bookId, keys] of [
 ] as const) {
   test(`spelling question in ${learnLang}`, async ({ server, openApp }) => {
     const learner = await server.createLearner({ learnLang });
-    const { id } = await createWordTest(learner, { types: ['spelling'], range: { kind: 'book', bookId } });
+    const { id } = await createWordTest(learner, {
+      types: ['spelling'],
+      range: { kind: 'book', bookId },
+    });
     const page = await openApp({ learner, path: `/word-tests/${id}` });
     await stopQuestionTimer(page);
     await page.keyboard.type(keys);

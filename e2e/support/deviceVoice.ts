@@ -3,13 +3,18 @@ import type { Page } from '@playwright/test';
 /** Headless Chromium has no voices. This adds a silent one that takes durationMs to say a text. */
 export function installDeviceVoice(page: Page, durationMs = 200) {
   return page.addInitScript((speechDurationMs) => {
-    const voices = ['en-US', 'en-GB', 'ja-JP', 'zh-CN'].map((lang) => ({ lang, name: lang, voiceURI: lang }));
+    const voices = ['en-US', 'en-GB', 'ja-JP', 'zh-CN'].map((lang) => ({
+      lang,
+      name: lang,
+      voiceURI: lang,
+    }));
     Object.defineProperty(window, 'SpeechSynthesisUtterance', { value: class {} });
     Object.defineProperty(window, 'speechSynthesis', {
       value: {
         getVoices: () => voices,
         cancel: () => undefined,
-        speak: (utterance: { onend(): void }) => setTimeout(() => utterance.onend(), speechDurationMs),
+        speak: (utterance: { onend(): void }) =>
+          setTimeout(() => utterance.onend(), speechDurationMs),
       },
     });
   }, durationMs);

@@ -32,7 +32,10 @@ export async function addToNotebook(
 }
 
 /** Adds the longest word of each line of a clip, as if the learner had tapped it. */
-export async function addClipWordsToNotebook(learner: TestApiClient, clipId: string): Promise<void> {
+export async function addClipWordsToNotebook(
+  learner: TestApiClient,
+  clipId: string,
+): Promise<void> {
   const clip = await learner.call(getClipEndpoint, { params: { id: clipId } });
   const additions = clip.lines.flatMap((line) => {
     const lineWord = maxBy(line.words, (word) => word.text.length);

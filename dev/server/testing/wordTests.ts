@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { getLocalDate } from '@cuebird/domain/localDate';
-import { createWordTestEndpoint, finishWordTestEndpoint } from '@cuebird/domain/word-tests/endpoints';
+import {
+  createWordTestEndpoint,
+  finishWordTestEndpoint,
+} from '@cuebird/domain/word-tests/endpoints';
 import type { Question, TestSettings, WordTest } from '@cuebird/domain/word-tests/wordTest';
 
 import type { TestApiClient } from './apiClient';

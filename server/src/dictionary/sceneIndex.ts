@@ -1,4 +1,8 @@
-import { getStudyLanguage, LEARNING_LANGUAGES, type LearningLanguage } from '@cuebird/domain/languages';
+import {
+  getStudyLanguage,
+  LEARNING_LANGUAGES,
+  type LearningLanguage,
+} from '@cuebird/domain/languages';
 import { and, eq } from 'drizzle-orm';
 import { chunk, uniqBy } from 'es-toolkit';
 

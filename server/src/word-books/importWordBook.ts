@@ -40,7 +40,9 @@ async function readWordList(filePath: string): Promise<WordListRow[]> {
   const stats = await stat(filePath).catch(() => null);
   if (!stats?.isFile()) throw new OperatorError(`File ${filePath} does not exist.`);
   if (stats.size > MAX_FILE_BYTES) {
-    throw new OperatorError(`File ${filePath} has ${stats.size} bytes; the limit is ${MAX_FILE_BYTES}.`);
+    throw new OperatorError(
+      `File ${filePath} has ${stats.size} bytes; the limit is ${MAX_FILE_BYTES}.`,
+    );
   }
   return parseWordList(decodeText(await readFile(filePath)));
 }
@@ -56,7 +58,8 @@ async function checkBookId(database: Database, { id, lang }: BookOptions): Promi
 async function addMissingPhonetics(entries: DictionaryEntry[]): Promise<void> {
   for (const entry of entries.filter(({ phonetic }) => phonetic === '')) {
     // A static import would load CMUdict into every API process.
-    const { transcribeWithGuesses } = await import('../dictionary/sources/english/guessedPronunciation');
+    const { transcribeWithGuesses } =
+      await import('../dictionary/sources/english/guessedPronunciation');
     const { american, british } = await transcribeWithGuesses(entry);
     entry.phonetic = american;
     entry.britishPhonetic = british;
@@ -73,7 +76,9 @@ export async function importWordBook(
   await checkBookId(database, options);
   const resolvedRows = await resolveRows(database, lang, await readWordList(filePath));
   const omissions = resolvedRows.flatMap(({ row, ...result }) =>
-    result.kind === 'unusable' ? `Line ${row.lineNumber}, "${row.headword}": ${result.reason}.` : [],
+    result.kind === 'unusable'
+      ? `Line ${row.lineNumber}, "${row.headword}": ${result.reason}.`
+      : [],
   );
   const listedIds = resolvedRows.flatMap((row) => (row.kind === 'unusable' ? [] : row.wordId));
   if (omissions.length >= listedIds.length) {

@@ -1,5 +1,9 @@
 import { foldReading } from '@cuebird/domain/dictionary/searchKeys';
-import { MAX_HEADWORD_LENGTH, PARTS_OF_SPEECH, type PartOfSpeech } from '@cuebird/domain/dictionary/word';
+import {
+  MAX_HEADWORD_LENGTH,
+  PARTS_OF_SPEECH,
+  type PartOfSpeech,
+} from '@cuebird/domain/dictionary/word';
 import { createWordId } from '@cuebird/domain/dictionary/wordText';
 import type { StudyLanguage, Translations } from '@cuebird/domain/languages';
 import { formatSyllable, parsePinyin } from '@cuebird/scorer/text/mandarin/pinyin';
@@ -34,7 +38,9 @@ function sortByLanguage(...texts: string[]): Translations {
 /** Reads the first of "noun", "n.", "adj-na" or "v5u; vi". */
 function parsePartOfSpeech(text: string): PartOfSpeech | null {
   const mark = /[a-z]+/.exec(text.toLowerCase())?.[0] ?? '';
-  return PARTS_OF_SPEECH.find((each) => [mark, PARTS_OF_SPEECH_BY_MARK[mark]].includes(each)) ?? null;
+  return (
+    PARTS_OF_SPEECH.find((each) => [mark, PARTS_OF_SPEECH_BY_MARK[mark]].includes(each)) ?? null
+  );
 }
 
 function formatReading(studyLanguage: StudyLanguage, { headword, reading }: WordListRow): string {
@@ -50,7 +56,9 @@ function createEntry(studyLanguage: StudyLanguage, row: WordListRow, id: string)
     phonetic: formatReading(studyLanguage, row),
     partOfSpeech: parsePartOfSpeech(row.partOfSpeech),
     meaning: sortByLanguage(row.otherMeaning, row.meaning),
-    example: row.example ? { text: row.example, translations: sortByLanguage(row.exampleTranslation) } : undefined,
+    example: row.example
+      ? { text: row.example, translations: sortByLanguage(row.exampleTranslation) }
+      : undefined,
     forms: [],
   };
 }
@@ -69,7 +77,10 @@ function resolveRow(
   const match = headwordMatch ?? (trustsForms ? formMatch : undefined);
   const reading = foldReading(studyLanguage, row.reading);
   const isHomograph =
-    studyLanguage !== 'en' && hasMeaning && reading !== '' && match !== undefined &&
+    studyLanguage !== 'en' &&
+    hasMeaning &&
+    reading !== '' &&
+    match !== undefined &&
     reading !== foldReading(studyLanguage, match.phonetic);
   if (match && !isHomograph) return { row, kind: 'stored', wordId: match.id };
   if (!hasMeaning) {

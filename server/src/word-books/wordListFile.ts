@@ -8,7 +8,21 @@ import { OperatorError } from '../operatorError';
 
 /** The headings that name each column, in lower case and without spaces or punctuation. */
 const COLUMN_HEADINGS = {
-  headword: ['word', 'words', 'headword', 'lemma', 'term', 'vocabulary', 'expression', 'simplified', 'hanzi', '单词', '词语', '词汇', '単語'],
+  headword: [
+    'word',
+    'words',
+    'headword',
+    'lemma',
+    'term',
+    'vocabulary',
+    'expression',
+    'simplified',
+    'hanzi',
+    '单词',
+    '词语',
+    '词汇',
+    '単語',
+  ],
   reading: ['reading', 'kana', 'furigana', 'pinyin', 'phonetic', 'ipa', '音标', '拼音', '読み'],
   meaning: ['meaning', 'meanings', 'definition', 'english', 'en', '释义', '意思', '意味'],
   otherMeaning: ['translation', 'gloss', 'chinese', 'zh', '中文', '中文释义', '翻译'],
@@ -24,7 +38,10 @@ type ColumnName = keyof typeof COLUMN_HEADINGS;
 export type WordListRow = Record<ColumnName, string> & { lineNumber: number };
 
 function foldHeading(cell: string): string {
-  return cell.normalize('NFKC').toLowerCase().replace(/\(.*\)|\P{L}/gu, '');
+  return cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\(.*\)|\P{L}/gu, '');
 }
 
 function findColumnIndex(cells: string[], headings: string[]): number {
@@ -56,7 +73,13 @@ function parseRecords(text: string): { cells: string[]; lineNumber: number }[] {
       ltrim: true,
       rtrim: true,
       on_record(record, context) {
-        const cells = record.map((cell) => cell.normalize().replace(/\p{Cf}/gu, '').replace(/[\s\p{Cc}]+/gu, ' ').trim());
+        const cells = record.map((cell) =>
+          cell
+            .normalize()
+            .replace(/\p{Cf}/gu, '')
+            .replace(/[\s\p{Cc}]+/gu, ' ')
+            .trim(),
+        );
         if (cells.some(Boolean)) records.push({ cells, lineNumber: lineIndex + context.lines });
         return null;
       },
@@ -64,7 +87,7 @@ function parseRecords(text: string): { cells: string[]; lineNumber: number }[] {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const lineNumber = (records.at(-1)?.lineNumber ?? lineIndex) + 1;
-    throw new OperatorError(`Line ${lineNumber} has an unmatched quotation mark.`);
+    throw new OperatorError(`Line ${lineNumber} is not valid CSV; check its quotation marks.`);
   }
   return records;
 }
@@ -74,7 +97,9 @@ function checkRow(row: WordListRow, cells: string[], columnCount: number): void 
     throw new OperatorError(`Line ${row.lineNumber} ${problem}.`);
   };
   if (cells.slice(columnCount).some(Boolean)) {
-    fail('has more cells than the header; put quotation marks around a cell that contains the separator');
+    fail(
+      'has more cells than the header; put quotation marks around a cell that contains the separator',
+    );
   }
   if (!/\p{L}/u.test(row.headword)) fail(`has no word in its word column, got "${row.headword}"`);
   if (Math.max(row.headword.length, normalizeWordText(row.headword).length) > MAX_HEADWORD_LENGTH) {
@@ -88,7 +113,9 @@ function checkRow(row: WordListRow, cells: string[], columnCount: number): void 
 /** Returns the rows of a word list in CSV form. A column that the file lacks is empty. */
 export function parseWordList(text: string): WordListRow[] {
   const [header, ...records] = parseRecords(text);
-  const columnIndexes = mapValues(COLUMN_HEADINGS, (headings) => findColumnIndex(header.cells, headings));
+  const columnIndexes = mapValues(COLUMN_HEADINGS, (headings) =>
+    findColumnIndex(header.cells, headings),
+  );
   const isRepeatedHeader = (cells: string[]): boolean =>
     cells.length > 1 && cells.join() === header.cells.join();
   const rows = records

@@ -24,11 +24,15 @@ describe('convertToIpa', () => {
 
 describe('parseGlossGroups', () => {
   it('merges transitive and intransitive verbs', () => {
-    expect(parseGlossGroups('vt. 记录, 记载\nvi. 记录, 录音')).toEqual([{ partOfSpeech: 'verb', glosses: ['记录', '记载', '录音'] }]);
+    expect(parseGlossGroups('vt. 记录, 记载\nvi. 记录, 录音')).toEqual([
+      { partOfSpeech: 'verb', glosses: ['记录', '记载', '录音'] },
+    ]);
   });
 
   it('drops the senses of technical fields', () => {
-    expect(parseGlossGroups('n. 老鼠\n[计] 鼠标')).toEqual([{ partOfSpeech: 'noun', glosses: ['老鼠'] }]);
+    expect(parseGlossGroups('n. 老鼠\n[计] 鼠标')).toEqual([
+      { partOfSpeech: 'noun', glosses: ['老鼠'] },
+    ]);
   });
 });
 
@@ -42,10 +46,14 @@ describe('WordNet senses', async () => {
   it('uses no example that shows only a synonym', () => {
     const [sense] = wordNet.listSenses('ship');
 
-    expect(selectExample({ ...sense, examples: ['the vessel left at dawn'] }, ['ship'])).toBeUndefined();
+    expect(
+      selectExample({ ...sense, examples: ['the vessel left at dawn'] }, ['ship']),
+    ).toBeUndefined();
   });
 
   it('cuts a definition after its first full clause', () => {
-    expect(formatDefinition('having few parts or features; not complex')).toBe('having few parts or features');
+    expect(formatDefinition('having few parts or features; not complex')).toBe(
+      'having few parts or features',
+    );
   });
 });

@@ -35,7 +35,9 @@ function convertToEntry(word: Word): DictionaryEntry[] {
       partOfSpeech: null,
       meaning: { en: joinGlosses(uniq(glosses)) },
       frequencyRank: getRank(variant),
-      forms: uniq([...spellings, variant.pronounced]).filter((form) => form !== variant.written && !SINGLE_KANA_PATTERN.test(form)),
+      forms: uniq([...spellings, variant.pronounced]).filter(
+        (form) => form !== variant.written && !SINGLE_KANA_PATTERN.test(form),
+      ),
     },
   ];
 }

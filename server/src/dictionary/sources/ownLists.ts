@@ -1,5 +1,6 @@
 import { partOfSpeechSchema } from '@cuebird/domain/dictionary/word';
 import { createWordId } from '@cuebird/domain/dictionary/wordText';
+import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { readContentTable } from './contentFiles';
@@ -61,5 +62,6 @@ export function mergeOwnEntries(
       otherEntries.push({ ...entry, frequencyRank, forms: forms.slice(1) });
     }
   }
-  return [...entriesByHeadword.values(), ...otherEntries];
+  // NFKC gives a compatibility character, such as 〸, the id of an ordinary one.
+  return uniqBy([...entriesByHeadword.values(), ...otherEntries], (entry) => entry.id);
 }

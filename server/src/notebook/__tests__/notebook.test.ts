@@ -2,7 +2,10 @@ import { addClipWordsToNotebook, addToNotebook } from '@cuebird/dev/server/testi
 import { setUpTestServer } from '@cuebird/dev/server/testing/setUpTestServer';
 import type { TestLearner } from '@cuebird/dev/server/testing/testServer';
 import { updateProfileEndpoint } from '@cuebird/domain/accounts/endpoints';
-import { getNotebookEndpoint, recordNotebookEventsEndpoint } from '@cuebird/domain/notebook/endpoints';
+import {
+  getNotebookEndpoint,
+  recordNotebookEventsEndpoint,
+} from '@cuebird/domain/notebook/endpoints';
 import { MAX_NOTEBOOK_SIZE } from '@cuebird/domain/notebook/notebookEntry';
 import type { NotebookEvent } from '@cuebird/domain/notebook/notebookEvent';
 import { eq } from 'drizzle-orm';
@@ -23,7 +26,9 @@ function getNotebook(query = {}) {
 }
 
 function sendEvent(event: NotebookEvent) {
-  return learner.call(recordNotebookEventsEndpoint, { body: { studyLanguage: 'en', events: [event] } });
+  return learner.call(recordNotebookEventsEndpoint, {
+    body: { studyLanguage: 'en', events: [event] },
+  });
 }
 
 const getNowMs = () => server.clock.getNow().getTime();
@@ -45,11 +50,14 @@ it.each([
   ['en', 'accordions', 'instrument'],
   ['ja', '灯台', 'lighthouse'],
   ['zh', '灯塔', 'lighthouse'],
-] as const)('finds the meaning of the %s word %s, which is in no book', async (studyLanguage, text, meaning) => {
-  await addToNotebook(learner, [text], studyLanguage);
+] as const)(
+  'finds the meaning of the %s word %s, which is in no book',
+  async (studyLanguage, text, meaning) => {
+    await addToNotebook(learner, [text], studyLanguage);
 
-  expect((await getNotebook({ studyLanguage })).items[0].word?.meaning.en).toContain(meaning);
-});
+    expect((await getNotebook({ studyLanguage })).items[0].word?.meaning.en).toContain(meaning);
+  },
+);
 
 it('keeps a word that the dictionary lacks', async () => {
   await addToNotebook(learner, ['Zzyzx']);
@@ -78,9 +86,16 @@ it('is kept apart for each language', async () => {
 });
 
 it('merges what two devices add at the same moment', async () => {
-  await Promise.all([addToNotebook(learner, ['ferry', 'harbour']), addToNotebook(learner, ['harbour', 'ticket'])]);
+  await Promise.all([
+    addToNotebook(learner, ['ferry', 'harbour']),
+    addToNotebook(learner, ['harbour', 'ticket']),
+  ]);
 
-  expect((await getNotebook()).items.map(({ text }) => text).sort()).toEqual(['ferry', 'harbour', 'ticket']);
+  expect((await getNotebook()).items.map(({ text }) => text).sort()).toEqual([
+    'ferry',
+    'harbour',
+    'ticket',
+  ]);
 });
 
 it('leaves a removed word out', async () => {
@@ -122,11 +137,18 @@ it.each([
 });
 
 it('refuses a text without a letter', async () => {
-  await expect(addToNotebook(learner, ['…'])).rejects.toMatchObject({ errorCode: 'invalidRequest' });
+  await expect(addToNotebook(learner, ['…'])).rejects.toMatchObject({
+    errorCode: 'invalidRequest',
+  });
 });
 
 it('refuses a word past the size limit', async () => {
-  await addToNotebook(learner, range(MAX_NOTEBOOK_SIZE).map((index) => `word${index}`));
+  await addToNotebook(
+    learner,
+    range(MAX_NOTEBOOK_SIZE).map((index) => `word${index}`),
+  );
 
-  await expect(addToNotebook(learner, ['harbour'])).rejects.toMatchObject({ errorCode: 'notebookFull' });
+  await expect(addToNotebook(learner, ['harbour'])).rejects.toMatchObject({
+    errorCode: 'notebookFull',
+  });
 });

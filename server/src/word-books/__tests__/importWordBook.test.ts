@@ -13,7 +13,13 @@ const server = await setUpTestServer();
 const learner = await server.createLearner({ learnLang: 'en-US' });
 
 async function importFile(content: string | Buffer, overrides: Partial<BookOptions> = {}) {
-  const options = { id: randomUUID(), name: 'List', lang: 'en' as const, coverLabel: 'LIST', ...overrides };
+  const options = {
+    id: randomUUID(),
+    name: 'List',
+    lang: 'en' as const,
+    coverLabel: 'LIST',
+    ...overrides,
+  };
   const filePath = path.join(server.context.config.MEDIA_DIRECTORY, 'list.csv');
   await writeFile(filePath, content);
   const report = await importWordBook(server.context.database, filePath, options);
@@ -28,7 +34,10 @@ describe('a file as spreadsheets save it', () => {
     ['UTF-16 with tabs', iconv.encode('Rank\tWord\r\n\tinvoice\r\n2\tbudget', 'utf16')],
     ['a title and empty rows', 'Office words,\n,\nword,rank\ninvoice,1\n,\n\nbudget,2\n,\n'],
     ['quotation marks and padding', '"word", "rank"\n" Invoice ", 1\nbudget , 2\n'],
-    ['Chinese headings in GBK', iconv.encode('单词,释义\ninvoice,发票；开具发票\nbudget,预算；安排开支', 'gbk')],
+    [
+      'Chinese headings in GBK',
+      iconv.encode('单词,释义\ninvoice,发票；开具发票\nbudget,预算；安排开支', 'gbk'),
+    ],
   ])('is read with %s', async (_name, content) => {
     expect((await importFile(content)).headwords).toEqual(['invoice', 'budget']);
   });
@@ -43,7 +52,9 @@ it('fills missing meanings from the dictionary', async () => {
 it("adds an unknown word with the file's meaning and a phonetic", async () => {
   const { words } = await importFile('word,meaning,chinese\npodcast,"a show, as audio",播客');
 
-  expect(words).toMatchObject([{ phonetic: 'ˈpɔːdkæst', meaning: { en: 'a show, as audio', zh: '播客' } }]);
+  expect(words).toMatchObject([
+    { phonetic: 'ˈpɔːdkæst', meaning: { en: 'a show, as audio', zh: '播客' } },
+  ]);
 });
 
 it('merges rows that name one word', async () => {
@@ -53,7 +64,10 @@ it('merges rows that name one word', async () => {
 });
 
 it('keeps two readings of the same kanji apart', async () => {
-  const { words } = await importFile('word,reading,meaning\n上手,じょうず,skilful\n上手,かみて,stage left', { lang: 'ja' });
+  const { words } = await importFile(
+    'word,reading,meaning\n上手,じょうず,skilful\n上手,かみて,stage left',
+    { lang: 'ja' },
+  );
 
   expect(words.map((word) => word.phonetic)).toEqual(['じょうず', 'かみて']);
 });

@@ -29,15 +29,28 @@ async function listHeadwords(learner: TestLearner, bookId: string, query = {}) {
 }
 
 describe('the built-in books', async () => {
-  const rows = await database.selectDistinct({ word: words }).from(bookWords).innerJoin(words, eq(words.id, bookWords.wordId));
+  const rows = await database
+    .selectDistinct({ word: words })
+    .from(bookWords)
+    .innerJoin(words, eq(words.id, bookWords.wordId));
   const bookWordRows = rows.map((row) => row.word);
 
   it('have the sizes of their lists', async () => {
     const { items } = await american.call(listWordBooksEndpoint, { query: {} });
 
     expect(Object.fromEntries(items.map((book) => [book.id, book.wordCount]))).toMatchObject({
-      'everyday-english': 3000, 'cet-4': 3849, 'cet-6': 5407, 'graduate-entrance': 4801, toefl: 6974, ielts: 5040, gre: 7504,
-      'middle-school': 1603, 'high-school': 3677, 'tem-4': 5446, 'tem-8': 2495, sat: 2394,
+      'everyday-english': 3000,
+      'cet-4': 3849,
+      'cet-6': 5407,
+      'graduate-entrance': 4801,
+      toefl: 6974,
+      ielts: 5040,
+      gre: 7504,
+      'middle-school': 1603,
+      'high-school': 3677,
+      'tem-4': 5446,
+      'tem-8': 2495,
+      sat: 2394,
     });
   });
 
@@ -50,7 +63,9 @@ describe('the built-in books', async () => {
   });
 
   it.each(['ja', 'zh'] as const)('hold at least 600 words in %s', (lang) => {
-    expect(bookWordRows.filter((word) => word.studyLanguage === lang).length).toBeGreaterThanOrEqual(600);
+    expect(
+      bookWordRows.filter((word) => word.studyLanguage === lang).length,
+    ).toBeGreaterThanOrEqual(600);
   });
 
   it('give every word a phonetic, a part of speech and its meanings', () => {
@@ -69,11 +84,17 @@ describe('the built-in books', async () => {
 
 describe('a word', () => {
   it('is spelled and pronounced in the American accent', async () => {
-    expect(await getWord(american, 'en:harbor')).toMatchObject({ headword: 'harbor', phonetic: 'ˈhɑːrbər' });
+    expect(await getWord(american, 'en:harbor')).toMatchObject({
+      headword: 'harbor',
+      phonetic: 'ˈhɑːrbər',
+    });
   });
 
   it('is spelled and pronounced in the British accent', async () => {
-    expect(await getWord(british, 'en:harbor')).toMatchObject({ headword: 'harbour', phonetic: 'ˈhɑːbə' });
+    expect(await getWord(british, 'en:harbor')).toMatchObject({
+      headword: 'harbour',
+      phonetic: 'ˈhɑːbə',
+    });
   });
 
   it.each([
@@ -101,7 +122,9 @@ describe('scenes', () => {
   it('point at the word in its line', async () => {
     const { scene } = await getWord(british, 'en:harbor');
 
-    expect(scene?.text.slice(scene.lineWord.startOffset, scene.lineWord.endOffset)).toMatch(/^harbour/i);
+    expect(scene?.text.slice(scene.lineWord.startOffset, scene.lineWord.endOffset)).toMatch(
+      /^harbour/i,
+    );
   });
 
   it("come only from clips in the learner's accent", async () => {
@@ -111,7 +134,11 @@ describe('scenes', () => {
   });
 
   it('come from no members-only clip', async () => {
-    const lockedScenes = await database.select().from(wordScenes).innerJoin(clips, eq(clips.id, wordScenes.clipId)).where(ne(clips.membersOnly, false));
+    const lockedScenes = await database
+      .select()
+      .from(wordScenes)
+      .innerJoin(clips, eq(clips.id, wordScenes.clipId))
+      .where(ne(clips.membersOnly, false));
 
     expect(lockedScenes).toEqual([]);
   });
@@ -158,9 +185,14 @@ describe("a book's words", async () => {
     const request = { params: { id: 'cet-4' }, query: { search: 'port', limit: 5 } };
     const { nextCursor } = await learner.call(listBookWordsEndpoint, request);
 
-    const secondPage = await listHeadwords(learner, 'cet-4', { ...request.query, cursor: nextCursor });
+    const secondPage = await listHeadwords(learner, 'cet-4', {
+      ...request.query,
+      cursor: nextCursor,
+    });
 
-    expect(secondPage).toEqual((await listHeadwords(learner, 'cet-4', { search: 'port' })).slice(5, 10));
+    expect(secondPage).toEqual(
+      (await listHeadwords(learner, 'cet-4', { search: 'port' })).slice(5, 10),
+    );
   });
 });
 

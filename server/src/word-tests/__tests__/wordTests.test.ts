@@ -40,13 +40,19 @@ async function listScores() {
 
 describe('questions', () => {
   it('ask each word once', async () => {
-    expect(uniq(listWordIds(await createWordTest(learner, { questionCount: 100 })))).toHaveLength(100);
+    expect(uniq(listWordIds(await createWordTest(learner, { questionCount: 100 })))).toHaveLength(
+      100,
+    );
   });
 
   it('mix the chosen types evenly', async () => {
     const { questions } = await createWordTest(learner, { questionCount: 30 });
 
-    expect(countBy(questions, ({ type }) => type)).toEqual({ meaning: 10, spelling: 10, listening: 10 });
+    expect(countBy(questions, ({ type }) => type)).toEqual({
+      meaning: 10,
+      spelling: 10,
+      listening: 10,
+    });
   });
 
   it.each([
@@ -67,15 +73,22 @@ describe('questions', () => {
   it("accept both spellings, and count the letters of the learner's", async () => {
     await addToNotebook(learner, TEN_WORDS);
 
-    const { questions } = await createWordTest(learner, { range: { kind: 'notebook' }, types: ['spelling'] });
+    const { questions } = await createWordTest(learner, {
+      range: { kind: 'notebook' },
+      types: ['spelling'],
+    });
 
-    expect(questions.find(({ word }) => word.id === 'en:color')).toMatchObject({ spellings: ['colour', 'color'] });
+    expect(questions.find(({ word }) => word.id === 'en:color')).toMatchObject({
+      spellings: ['colour', 'color'],
+    });
   });
 
   it('use only words with a scene for listening on a device without a voice', async () => {
     const { questions } = await createWordTest(learner, { types: ['listening'], hasVoice: false });
 
-    expect(questions.filter(({ type, word }) => type === 'listening' && word.scene)).toHaveLength(10);
+    expect(questions.filter(({ type, word }) => type === 'listening' && word.scene)).toHaveLength(
+      10,
+    );
   });
 
   it('stay the same when the request is repeated', async () => {
@@ -132,14 +145,16 @@ describe('a finished test', () => {
     const { id } = await createWordTest(learner);
     const otherLearner = await server.createLearner();
 
-    await expect(otherLearner.call(getWordTestEndpoint, { params: { id } })).rejects.toMatchObject({ statusCode: 404 });
+    await expect(otherLearner.call(getWordTestEndpoint, { params: { id } })).rejects.toMatchObject({
+      statusCode: 404,
+    });
   });
 });
 
 describe('the plan range', () => {
   beforeEach(async () => {
     const now = server.clock.getNow();
-    await learner.call(saveWordPlanEndpoint, { body: { bookId: 'cet-4', dailyCount: 10 } });
+    await learner.call(saveWordPlanEndpoint, { body: { bookId: 'high-school', dailyCount: 10 } });
     const events = TEN_WORDS.map((headword) => ({
       id: randomUUID(),
       wordId: `en:${headword}`,
@@ -152,7 +167,9 @@ describe('the plan range', () => {
   });
 
   it('holds the words that the learner has met', async () => {
-    expect(await learner.call(getRangeSizeEndpoint, { query: { kind: 'plan' } })).toMatchObject({ wordCount: 10 });
+    expect(await learner.call(getRangeSizeEndpoint, { query: { kind: 'plan' } })).toMatchObject({
+      wordCount: 10,
+    });
   });
 
   it('brings a missed word back before the others', async () => {
@@ -160,7 +177,11 @@ describe('the plan range', () => {
 
     await finishWordTest(learner, test, 1, server.clock.getNow());
 
-    const [first, second] = await database.select().from(wordProgress).where(eq(wordProgress.userId, learner.id)).orderBy(wordProgress.dueDate);
+    const [first, second] = await database
+      .select()
+      .from(wordProgress)
+      .where(eq(wordProgress.userId, learner.id))
+      .orderBy(wordProgress.dueDate);
     expect(first.wordId).toBe(test.questions[0].word.id);
     expect(first.dueDate).not.toBe(second.dueDate);
   });

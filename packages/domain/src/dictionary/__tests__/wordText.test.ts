@@ -4,9 +4,12 @@ import { foldReading, splitGlosses } from '../searchKeys';
 import { formatPhonetic, normalizeWordText, selectMeaning } from '../wordText';
 
 describe('normalizeWordText', () => {
-  it.each(['Harbour,', '“HARBOUR”', 'ｈａｒｂｏｕｒ！', ' harbour\u200b '])('reads %j as "harbour"', (text) => {
-    expect(normalizeWordText(text)).toBe('harbour');
-  });
+  it.each(['Harbour,', '“HARBOUR”', 'ｈａｒｂｏｕｒ！', ' harbour\u200b '])(
+    'reads %j as "harbour"',
+    (text) => {
+      expect(normalizeWordText(text)).toBe('harbour');
+    },
+  );
 
   it('keeps punctuation inside a word', () => {
     expect(normalizeWordText('Don’t!')).toBe("don't");
@@ -28,7 +31,12 @@ describe('foldReading', () => {
 });
 
 it('splits a meaning into the glosses that a learner would search for', () => {
-  expect(splitGlosses({ en: 'to eat; to have (a meal)', zh: '好吃的；吃' })).toEqual(['eat', 'have', '好吃', '吃']);
+  expect(splitGlosses({ en: 'to eat; to have (a meal)', zh: '好吃的；吃' })).toEqual([
+    'eat',
+    'have',
+    '好吃',
+    '吃',
+  ]);
 });
 
 it('omits a reading that repeats the headword', () => {

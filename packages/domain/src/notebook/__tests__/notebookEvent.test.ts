@@ -4,7 +4,15 @@ import { expect, it } from 'vitest';
 import { applyNotebookEvents, getNextEventTimeMs, type NotebookEvent } from '../notebookEvent';
 
 function createAddition(occurredAtMs: number, text = 'harbour'): NotebookEvent {
-  return { kind: 'add', text, occurredAtMs, addedAtMs: occurredAtMs, source: null, wordId: null, isMastered: false };
+  return {
+    kind: 'add',
+    text,
+    occurredAtMs,
+    addedAtMs: occurredAtMs,
+    source: null,
+    wordId: null,
+    isMastered: false,
+  };
 }
 
 function createRemoval(occurredAtMs: number): NotebookEvent {
@@ -48,11 +56,20 @@ it('lets a device whose clock is behind remove a word that it has seen', () => {
 });
 
 it('reaches the same presence in any order of arrival', () => {
-  const events = [createRemoval(2), createAddition(3), createMastery(4), createRemoval(5), createAddition(6)];
+  const events = [
+    createRemoval(2),
+    createAddition(3),
+    createMastery(4),
+    createRemoval(5),
+    createAddition(6),
+  ];
   const orders = fc.shuffledSubarray([...events, ...events], { minLength: 2 * events.length });
 
   fc.assert(
-    fc.property(orders, (order) => !applyNotebookEvents([], [createAddition(1), ...order])[0].isDeleted),
+    fc.property(
+      orders,
+      (order) => !applyNotebookEvents([], [createAddition(1), ...order])[0].isDeleted,
+    ),
     { seed: 1 },
   );
 });

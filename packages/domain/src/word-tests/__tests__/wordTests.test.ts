@@ -4,11 +4,25 @@ import type { Word } from '../../dictionary/word';
 import type { StudyLanguage } from '../../languages';
 import { getMaskedMeaning, selectDistractors } from '../distractors';
 import { gradeTest, isAnswerCorrect } from '../grading';
-import { createTestSession, KANA_MODIFIER_KEY, reduceTestSession, type TestAction } from '../testSession';
+import {
+  createTestSession,
+  KANA_MODIFIER_KEY,
+  reduceTestSession,
+  type TestAction,
+} from '../testSession';
 import type { Question, WordTest } from '../wordTest';
 
 function createWord(headword: string, en = headword, fields: Partial<Word> = {}): Word {
-  return { id: `en:${headword}`, headword, phonetic: headword, partOfSpeech: 'noun', meaning: { en }, example: null, scene: null, ...fields };
+  return {
+    id: `en:${headword}`,
+    headword,
+    phonetic: headword,
+    partOfSpeech: 'noun',
+    meaning: { en },
+    example: null,
+    scene: null,
+    ...fields,
+  };
 }
 
 function createSpellingQuestion(...spellings: string[]): Question {
@@ -16,7 +30,12 @@ function createSpellingQuestion(...spellings: string[]): Question {
 }
 
 function createTest(questions: Question[], studyLanguage: StudyLanguage = 'en'): WordTest {
-  const settings = { range: { kind: 'notebook' as const }, questionCount: 10, types: [], secondsPerQuestion: 5 };
+  const settings = {
+    range: { kind: 'notebook' as const },
+    questionCount: 10,
+    types: [],
+    secondsPerQuestion: 5,
+  };
   return { id: 'test', studyLanguage, settings, questions, answers: null };
 }
 
@@ -25,10 +44,13 @@ function runActions(test: WordTest, actions: TestAction[]) {
 }
 
 const passTime = (elapsedMs: number): TestAction => ({ type: 'timePassed', elapsedMs });
-const pressKeys = (keys: Iterable<string>): TestAction[] => [...keys].map((key) => ({ type: 'keyPressed', key }));
+const pressKeys = (keys: Iterable<string>): TestAction[] =>
+  [...keys].map((key) => ({ type: 'keyPressed', key }));
 
 describe('a timed session', () => {
-  const spellingTest = createTest([...'abcdefghij'].map((letter) => createSpellingQuestion(`${letter}at`)));
+  const spellingTest = createTest(
+    [...'abcdefghij'].map((letter) => createSpellingQuestion(`${letter}at`)),
+  );
   const listeningTest = createTest([{ type: 'listening', word: createWord('ship'), options: [] }]);
 
   it('advances through 10 spelling questions every 5 seconds', () => {
@@ -46,7 +68,10 @@ describe('a timed session', () => {
   });
 
   it('grades what is typed at the timeout', () => {
-    const { answers } = runActions(spellingTest, [...pressKeys('aat'), ...Array(10).fill(passTime(5000))]);
+    const { answers } = runActions(spellingTest, [
+      ...pressKeys('aat'),
+      ...Array(10).fill(passTime(5000)),
+    ]);
 
     expect(gradeTest(spellingTest, answers)).toMatchObject({ score: 10, correctCount: 1 });
   });
@@ -110,7 +135,9 @@ describe('distractors', () => {
   });
 
   it('leaves out a word that the definition names', () => {
-    expect(listHeadwords(createWord('tale', 'a story'), [createWord('story', 'an account')])).toEqual([]);
+    expect(
+      listHeadwords(createWord('tale', 'a story'), [createWord('story', 'an account')]),
+    ).toEqual([]);
   });
 
   it('leaves out a word with a similar Chinese gloss', () => {
@@ -127,6 +154,8 @@ describe('distractors', () => {
   });
 
   it('blanks the headword in its own definition', () => {
-    expect(getMaskedMeaning(createWord('nourish', 'provide with nourishment'), 'en')).toBe('provide with ____');
+    expect(getMaskedMeaning(createWord('nourish', 'provide with nourishment'), 'en')).toBe(
+      'provide with ____',
+    );
   });
 });

@@ -13,7 +13,12 @@ import { findBritishSpellings } from './spellingVariants';
 import { loadWordNet } from './wordNet';
 
 export const CORE_WORDS_PATH = 'english/core-words.tsv';
-const OWN_ENTRY_PATHS = [CORE_WORDS_PATH, 'english/exam-words.tsv', 'english/supplement.tsv', 'english/second-senses.tsv'];
+const OWN_ENTRY_PATHS = [
+  CORE_WORDS_PATH,
+  'english/exam-words.tsv',
+  'english/supplement.tsv',
+  'english/second-senses.tsv',
+];
 
 /** "evening" is common enough to be a word of its own, not a form of the verb "even". */
 const MAX_INDEPENDENT_FORM_RANK = 2000;

@@ -3,7 +3,14 @@ import type { EnglishAccent } from '@cuebird/scorer/text/english/arpabet';
 import { listPronunciations } from '@cuebird/scorer/text/english/lexicon';
 
 import type { DictionaryEntry } from '../entry';
-import { getStressIndex, hasVerbEnding, pronounceFromDictionary, transcribeHeadword, type Phonetics, type Pronunciation } from './pronunciation';
+import {
+  getStressIndex,
+  hasVerbEnding,
+  pronounceFromDictionary,
+  transcribeHeadword,
+  type Phonetics,
+  type Pronunciation,
+} from './pronunciation';
 
 /** Stressed vowels that the rules may miss, as "derived vowel>British vowel". */
 const REGULAR_VOWEL_CHANGES = ['AA>AO', 'AA>OH', 'AO>OH', 'OH>AO', 'OH>AA', 'EH>AE', 'IY>IH'];
