@@ -16,7 +16,7 @@ import { deckChangesStore, downloadedDeckStore } from '@/storage/deckStores';
 import { invalidateEndpoints, useEndpointMutation, type EndpointMutation } from './endpointHooks';
 import { useProfile } from './profile';
 
-export interface WordPlanQuery {
+interface WordPlanQuery {
   /** Null without a plan, and undefined until the first download. */
   data: PlanDay | null | undefined;
   error: unknown;

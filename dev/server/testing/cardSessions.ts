@@ -25,7 +25,7 @@ interface SessionOptions {
   maxAnswerCount?: number;
 }
 
-export interface SimulatedSession {
+interface SimulatedSession {
   /** The deck as the device holds it after the session. */
   deck: Deck;
   events: PlanEvent[];

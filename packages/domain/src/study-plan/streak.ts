@@ -16,7 +16,7 @@ export function findPlanOnDate(revisions: PlanRevision[], date: LocalDate): Stud
 }
 
 /** The history of one study language. */
-export interface StudyHistory {
+interface StudyHistory {
   revisions: PlanRevision[];
   dailyTotals: { date: LocalDate; durationMs: number }[];
   wordPlanDates: LocalDate[];

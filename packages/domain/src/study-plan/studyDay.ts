@@ -18,7 +18,7 @@ const MODULE_WEIGHTS: Record<StudyModule, number> = {
 
 const activeDurationsSchema = z.partialRecord(activityEventSchema.shape.kind, z.int());
 /** Active milliseconds by kind of activity. */
-export type ActiveDurations = z.infer<typeof activeDurationsSchema>;
+type ActiveDurations = z.infer<typeof activeDurationsSchema>;
 
 export const studyDaySchema = z.object({
   date: localDateSchema,
@@ -28,7 +28,7 @@ export const studyDaySchema = z.object({
 });
 export type StudyDay = z.infer<typeof studyDaySchema>;
 
-export interface MinuteProgress {
+interface MinuteProgress {
   targetMin: number;
   doneMin: number;
   done: boolean;

@@ -19,7 +19,6 @@ const weekTotalsSchema = z.object({
   averageScore: z.int().nullable(),
   learnedWordCount: z.int(),
 });
-export type WeekTotals = z.infer<typeof weekTotalsSchema>;
 
 const soundTrendSchema = z.object({
   soundId: z.string(),

@@ -8,7 +8,7 @@ import type { WordProgress } from './wordProgress';
 /** A forgotten word returns after this many other cards, or sooner when no other is left. */
 export const RETRY_GAP_CARD_COUNT = 5;
 
-export interface StartedCard extends DeckCard {
+interface StartedCard extends DeckCard {
   progress: WordProgress;
 }
 

@@ -18,7 +18,7 @@ const REVIEW_CURVE_DAY_COUNT = 1000;
 const TRAILING_DAY_RATIO = 0.25;
 const MIN_TRAILING_DAY_COUNT = 7;
 
-export interface DayLoad {
+interface DayLoad {
   newCount: number;
   reviewCount: number;
 }

@@ -8,7 +8,7 @@ const REVIEWS_PER_NEW_WORD = 3;
 export type PaceRequest = { dailyCount: number } | { days: number };
 
 /** Why a pace differs from its request. */
-export type PaceAdjustment = 'raisedToMinimum' | 'loweredToMaximum' | 'roundedUp';
+type PaceAdjustment = 'raisedToMinimum' | 'loweredToMaximum' | 'roundedUp';
 
 export interface Pace {
   dailyCount: number;

@@ -4,7 +4,7 @@ const MAX_TYPED_COUNT = 99_999;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([, ]\d{3})+$/;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
-export type TypedCount =
+type TypedCount =
   | { status: 'valid' | 'rounded'; value: number }
   | { status: 'empty' | 'notNumeric' | 'notPositive' };
 

@@ -37,5 +37,7 @@ export function getWordDayState({ deck, position, schedule }: PlanDay, date: Loc
   if (date < startDate || date > schedule.finishDate) return 'unplanned';
   if (date > position.today) return 'upcoming';
   if (pausedDate && date >= pausedDate) return 'paused';
-  return date === position.today ? 'today' : 'missed';
+  if (date === position.today) return 'today';
+  // After the last new word, a day may have had no card at all.
+  return position.remainingWordCount > 0 ? 'missed' : 'unplanned';
 }
