@@ -13,11 +13,10 @@ import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { HighlightedSentence } from '@/components/word-plan/HighlightedSentence';
 import { useNotebookActions, type NotebookContent } from '@/data/notebook';
 import { useAccount } from '@/hooks/useAccount';
 import { useAudioClipPlayer } from '@/hooks/useAudioClipPlayer';
-
-import { SourceLineText } from './SourceLineText';
 
 interface Props {
   entry: NotebookEntry;
@@ -66,7 +65,11 @@ export function EntryDetail({ entry, notebook, onDeleted }: Props): ReactElement
             translations={source.translations}
             trailing={replayButton}
           >
-            <SourceLineText source={source} />
+            <HighlightedSentence
+              text={source.text}
+              highlight={source.lineWord}
+              highlightColor="accent"
+            />
           </Quotation>
         </Column>
       )}

@@ -12,11 +12,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { HighlightedSentence } from '@/components/word-plan/HighlightedSentence';
 import { useNotebookActions, type NotebookContent } from '@/data/notebook';
 import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';
-
-import { SourceLineText } from './SourceLineText';
 
 interface Props {
   entry: NotebookEntry;
@@ -50,7 +49,14 @@ export function EntryRow({ entry, notebook, isSelected, onPress }: Props): React
               color="muted"
               size={14}
             />
-            <SourceLineText source={source} variant="caption" color="muted" numberOfLines={1} />
+            <HighlightedSentence
+              text={source.text}
+              highlight={source.lineWord}
+              highlightColor="accent"
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+            />
           </Row>
         )}
       </Touchable>

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { parseGlossGroups } from '../sources/english/chineseGlosses';
 import { convertToIpa } from '../sources/english/ipa';
-import { formatDefinition, isOffensive, selectExample } from '../sources/english/senseText';
+import { formatDefinition, hasOffensiveUse, selectExample } from '../sources/english/senseText';
 import { loadWordNet } from '../sources/english/wordNet';
 
 describe('convertToIpa', () => {
@@ -39,8 +39,11 @@ describe('parseGlossGroups', () => {
 describe('WordNet senses', async () => {
   const wordNet = await loadWordNet();
 
-  it('marks the slur among the senses of "frog" as offensive', () => {
-    expect(wordNet.listSenses('frog').filter(isOffensive)).toHaveLength(1);
+  it.each([
+    ['kraut', true],
+    ['cabbage', false],
+  ])('tells whether %j has an offensive use', (headword, expected) => {
+    expect(hasOffensiveUse(headword, wordNet.listSenses(headword))).toBe(expected);
   });
 
   it('uses no example that shows only a synonym', () => {

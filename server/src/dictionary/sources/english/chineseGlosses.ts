@@ -27,7 +27,7 @@ export const PARTS_OF_SPEECH_BY_MARK: Record<string, PartOfSpeech> = {
   interj: 'interjection',
 };
 const MARK_PATTERN = /^([a-z]+)\.(?:\s*&?\s*[a-z]+\.)*\s*/;
-const NOTE_PATTERN = /[(（][^)）]*[)）]|\[[^\]]*\]|<[^>]*>|【[^】]*】/g;
+const NOTE_PATTERN = /[(（][^)）]*[)）]|\[[^\]]*\]|<[^>]*>|〈[^〉]*〉|【[^】]*】/g;
 /** Remarks about a word's form, and glosses that quote another word. */
 const NON_GLOSS_PATTERN = /[a-z]{2}|复数|过去式|分词|人名|姓氏|[男女]子名/i;
 

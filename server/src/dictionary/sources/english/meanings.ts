@@ -7,7 +7,7 @@ import type { DictionaryEntry } from '../entry';
 import { parseGlossGroups } from './chineseGlosses';
 import type { EcdictRow } from './ecdict';
 import { selectSenses, type SelectedSense } from './senseSelection';
-import { selectExample } from './senseText';
+import { hasOffensiveUse, isSensitive, selectExample } from './senseText';
 import type { WordNet } from './wordNet';
 
 export type Description = Pick<
@@ -60,11 +60,14 @@ export function describeFromDictionaries(
   wordNet: WordNet,
 ): Description | undefined {
   const senses = wordNet.listSenses(row.headword);
+  if (row.examTags.length === 0 && hasOffensiveUse(row.headword, senses)) return undefined;
   const [first, ...others] = selectSenses(row.headword, senses, parseGlossGroups(row.translation));
   if (!first) return undefined;
   const second = others.find(
     (sense) =>
-      sense.partOfSpeech !== first.partOfSpeech && sense.tagCount >= MIN_SECOND_SENSE_TAG_COUNT,
+      sense.partOfSpeech !== first.partOfSpeech &&
+      !isSensitive(sense.source) &&
+      sense.tagCount >= MIN_SECOND_SENSE_TAG_COUNT,
   );
   const example = selectExample(first.source, [row.headword, ...row.inflections]);
   return {

@@ -5,6 +5,10 @@ import type { WordNetSense } from './wordNet';
 const OFFENSIVE_LABELS = ['ethnic slur', 'obscenity', 'disparagement'];
 const OFFENSIVE_DEFINITION =
   /\b(offensive|obscene|vulgar|derogatory|disparaging|insulting) (terms?|names?|words?|slang|reference)|ethnic slur|street names?|considered offensive/;
+/** Insults that WordNet does not label. */
+const UNLABELLED_INSULTS = 'retarded slut homo whore spastic mongoloid midget tranny honky'.split(
+  ' ',
+);
 /** A definition or example on these subjects is used only when the word has no other sense. */
 const SENSITIVE_SUBJECT =
   /\b(sex\w*|homosexual\w*|rap(e|ed|ist)|porn\w*|erotic\w*|prostitut\w*|intercourse|genital\w*|penis|breasts?|naked|nude|lovers?|negro\w*|blacks|whites|jews?|gyps\w*|indians|nazis?|hitler|retard\w*|suicide|heroin|cocaine|marijuana|damn\w*|idiots?|moron\w*)\b/i;
@@ -22,6 +26,11 @@ export function isOffensive(sense: WordNetSense): boolean {
     sense.usageLabels.some((label) => OFFENSIVE_LABELS.includes(label)) ||
     OFFENSIVE_DEFINITION.test(sense.definition)
   );
+}
+
+/** Such a word is better left out than shown with a harmless sense that nobody means by it. */
+export function hasOffensiveUse(headword: string, senses: WordNetSense[]): boolean {
+  return UNLABELLED_INSULTS.includes(headword.toLowerCase()) || senses.some(isOffensive);
 }
 
 export function isSensitive(sense: WordNetSense): boolean {
