@@ -44,12 +44,24 @@ function writeMediaFile(
     : writeVideoFile(outputPath, animateClip(script, soundtrack), { samples, bitRateKbps });
 }
 
+function hasSameTiming(timeline: Timeline, soundtrack: Soundtrack): boolean {
+  return soundtrack.lines.every((line, index) => line.endMs === timeline.lines.at(index)?.endMs);
+}
+
 /** Brings one item's files up to date with its script. Resolves to the stages that ran. */
 export async function renderItem(script: ItemScript, options: RenderOptions): Promise<Stage[]> {
   const files = getItemFiles(script, options.outputDirectory);
   const sourceHashes = hashSources(script);
-  const previous = await readRenderResult(files.manifest);
   const getSoundtrack = once(() => createSoundtrack(script));
+  let previous = await readRenderResult(files.manifest);
+  // Another version of a synthesizer can time a line differently from the media that is stored.
+  if (
+    previous &&
+    options.shouldRefreshReferences &&
+    !hasSameTiming(previous, await getSoundtrack())
+  ) {
+    previous = null;
+  }
   const isStale = (filePath: string, ...sources: (keyof SourceHashes)[]): boolean =>
     !existsSync(filePath) ||
     sources.some((source) => previous?.sourceHashes[source] !== sourceHashes[source]);

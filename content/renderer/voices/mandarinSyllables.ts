@@ -13,7 +13,7 @@ import {
   normalizeLoudness,
   trimSilence,
 } from '../audio/levels';
-import { applyFades, getDurationMs } from '../audio/samples';
+import { applyFades, concatenateAudio, getDurationMs, sliceAudio } from '../audio/samples';
 
 const RECORDINGS_DIRECTORY = '/usr/share/gcin-voice/ogg';
 /** The female recordings (5.ogg) are cut off at 0.3 s, before a final's -n, -ng, -i or -u. */
@@ -29,6 +29,11 @@ const TRIM_RANGE_DB = { start: 34, end: 22 };
 const TREBLE_BOOST = 0.8;
 const SYLLABLE_LEVEL_DB = -22;
 const FADE_MS = { in: 3, out: 8 };
+/** The initials c, ch, q, s, sh and x, whose frication lasts at least MIN_SIBILANT_MS. */
+const SIBILANT_PATTERN = /^[cqsx]/;
+const MIN_SIBILANT_MS = 80;
+const TYPICAL_SIBILANT_MS = 130;
+const SIBILANT_BAND: FrequencyBand = [1500, 11_000];
 
 export interface SyllableRecording {
   samples: Float32Array;
@@ -60,6 +65,17 @@ async function readRecording(recordingPath: string): Promise<Float32Array> {
   return normalizeLoudness(applyFades(trimmed, FADE_MS.in, FADE_MS.out), SYLLABLE_LEVEL_DB);
 }
 
+/** Breath on the microphone makes some sibilants rumble, which is then mistaken for voicing. */
+function removeBreathNoise(samples: Float32Array): SyllableRecording {
+  const initial = applyBandPass(sliceAudio(samples, 0, TYPICAL_SIBILANT_MS), SIBILANT_BAND);
+  const final = samples.slice(initial.length);
+  return {
+    samples: concatenateAudio([initial, final]),
+    initialMs: TYPICAL_SIBILANT_MS,
+    voicedMs: getDurationMs(final),
+  };
+}
+
 /** Loads a human recording of the syllable in any tone. The caller imposes the pitch. */
 export async function loadSyllableRecording(pinyin: string): Promise<SyllableRecording> {
   const recordingPath = findRecordingPath(pinyin);
@@ -67,5 +83,7 @@ export async function loadSyllableRecording(pinyin: string): Promise<SyllableRec
   const levelsDb = measureFrameLevelsDb(applyBandPass(samples, VOICING_BAND));
   const thresholdDb = Math.max(...levelsDb) - VOICING_RANGE_DB;
   const initialMs = levelsDb.findIndex((levelDb) => levelDb > thresholdDb) * LEVEL_FRAME_MS;
+  if (SIBILANT_PATTERN.test(pinyin) && initialMs < MIN_SIBILANT_MS)
+    return removeBreathNoise(samples);
   return { samples, initialMs, voicedMs: getDurationMs(samples) - initialMs };
 }

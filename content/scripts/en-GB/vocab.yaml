@@ -1,3 +1,30 @@
+- slug: family-photo
+  title: A Family Photo
+  titleTranslations: { zh: 一张全家福 }
+  level: A1
+  tags: [family, kids]
+  background: livingRoom
+  ambience: room
+  cast: [lin, leo]
+  lines:
+    - speaker: lin
+      text: Look, this is my mother and my father.
+      translations: { zh: 看，这是我妈妈和我爸爸。 }
+      prop: photo
+    - speaker: leo
+      text: Is that your old house?
+      translations: { zh: 那是你们以前的房子吗？ }
+      prop: house
+    - speaker: lin
+      text: Yes, and this is my best friend.
+      translations: { zh: 对，这是我最好的朋友。 }
+      expression: happy
+      prop: dog
+    - speaker: leo
+      text: I see the family has the same hair.
+      translations: { zh: 看得出来，你们一家的发型都一样。 }
+      expression: happy
+
 - slug: breakfast-words
   title: Breakfast Time
   titleTranslations: { zh: 早餐时间 }
@@ -25,33 +52,6 @@
       translations: { zh: 好。现在就差一小块蛋糕了。 }
       expression: happy
       prop: cake
-
-- slug: family-photo
-  title: A Family Photo
-  titleTranslations: { zh: 一张全家福 }
-  level: A1
-  tags: [family, kids]
-  background: livingRoom
-  ambience: room
-  cast: [lin, leo]
-  lines:
-    - speaker: lin
-      text: Look, this is my mother and my father.
-      translations: { zh: 看，这是我妈妈和我爸爸。 }
-      prop: photo
-    - speaker: leo
-      text: Is that your old house?
-      translations: { zh: 那是你们以前的房子吗？ }
-      prop: house
-    - speaker: lin
-      text: Yes, and this is my best friend.
-      translations: { zh: 对，这是我最好的朋友。 }
-      expression: happy
-      prop: dog
-    - speaker: leo
-      text: I see the family has the same hair.
-      translations: { zh: 看得出来，你们一家的发型都一样。 }
-      expression: happy
 
 - slug: four-seasons
   title: Four Seasons in a Day

@@ -84,17 +84,17 @@
   theme: literature
   ambience: night
   lines:
-    - speaker: lin
+    - speaker: ben
       text: 床前明月光，
       translations: { en: 'Bright moonlight lies before my bed,' }
       readings: { 明月: míng yuè }
-    - speaker: lin
+    - speaker: ben
       text: 疑是地上霜。
       translations: { en: and I take it for frost on the ground. }
-    - speaker: lin
+    - speaker: ben
       text: 举头望明月，
       translations: { en: 'I raise my head to gaze at the moon,' }
-    - speaker: lin
+    - speaker: ben
       text: 低头思故乡。
       translations: { en: then lower it and think of home. }
     - speaker: otto
