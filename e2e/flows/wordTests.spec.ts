@@ -31,15 +31,26 @@ test('10 spelling questions at 5 s advance every 5 s, and the result lists the m
   await page.getByRole('checkbox', { name: 'Listening' }).click();
   await page.getByRole('button', { name: 'Questions: fewer' }).click({ clickCount: 2 });
   await page.getByRole('button', { name: 'Seconds per question: fewer' }).click({ clickCount: 10 });
-  await page.getByRole('button', { name: 'Start the test' }).click();
-  await expect(page.getByText('1 / 10', { exact: true })).toBeVisible();
+  await expect(page.getByText('10 questions · up to 1 min')).toBeVisible();
   await pauseClock(page);
+  const creation = page.waitForResponse(
+    (response) => response.request().method() === 'POST' && response.url().endsWith('/word-tests'),
+  );
+  await page.getByRole('button', { name: 'Start the test' }).click();
+  await creation;
+  await expect(async () => {
+    await page.clock.runFor(100);
+    expect(page.url()).toContain('/word-tests/');
+  }).toPass();
   const id = String(page.url().split('/').at(-1));
   const { questions } = await learner.call(getWordTestEndpoint, { params: { id } });
 
+  await page.clock.runFor(200);
   await page.keyboard.type(questions[0].word.headword);
   for (let number = 2; number <= 10; number++) {
-    await page.clock.runFor(5000);
+    await page.clock.runFor(4000);
+    await expect(page.getByText(`${number - 1} / 10`, { exact: true })).toBeVisible();
+    await page.clock.runFor(1000);
     await expect(page.getByText(`${number} / 10`, { exact: true })).toBeVisible();
   }
   await page.getByRole('button', { name: 'q', exact: true }).click();
