@@ -157,7 +157,7 @@
       text: 今天我们学两个字，买和卖。
       translations: { en: 'Today we learn two characters, "buy" and "sell".' }
     - speaker: lin
-      text: 买是第三声，卖是第四声。
+      text: 买读第三声，卖读第四声。
       translations: { en: '"Buy" has the third tone, and "sell" has the fourth.' }
       readings: { 第四: dì sì }
     - speaker: sam
