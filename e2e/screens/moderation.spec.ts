@@ -33,7 +33,6 @@ test('moderation', async ({ openApp, server }) => {
   await captureScreen(page, 'moderation-queue');
   await pressButton(page, 'A morning at the harbour');
   await pressButton(page, 'Play line 2');
-  await pressButton(page, 'Pause');
   await captureScreen(page, 'moderation-upload');
   await pressButton(page, 'Reject');
   await page.getByRole('radio', { name: 'Wrong lines' }).click();

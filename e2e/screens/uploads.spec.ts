@@ -43,8 +43,7 @@ test('a new video', async ({ openApp, server }) => {
   await captureScreen(page, 'upload-form-filled');
 
   await pressButton(page, 'Check the lines');
-  await pressButton(page, 'Play line 1');
-  await captureAfterPress(page, 'Pause', 'upload-lines');
+  await captureAfterPress(page, 'Play line 1', 'upload-lines');
   await captureAfterPress(page, 'See why', 'upload-dropped-cues');
   await page.keyboard.press('Escape');
   await pressButton(page, 'Shift times');

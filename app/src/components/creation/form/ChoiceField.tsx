@@ -36,5 +36,5 @@ export function ChoiceField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  options: { columnGap: SPACING.sm },
+  options: { columnGap: SPACING.xs },
 });

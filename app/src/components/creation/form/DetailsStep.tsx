@@ -58,6 +58,8 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
     if (file) subtitleImport.importSubtitles(file);
   }
 
+  const hasTwoColumns = isSplit && type !== 'picturebook';
+  const optionalFiles = <OptionalFiles currentCoverUri={currentCoverUri} />;
   return (
     <>
       {needsFiles && (
@@ -67,9 +69,9 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
           onChange={changeType}
         />
       )}
-      <Column gap="md" style={isSplit && styles.columns}>
+      <Column gap="md" style={hasTwoColumns && styles.columns}>
         {type !== 'picturebook' && (
-          <Column fill={isSplit}>
+          <Column fill={hasTwoColumns} gap="md">
             <ListCard>
               {needsFiles && <MediaField />}
               <FileRow
@@ -88,9 +90,10 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
                 onPick={pickSubtitles}
               />
             </ListCard>
+            {hasTwoColumns && optionalFiles}
           </Column>
         )}
-        <Column fill={isSplit} gap="md">
+        <Column fill={hasTwoColumns} gap="md">
           <Card>
             <FormTextField
               control={control}
@@ -115,7 +118,7 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
               onChange={(newLevel) => setValue('level', newLevel, { shouldDirty: true })}
             />
           </Card>
-          <OptionalFiles currentCoverUri={currentCoverUri} />
+          {!hasTwoColumns && optionalFiles}
           {needsFiles && (
             <OptionCard
               role="checkbox"

@@ -6,14 +6,14 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
-import { CONTENT_WIDTHS } from '@/theme/tokens';
+import { CONTENT_WIDTHS, SPACING } from '@/theme/tokens';
 
 import { LinesEditor } from '../lines/LinesEditor';
 import {
@@ -105,7 +105,11 @@ export function UploadForm({
           )
         }
         headerRight={
-          needsFiles && <Badge label={t('form.step', { number: step === 'details' ? 1 : 2 })} />
+          needsFiles && (
+            <Text variant="caption" weight="semibold" color="muted" style={styles.step}>
+              {t('form.step', { number: step === 'details' ? 1 : 2 })}
+            </Text>
+          )
         }
         contentWidth={isSplit && !isBook ? 'wide' : 'regular'}
         isScrollable={step === 'details' || isBook}
@@ -137,5 +141,6 @@ export function UploadForm({
 }
 
 const styles = StyleSheet.create({
+  step: { paddingRight: SPACING.md },
   footer: { width: '100%', maxWidth: CONTENT_WIDTHS.narrow, alignSelf: 'center' },
 });

@@ -7,10 +7,14 @@ import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/i18n/useFormat';
 
 import type { UploadFormValues } from '../form/uploadFormValues';
-import { DroppedCuesNotice } from './DroppedCuesNotice';
+
+interface Props {
+  sceneCount: number;
+  onViewDroppedCues(): void;
+}
 
 /** What the creator should know about the lines before uploading them. */
-export function LineNotices({ sceneCount }: { sceneCount: number }): ReactElement {
+export function LineNotices({ sceneCount, onViewDroppedCues }: Props): ReactElement {
   const { t } = useTranslation('uploads');
   const { formatDurationMs } = useFormat();
   const { control } = useFormContext<UploadFormValues>();
@@ -32,7 +36,13 @@ export function LineNotices({ sceneCount }: { sceneCount: number }): ReactElemen
       {sceneCount > 1 && !timingProblem && (
         <Notice icon="albums" message={t('lines.scenes', { count: sceneCount })} />
       )}
-      {droppedCues.length > 0 && <DroppedCuesNotice droppedCues={droppedCues} />}
+      {droppedCues.length > 0 && (
+        <Notice
+          icon="funnel"
+          message={t('dropped.count', { count: droppedCues.length })}
+          action={{ label: t('dropped.view'), onPress: onViewDroppedCues }}
+        />
+      )}
     </>
   );
 }

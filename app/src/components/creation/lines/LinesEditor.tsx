@@ -15,6 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { showToast } from '@/services/toasts';
 
 import type { UploadFormValues } from '../form/uploadFormValues';
+import { DroppedCuesSheet } from './DroppedCuesSheet';
 import { LineNotices } from './LineNotices';
 import { LineSheet } from './LineSheet';
 import { ShiftSheet } from './ShiftSheet';
@@ -26,7 +27,8 @@ const NEW_LINE_DURATION_MS = 3000;
 
 /** A line sheet's index is lines.length for a new line. */
 type OpenSheet =
-  { kind: 'shift' | 'speakers' } | { kind: 'line'; index: number; line: SubtitleLine };
+  | { kind: 'shift' | 'speakers' | 'droppedCues' }
+  | { kind: 'line'; index: number; line: SubtitleLine };
 
 export function LinesEditor({ segments }: { segments: MediaSegment[] }): ReactElement {
   const { t } = useTranslation(['uploads', 'common']);
@@ -93,7 +95,10 @@ export function LinesEditor({ segments }: { segments: MediaSegment[] }): ReactEl
           <IconButton variant="soft" icon="add" label={t('lines.add')} onPress={addLine} />
         </Row>
       )}
-      <LineNotices sceneCount={scenes.length} />
+      <LineNotices
+        sceneCount={scenes.length}
+        onViewDroppedCues={() => setSheet({ kind: 'droppedCues' })}
+      />
       {lines.length === 0 && (
         <EmptyState
           pose="reading"
@@ -117,6 +122,9 @@ export function LinesEditor({ segments }: { segments: MediaSegment[] }): ReactEl
         header={header}
         onEditLine={(index) => setSheet({ kind: 'line', index, line: lines[index] })}
       />
+      {sheet?.kind === 'droppedCues' && (
+        <DroppedCuesSheet droppedCues={getValues('droppedCues')} onClose={() => setSheet(null)} />
+      )}
       {sheet?.kind === 'shift' && (
         <ShiftSheet
           lines={lines}
