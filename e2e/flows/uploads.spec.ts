@@ -77,11 +77,10 @@ test('an interrupted upload resumes after the app restarts', async ({ openApp, s
   await fillVideoForm(page, { ...files, video: padVideo({ ...files.video, name: 'quay.mp4' }) });
   await pressButton(page, 'Upload');
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
-  await page.goto('about:blank');
-  await restoreConnection();
 
+  await page.reload();
   const firstChunk = page.waitForRequest((request) => request.method() === 'PATCH');
-  await page.goto('/uploads');
+  await restoreConnection();
 
   expect((await firstChunk).headers()['upload-offset']).toBe('2000000');
   await expect(page.getByText('Pending review')).toBeVisible(PROCESSING_TIMEOUT);

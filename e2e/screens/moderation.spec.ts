@@ -60,3 +60,11 @@ test('moderation for a learner', async ({ openApp, server }) => {
   await expect(page.getByText('For moderators only')).toBeVisible();
   await captureScreen(page, 'moderation-locked');
 });
+
+test('reporting a clip', async ({ openApp, server }) => {
+  const learner = await server.createLearner();
+  const page = await openApp({ learner, path: '/clips/en-gb-just-a-coffee' });
+  await pressButton(page, 'Report this clip');
+  await page.getByRole('radio', { name: 'Copied without permission' }).click();
+  await captureScreen(page, 'report-sheet');
+});

@@ -15,7 +15,7 @@ import { works } from '../works/tables';
 import { applyReview } from './uploadReview';
 
 /** Something that learners can report, as it stands now. */
-export interface ReportableContent {
+interface ReportableContent {
   title: string;
   authorId: string | null;
   coverKey: string | null;

@@ -5,7 +5,7 @@ import { detect } from 'tinyld';
 import { joinRows, type CueRow } from './parsedCue';
 
 /** How a bilingual file arranges the rows of its cues. */
-export interface BilingualLayout {
+interface BilingualLayout {
   /** ISO 639-1 code. */
   translationLanguage: string;
   isTranslationFirst: boolean;

@@ -15,7 +15,7 @@ import { MissingFileError, sendContent } from './sendContent';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export interface TransferQueue extends AccountService {
+interface TransferQueue extends AccountService {
   /** Moves the files out of the purgeable cache and starts to send them. */
   addTransfer(upload: { id: string; contentUrl: string }, files: PickedFile[]): Promise<void>;
   pauseTransfer(uploadId: string): void;

@@ -13,7 +13,6 @@ export const cueSchema = z.object({
   /** Empty when the file names no speaker. */
   speaker: z.string(),
 });
-export type Cue = z.infer<typeof cueSchema>;
 
 /** A line as its creator edits it, before the server prepares it for scoring. */
 export const subtitleLineSchema = cueSchema.extend({
@@ -40,7 +39,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().overwrite(collapseWhitespace).max(maxLength, 'textTooLong');
 }
 
-export const lineTextFieldsSchema = z.object({
+const lineTextFieldsSchema = z.object({
   text: createTextSchema(MAX_LINE_TEXT_LENGTH).min(1, 'textRequired'),
   speaker: createTextSchema(MAX_SPEAKER_LENGTH).default(''),
   translation: createTextSchema(MAX_TRANSLATION_LENGTH).default(''),

@@ -7,7 +7,7 @@ export interface Scene<Line> extends TimeRange {
   lines: Line[];
 }
 
-export const MAX_SINGLE_CLIP_DURATION_MS = 180_000;
+const MAX_SINGLE_CLIP_DURATION_MS = 180_000;
 const MAX_SCENE_DIALOGUE_MS = 90_000;
 const MAX_SCENE_LINE_COUNT = 20;
 /** A pause of this length ends a scene. */

@@ -7,7 +7,7 @@ import { MAX_LINE_COUNT, MAX_TITLE_LENGTH, UPLOAD_TYPES } from './limits';
 
 export const uploadTypeSchema = z.enum(UPLOAD_TYPES);
 
-export const uploadStateSchema = z.enum([
+const uploadStateSchema = z.enum([
   'uploading',
   'processing',
   'failed',

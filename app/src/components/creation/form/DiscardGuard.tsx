@@ -4,12 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
+interface Props {
+  isActive: boolean;
+  /** When set, going back calls it and stays on the screen. */
+  onStepBack?(): void;
+}
+
 /** Asks before the screen is left, by its button, a swipe or Android's Back. */
-export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement {
+export function DiscardGuard({ isActive, onStepBack }: Props): ReactElement {
   const { t } = useTranslation('uploads');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isActive, ({ data }) => {
+    if (onStepBack) onStepBack();
+    else setBlockedAction(data.action);
+  });
 
   function discardChanges(): void {
     setBlockedAction(null);

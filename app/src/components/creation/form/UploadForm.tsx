@@ -83,15 +83,15 @@ export function UploadForm({
     return existingUpload ? listOutputSegments(api, existingUpload) : [];
   }
 
-  const canStepBack = needsFiles && step === 'lines';
+  const stepBack = needsFiles && step === 'lines' ? () => setStep('details') : undefined;
   const coverUrl = needsFiles ? null : existingUpload?.coverUrl;
   return (
     <FormProvider {...form}>
       <Screen
         key={step}
         title={t(step === 'details' ? `types.${type}.create` : `form.steps.${secondStepName}`)}
-        headerKind={canStepBack ? 'back' : 'close'}
-        onLeave={canStepBack ? () => setStep('details') : undefined}
+        headerKind={stepBack ? 'back' : 'close'}
+        onLeave={stepBack}
         headerCenter={
           !needsFiles && (
             <SegmentedControl<FormStep>
@@ -135,7 +135,10 @@ export function UploadForm({
         )}
         {step === 'lines' && (isBook ? <PagesEditor /> : <LinesEditor segments={listSegments()} />)}
       </Screen>
-      <DiscardGuard isActive={form.formState.isDirty && savedUploadId === undefined} />
+      <DiscardGuard
+        isActive={form.formState.isDirty && savedUploadId === undefined}
+        onStepBack={stepBack}
+      />
     </FormProvider>
   );
 }

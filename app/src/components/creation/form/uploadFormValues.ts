@@ -11,7 +11,7 @@ import type { PickedFile } from '@/services/uploads/pickFiles';
 
 export type FormStep = 'details' | 'lines';
 
-export interface BookPage {
+interface BookPage {
   /** Null for a page that is already on the server. */
   image: PickedFile | null;
   text: string;

@@ -14,7 +14,7 @@ import type { PickedFile } from '@/services/uploads/pickFiles';
 import type { UploadFormValues } from './uploadFormValues';
 import { useFileTexts } from './useFileTexts';
 
-export interface SubtitleImport {
+interface SubtitleImport {
   isLoading: boolean;
   error: string | undefined;
   /** Reads file in the form's language. A file that gives no lines leaves the current ones. */

@@ -15,7 +15,7 @@ export const lineFormSchema = z
   })
   .transform((line): z.input<typeof validLineSchema> => line)
   .pipe(validLineSchema);
-export type LineFormValues = z.input<typeof lineFormSchema>;
+type LineFormValues = z.input<typeof lineFormSchema>;
 
 export function createLineFormValues(line: SubtitleLine): LineFormValues {
   return { ...line, startMs: formatTimecode(line.startMs), endMs: formatTimecode(line.endMs) };
