@@ -23,10 +23,10 @@ export async function runDevServer(
         context.scorer.start(),
         migrateDatabase(context).then(() => importContent(context)),
       ]);
-      await seedDemoData(context);
     },
   });
   const worker = await startWorker(server.context);
+  await seedDemoData(server.context);
 
   console.log(`\nThe Cuebird API is ready at ${server.url}`);
   console.log(

@@ -10,7 +10,6 @@ import { createContest } from '@cuebird/server/contests/contestChanges';
 import { getContest } from '@cuebird/server/contests/contestQueries';
 import type { ServerContext } from '@cuebird/server/context';
 import { blocks, friendships } from '@cuebird/server/friends/tables';
-import { createRunnerOptions } from '@cuebird/server/jobs/worker';
 import { createJointDub } from '@cuebird/server/joint-dubs/jointDubChanges';
 import { getJointDub } from '@cuebird/server/joint-dubs/jointDubQueries';
 import { setWorkLike } from '@cuebird/server/publications/likes';
@@ -20,13 +19,14 @@ import { submitTake } from '@cuebird/server/works/takeChanges';
 import { createWork, finishWork } from '@cuebird/server/works/workChanges';
 import { getOwnWorkRow } from '@cuebird/server/works/workRows';
 import { and, eq, isNull, ne } from 'drizzle-orm';
-import { runOnce } from 'graphile-worker';
+import { retry } from 'es-toolkit';
 
 import { createLineAudio } from '../testing/lineAudio';
 import { DEMO_LEARNERS, type DemoLearner } from './demoLearners';
 import { seedAccount, TEST_LOGINS } from './testLogins';
 
 const SAMPLE_RATE_HZ = 16_000;
+const MIX_POLLING = { delay: 250, retries: 400 };
 
 /** For each language, the index in DEMO_LEARNERS of the author of each published work. */
 const WORK_AUTHORS: Record<LearningLanguage, number[]> = {
@@ -149,7 +149,7 @@ async function seedInvitations(
   await recordWork(context, aya, String((await getJointDub(context, aya, id)).workId));
 }
 
-/** Fills Community through the server's own functions, unless this week has published works. */
+/** Fills Community, unless this week has published works. A worker must be running. */
 export async function seedCommunity(context: ServerContext): Promise<void> {
   const { weekStart } = getLeaderboardWeek(
     context.clock.getNow(),
@@ -169,10 +169,10 @@ export async function seedCommunity(context: ServerContext): Promise<void> {
       await findOrCreateUser(context, TEST_LOGINS.learner.recipient),
     ),
   ]);
-  await runOnce(createRunnerOptions(context));
 
   for (const [index, { author, workId }] of worksByLanguage.flat().entries()) {
-    await publishWork(context, author, workId);
+    // Publishing is refused until the worker has mixed the work.
+    await retry(() => publishWork(context, author, workId), MIX_POLLING);
     for (const fan of performers.slice(index % performers.length))
       await setWorkLike(context, fan, workId, true);
   }
