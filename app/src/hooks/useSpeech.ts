@@ -19,7 +19,12 @@ interface DeviceSpeech {
 export function useSpeech(lang: LearningLanguage): DeviceSpeech {
   const { data: voice, isPending } = useQuery({
     queryKey: ['deviceVoice', lang],
-    queryFn: () => withTimeout(() => findVoice(lang), VOICE_LIST_TIMEOUT_MS).catch(() => null),
+    queryFn({ client, queryKey }) {
+      const voiceRequest = findVoice(lang).catch(() => null);
+      // Android answers once its speech engine has started, which can be after the timeout.
+      void voiceRequest.then((foundVoice) => client.setQueryData(queryKey, foundVoice));
+      return withTimeout(() => voiceRequest, VOICE_LIST_TIMEOUT_MS).catch(() => null);
+    },
   });
   useEffect(() => stopSpeaking, []);
   const speak = useCallback(

@@ -5,6 +5,8 @@ import { abandonAudioFocus, requestAudioFocus } from './audioFocus';
 
 const STATUS_INTERVAL_MS = 40;
 const LOAD_TIMEOUT_MS = 8_000;
+// The player also stops just before didJustFinish, so a pause by the system is confirmed after a delay.
+const SYSTEM_PAUSE_CHECK_COUNT = 25;
 
 export type PlaybackOutcome = 'ended' | 'stopped' | 'failed';
 
@@ -26,6 +28,8 @@ export function playAudioClip(uri: string, range?: TimeRange): AudioClipPlayback
   });
   const loadDeadlineMs = Date.now() + LOAD_TIMEOUT_MS;
   let hasLoaded = false;
+  let hasStarted = false;
+  let pausedCheckCount = 0;
 
   function finishPlayback(result: PlaybackOutcome): void {
     if (!resolveOutcome) return;
@@ -47,11 +51,16 @@ export function playAudioClip(uri: string, range?: TimeRange): AudioClipPlayback
     // Without the two tolerances of 0, iOS may seek to any nearby position.
     if (range) await player.seekTo(range.startMs / 1000, 0, 0);
     if (resolveOutcome) player.play();
+    hasStarted = true;
   }
 
   function checkProgress(): void {
     if (hasLoaded) {
+      // A call or unplugged headphones pause the native player.
+      const isPaused = hasStarted && !player.playing && !player.isBuffering;
+      pausedCheckCount = isPaused ? pausedCheckCount + 1 : 0;
       if (range && player.currentTime * 1000 >= range.endMs) finishPlayback('ended');
+      else if (pausedCheckCount >= SYSTEM_PAUSE_CHECK_COUNT) stop();
     } else if (player.isLoaded) {
       hasLoaded = true;
       startPlayback().catch(() => finishPlayback('failed'));

@@ -4,7 +4,9 @@ const PLAYBACK_MODE: AudioMode = {
   playsInSilentMode: true,
   interruptionMode: 'doNotMix',
   allowsRecording: false,
-  shouldPlayInBackground: false,
+  // With false, iOS restarts on the next foreground an episode that unplugged headphones paused.
+  // Every source but an episode stops itself when its screen becomes inactive.
+  shouldPlayInBackground: true,
   shouldRouteThroughEarpiece: false,
 };
 
@@ -12,7 +14,7 @@ const PLAYBACK_MODE: AudioMode = {
 const AUDIO_MODES = {
   playback: PLAYBACK_MODE,
   recording: { ...PLAYBACK_MODE, allowsRecording: true },
-  backgroundPlayback: { ...PLAYBACK_MODE, shouldPlayInBackground: true },
+  backgroundPlayback: PLAYBACK_MODE,
 };
 
 export function setAudioMode(modeName: keyof typeof AUDIO_MODES): Promise<void> {

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { abandonAudioFocus, requestAudioFocus } from './audioFocus';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.05;
+// A seek or a stall also emits playingChange, so a pause by the system is confirmed after a delay.
+const SYSTEM_PAUSE_DELAY_MS = 1_000;
 
 export interface PlaybackRange {
   /** Defaults to the current position. */
@@ -53,8 +55,10 @@ export function createClipPlayback(videoPlayer: VideoPlayer, uri: string | null)
   let isAtEnd = false;
   /** A released native player throws on every call. */
   let isAttached = false;
+  let systemPauseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function endRange(hasReachedEnd: boolean): void {
+    clearTimeout(systemPauseTimer);
     activeRange?.resolve(hasReachedEnd);
     activeRange = null;
     store.setState({ isPlaying: false });
@@ -82,10 +86,20 @@ export function createClipPlayback(videoPlayer: VideoPlayer, uri: string | null)
     endRange(true);
   }
 
+  /** Ends the range when a call or unplugged headphones pause the native player. */
+  function handlePlayingChange({ isPlaying }: { isPlaying: boolean }): void {
+    clearTimeout(systemPauseTimer);
+    if (isPlaying || !activeRange) return;
+    systemPauseTimer = setTimeout(() => {
+      if (!videoPlayer.playing && videoPlayer.status === 'readyToPlay') pause();
+    }, SYSTEM_PAUSE_DELAY_MS);
+  }
+
   function attach(): () => void {
     isAttached = true;
     const subscriptions = [
       videoPlayer.addListener('timeUpdate', handleTimeUpdate),
+      videoPlayer.addListener('playingChange', handlePlayingChange),
       videoPlayer.addListener('playToEnd', () => {
         isAtEnd = true;
         videoPlayer.pause();

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import {
   RecordingPresets,
   type AudioRecorder,
@@ -64,17 +64,27 @@ export function createTakeRecorder(): TakeRecorder {
     store.setState(reduceRecording(store.getState(), action), true);
   }
 
+  /** Resolves early when capture ends: Android runs no timer while the app is in the background. */
+  async function waitForMeteringInterval(): Promise<void> {
+    let unsubscribe = noop;
+    await new Promise<void>((resolve) => {
+      setTimeout(resolve, METERING_INTERVAL_MS);
+      unsubscribe = store.subscribe((state) => !isCapturing(state) && resolve());
+    });
+    unsubscribe();
+  }
+
   async function meterUntilStopped(recorder: AudioRecorder, cues: RecordingCues): Promise<void> {
     const startMs = Date.now();
     if (isCapturing(store.getState())) cues.onCountdownStart?.();
-    await delay(METERING_INTERVAL_MS);
+    await waitForMeteringInterval();
     while (isCapturing(store.getState())) {
       const wasCountingDown = store.getState().phase === 'countdown';
       const levelDb = recorder.getStatus().metering ?? -Infinity;
       const elapsedMs = Date.now() - startMs;
       if (elapsedMs >= METER_WARM_UP_MS) dispatch({ type: 'levelMeasured', elapsedMs, levelDb });
       if (wasCountingDown && store.getState().phase === 'speaking') cues.onSpeechStart?.();
-      await delay(METERING_INTERVAL_MS);
+      await waitForMeteringInterval();
     }
   }
 
