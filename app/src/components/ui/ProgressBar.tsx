@@ -21,7 +21,8 @@ export function ProgressBar({
   height = 8,
 }: Props): ReactElement {
   const { colors, tints } = useTheme();
-  const percent = clamp(progress, 0, 1) * 100;
+  // 0 of 0 is NaN, which the native integer behind aria-valuenow cannot hold.
+  const percent = clamp(progress || 0, 0, 1) * 100;
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }), [percent]);
   return (
     <View

@@ -36,11 +36,15 @@ export function Screen({
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  // Android's three-button bar fills its whole inset, so the footer adds a margin to it.
+  const footerPadding = Math.max(bottomInset + SPACING.sm, SPACING.md);
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[contentWidth] }];
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise leave a gap above it.
+      keyboardVerticalOffset={footer ? SPACING.md - footerPadding : 0}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -68,7 +72,7 @@ export function Screen({
         </View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
+        <View style={[styles.footer, { paddingBottom: footerPadding }]}>
           <View style={[column, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}

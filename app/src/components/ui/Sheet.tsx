@@ -69,7 +69,7 @@ function VisibleSheet({ onClose, title, children }: SheetProps): ReactElement {
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+                { paddingBottom: Math.max(insets.bottom + SPACING.sm, SPACING.lg) },
               ]}
             >
               {title ? (
