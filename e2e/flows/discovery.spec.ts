@@ -27,6 +27,7 @@ test('search finds a clip by a line, and a like keeps it on Home', async ({ open
   const page = await openPath('/');
 
   await getButton(page, 'Search clips').click();
+  await expect(getButton(page, /^Down to the Harbour/)).toBeVisible();
   await page.getByRole('textbox').fill(' SHEEP  on the line');
   await expect(getButton(page, /^Down to the Harbour/)).toBeHidden();
   await getButton(page, /^A Slight Delay/).click();
@@ -130,8 +131,8 @@ test('the feed adds a word and opens the Studio', async ({ openPath }) => {
 
   await getButton(page, 'Add word').click();
   const sheet = page.getByRole('dialog');
-  await sheet.getByRole('button', { name: 'weather' }).first().click();
-  await expect(sheet.getByRole('status')).toContainText('weather');
+  await sheet.getByRole('button', { name: 'summer' }).click();
+  await expect(sheet.getByRole('status')).toContainText('summer');
   await page.keyboard.press('Escape');
   await getButton(page, 'Dub').click();
 

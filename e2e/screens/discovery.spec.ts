@@ -81,7 +81,7 @@ test('Clip Detail', async ({ openApp, server }) => {
 });
 
 test('feed', async ({ openApp, server }) => {
-  const learner = await server.createLearner({ learnLang: 'en-GB' });
+  const learner = await server.createLearner({ learnLang: 'zh' });
   const page = await openApp({ learner, path: '/feed' });
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   await captureScreen(page, 'feed');
@@ -89,7 +89,7 @@ test('feed', async ({ openApp, server }) => {
   await page.getByRole('button', { name: 'Add word' }).click();
   await captureScreen(page, 'feed-add-word');
 
-  await page.goto('/feed?clipId=en-gb-just-a-coffee');
+  await page.goto('/feed?clipId=zh-have-you-eaten');
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   await captureScreen(page, 'feed-landscape-clip');
 

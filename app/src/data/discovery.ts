@@ -103,7 +103,7 @@ export function useClipLike(clipId: string): ClipLike & { toggleLike(): void } {
     async onSuccess(like) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, like);
-      void invalidateEndpoints(queryClient, [listLikedClipsEndpoint]);
+      void invalidateEndpoints(queryClient, [getHomeEndpoint, listLikedClipsEndpoint]);
     },
     onError: showErrorToast,
   });

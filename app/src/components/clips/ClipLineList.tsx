@@ -23,9 +23,11 @@ export function ClipLineList({ clip, playback, onWordPress }: Props): ReactEleme
   const navigation = useNavigation();
   const currentLine = useCurrentLine(playback, clip.lines);
   const isPlaying = useClipPlayerState(playback, (state) => state.isPlaying);
+  const isLocked = clip.mediaUrl === null;
+  const shownSpeakers = clip.speakers.length > 1 ? clip.speakers : [];
 
   function playLine({ startMs, endMs }: Line): void {
-    if (clip.mediaUrl === null) navigation.navigate('Paywall', { clipId: clip.id });
+    if (isLocked) navigation.navigate('Paywall', { clipId: clip.id });
     else void playback.playRange({ startMs, endMs });
   }
 
@@ -36,16 +38,19 @@ export function ClipLineList({ clip, playback, onWordPress }: Props): ReactEleme
           <ClipLineRow
             key={line.index}
             line={line}
-            speaker={clip.speakers.find(({ name }) => name === line.speaker)}
+            isLocked={isLocked}
+            speaker={shownSpeakers.find(({ name }) => name === line.speaker)}
             isPlaying={isPlaying && line === currentLine}
             onPlay={() => playLine(line)}
             onWordPress={(word) => onWordPress(line, word)}
           />
         ))}
       </ListCard>
-      <Text variant="caption" color="muted" align="center">
-        {t('clip.linesHint')}
-      </Text>
+      {!isLocked && (
+        <Text variant="caption" color="muted" align="center">
+          {t('clip.linesHint')}
+        </Text>
+      )}
     </Column>
   );
 }

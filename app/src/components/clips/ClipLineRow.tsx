@@ -15,6 +15,7 @@ interface Props {
   line: Line;
   speaker: Speaker | undefined;
   isPlaying: boolean;
+  isLocked: boolean;
   onPlay(): void;
   onWordPress(word: LineWord): void;
 }
@@ -23,18 +24,20 @@ export function ClipLineRow({
   line,
   speaker,
   isPlaying,
+  isLocked,
   onPlay,
   onWordPress,
 }: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const translation = useFormat().selectTranslation(line.translations);
+  const idleIcon = isLocked ? 'lock-closed' : 'play';
   // The row is not an accessibility element, so that a screen reader reaches the words in it.
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={onPlay} style={styles.row}>
       {speaker && <Avatar avatarId={speaker.avatarId} size={36} />}
       <Column fill>
         {speaker && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" weight="semibold" color="accent">
             {speaker.name}
           </Text>
         )}
@@ -53,7 +56,7 @@ export function ClipLineRow({
       </Column>
       <IconButton
         label={t('clip.hearLine', { number: line.index + 1 })}
-        icon={isPlaying ? 'volume-high' : 'play'}
+        icon={isPlaying ? 'volume-high' : idleIcon}
         variant={isPlaying ? 'primary' : 'soft'}
         size={32}
         onPress={onPlay}

@@ -61,6 +61,8 @@ export function ClipOverview({
       <ClipCommunityButtons clip={clip} />
     </>
   );
+  const showsLeaderboard = clip.status === 'approved' && !clip.isLocked;
+  const leaderboard = showsLeaderboard && <ClipLeaderboard clipId={clip.id} />;
   const facts = (
     <>
       {!isInDetailPane && <ClipHeading clip={clip} />}
@@ -82,7 +84,12 @@ export function ClipOverview({
           <View style={isTablet && styles.insetPlayer}>
             <ClipPlayer clip={clip} playback={playback} onWordPress={addWord} />
           </View>
-          {hasTwoColumns && <ScrollView contentContainerStyle={styles.content}>{facts}</ScrollView>}
+          {hasTwoColumns && (
+            <ScrollView contentContainerStyle={styles.content}>
+              {facts}
+              {leaderboard}
+            </ScrollView>
+          )}
         </View>
         <View style={styles.fill}>
           <ScrollView
@@ -90,7 +97,7 @@ export function ClipOverview({
           >
             {!hasTwoColumns && facts}
             <ClipLineList clip={clip} playback={playback} onWordPress={addWord} />
-            {clip.status === 'approved' && <ClipLeaderboard clipId={clip.id} />}
+            {!hasTwoColumns && leaderboard}
           </ScrollView>
           {hasTwoColumns && <View style={styles.columnActions}>{actions}</View>}
         </View>

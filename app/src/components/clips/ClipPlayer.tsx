@@ -19,7 +19,7 @@ import { PlayOverlay } from './PlayOverlay';
 import { useCurrentLine } from './useCurrentLine';
 
 /** The tallest frames that leave room for the lines below. */
-const MIN_ASPECT_RATIOS = { tallPhone: 4 / 3, regular: 16 / 9, detailPane: 2.3 };
+const MIN_ASPECT_RATIOS = { regular: 4 / 3, shortScreen: 16 / 9, detailPane: 2.3 };
 
 interface Props {
   clip: Clip;
@@ -28,9 +28,9 @@ interface Props {
 }
 
 function useMinAspectRatio(): number {
-  const { isTablet, isShort } = useLayout();
+  const { isShort } = useLayout();
   if (use(DetailPaneContext)) return MIN_ASPECT_RATIOS.detailPane;
-  return isTablet || isShort ? MIN_ASPECT_RATIOS.regular : MIN_ASPECT_RATIOS.tallPhone;
+  return isShort ? MIN_ASPECT_RATIOS.shortScreen : MIN_ASPECT_RATIOS.regular;
 }
 
 /** The clip with subtitles, or its cover under a lock when the server withholds the media. */

@@ -53,7 +53,7 @@ export function FeedPager({ feed, pageSize, isCovered, onAddWord }: Props): Reac
     const isActive = index === activeIndex;
     if (page === END_PAGE) {
       return (
-        <View aria-hidden={!isActive} style={pageSize}>
+        <View aria-hidden={!isActive} style={[pageSize, styles.endPage]}>
           <FeedEndPage query={feed.query} onRestart={() => scrollToPage(0)} />
         </View>
       );
@@ -110,6 +110,7 @@ export function FeedPager({ feed, pageSize, isCovered, onAddWord }: Props): Reac
 }
 
 const styles = StyleSheet.create({
+  endPage: { paddingHorizontal: SPACING.lg },
   pagingButtons: {
     position: 'absolute',
     top: 0,

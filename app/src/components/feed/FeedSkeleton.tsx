@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: CONTENT_WIDTHS.narrow,
     alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
     paddingBottom: 2 * SPACING.xl,
   },
 });
