@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { VIEWPORTS } from '../support/browserOptions';
 import { disconnectFromApi } from '../support/device';
-import { listPlayingUrls, listVideos, scrollFeed } from '../support/feed';
+import { blockVideos, listPlayingUrls, listVideos, scrollFeed } from '../support/feed';
 import { test as baseTest, expect } from '../support/fixtures';
 
 const test = baseTest.extend<{ openPath(path: string): Promise<Page> }>({
@@ -143,7 +143,7 @@ test('a feed video that failed plays after Retry', async ({ openApp, server }) =
   const page = await openApp({
     learner: await server.createLearner({ learnLang: 'en-GB' }),
     path: '/feed',
-    beforeLoad: (newPage) => newPage.route(/\.mp4/, (route) => route.abort()),
+    beforeLoad: blockVideos,
   });
   await expect(getButton(page, 'Retry')).toBeVisible();
 

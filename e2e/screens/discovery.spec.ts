@@ -8,7 +8,7 @@ import { dailySoundScores } from '@cuebird/server/scoring/tables';
 
 import { captureScreen } from '../support/captureScreen';
 import { disconnectFromApi } from '../support/device';
-import { scrollFeed } from '../support/feed';
+import { blockVideos, scrollFeed } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 
 async function createReturningLearner(server: TestServer) {
@@ -104,7 +104,7 @@ test('locked and failed clips in the feed', async ({ openApp, server }) => {
   const page = await openApp({
     learner: await server.createLearner({ learnLang: 'en-GB' }),
     path: '/feed?clipId=en-gb-seagull',
-    beforeLoad: (newPage) => newPage.route(/\.mp4/, (route) => route.abort()),
+    beforeLoad: blockVideos,
   });
   await expect(page.getByRole('button', { name: 'Unlock' })).toBeVisible();
   await captureScreen(page, 'feed-locked');

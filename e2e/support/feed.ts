@@ -20,3 +20,14 @@ export function listVideos(page: Page) {
 export async function listPlayingUrls(page: Page) {
   return (await listVideos(page)).filter((video) => video.isPlaying).map((video) => video.url);
 }
+
+/** Makes every video request fail until page.unrouteAll is called. */
+export async function blockVideos(page: Page) {
+  await page.route(/\.mp4/, (route) => route.abort());
+  // A browser also rejects play() on a failed video, which expo-video's web player leaves unhandled.
+  await page.addInitScript(() =>
+    addEventListener('unhandledrejection', (event) => {
+      if (event.reason?.name === 'NotSupportedError') event.preventDefault();
+    }),
+  );
+}

@@ -55,8 +55,15 @@ export function FeedVideo({
 
   useEffect(() => {
     if (!shouldPlay) return undefined;
-    void playInLoop(playback);
-    return playback.pause;
+    let isCurrent = true;
+    // The loop also ends when the system pauses the video, as it does for unplugged headphones.
+    void playInLoop(playback).then(() => {
+      if (isCurrent && !playback.store.getState().hasFailed) setIsPaused(true);
+    });
+    return () => {
+      isCurrent = false;
+      playback.pause();
+    };
   }, [playback, shouldPlay]);
 
   useEffect(() => (isActive ? () => playback.seekTo(0) : undefined), [isActive, playback]);
