@@ -15,6 +15,8 @@ import { lessonScriptSchema, type LessonScript, type PhraseScript } from './less
 
 const LETTER_OPTION_COUNT = 3;
 const LETTER_CONTRAST_STEP = 2;
+/** Kana are asked out of chart order, which would give each answer away. */
+const KANA_QUESTION_STEP = 3;
 const DEFAULT_SPEAKING_COUNT = 2;
 
 function createPhrase(
@@ -37,10 +39,13 @@ function hideReading(phrase: Phrase): Phrase {
 /** Asks for the romaji of each kana, among those of the kana that follow it. */
 function createKanaQuestions(kana: Phrase[], tip: LocalizedText): Exercise[] {
   const romaji = kana.map(({ reading }) => createPhrase({ text: reading ?? '' }, 'ja'));
-  return kana.map((phrase, index) => ({
+  const indexes = range(KANA_QUESTION_STEP).flatMap((start) =>
+    range(start, kana.length, KANA_QUESTION_STEP),
+  );
+  return indexes.map((index) => ({
     type: 'choice',
     task: 'reading',
-    prompt: hideReading(phrase),
+    prompt: hideReading(kana[index]),
     options: range(LETTER_OPTION_COUNT).map((offset) => romaji[(index + offset) % romaji.length]),
     answerIndexes: [0],
     tip,

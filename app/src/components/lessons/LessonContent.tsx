@@ -40,7 +40,9 @@ export function LessonContent({ lang, lesson }: Props): ReactElement {
     ({ text }) => text.length <= MAX_TILE_LENGTHS[getStudyLanguage(lang)],
   );
   const phoneColumnCount = examples.length === 4 ? 2 : 3;
-  const tileColumnCount = isTablet ? Math.min(examples.length, 5) : phoneColumnCount;
+  // Kana stand in rows of five vowels.
+  const isKanaChart = lang === 'ja' && lesson.module === 'alphabet';
+  const tileColumnCount = isTablet || isKanaChart ? Math.min(examples.length, 5) : phoneColumnCount;
 
   return (
     <>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/i18n/useFormat';
@@ -25,6 +26,7 @@ export function ChoiceExercise(props: ExerciseProps<'choice'>): ReactElement {
           answer={answer?.text}
           variant={prompt.text.length <= MAX_DISPLAY_LENGTH ? 'display' : 'headline'}
           weight="semibold"
+          style={prompt.text.length === 1 && styles.letter}
           align="center"
         />
         {prompt.reading ? (
@@ -49,3 +51,5 @@ export function ChoiceExercise(props: ExerciseProps<'choice'>): ReactElement {
     </ExerciseFrame>
   );
 }
+
+const styles = StyleSheet.create({ letter: { fontSize: 76, lineHeight: 90 } });

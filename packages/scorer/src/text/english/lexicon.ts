@@ -46,7 +46,7 @@ export function isInDictionary(word: string): boolean {
 }
 
 /** CMUdict lists variants as "word(2)", "word(3)", and ends some entries with a # comment. */
-export function listDictionaryEntries(key: string): string[] {
+function listDictionaryEntries(key: string): string[] {
   const entries: string[] = [];
   for (let entryKey = key; Object.hasOwn(dictionary, entryKey);) {
     entries.push(dictionary[entryKey].split(' #')[0]);
