@@ -1,3 +1,4 @@
+import { FAIR_SCORE_MIN } from '@cuebird/domain/scoring/scoreRules';
 import { getSoundGuide } from '@cuebird/domain/sounds/soundGuide';
 import type { Report } from '@cuebird/domain/works/report';
 import type { WeakPoint } from '@cuebird/domain/works/weakPoints';
@@ -29,6 +30,11 @@ export function WeakPointsCard({ report }: { report: Report }): ReactElement {
   const [shownCount, setShownCount] = useState(COLLAPSED_COUNT);
   const { lang } = report.work.clip;
 
+  const emptyNotice =
+    (report.work.overall ?? 0) >= FAIR_SCORE_MIN
+      ? ({ tint: 'good', icon: 'checkmark-circle', message: t('weakPoints.none') } as const)
+      : ({ tint: 'fair', icon: 'ear', message: t('weakPoints.tooFewWords') } as const);
+
   function describeWeakPoint({ heardAs, occurrenceCount }: WeakPoint): string {
     const verdict = heardAs
       ? t('weakPoints.heardAs', { sound: getSoundGuide(lang, heardAs).notation })
@@ -41,9 +47,7 @@ export function WeakPointsCard({ report }: { report: Report }): ReactElement {
       <Text role="heading" variant="row">
         {t('weakPoints.title')}
       </Text>
-      {report.weakPoints.length === 0 && (
-        <Notice tint="good" icon="checkmark-circle" message={t('weakPoints.none')} />
-      )}
+      {report.weakPoints.length === 0 && <Notice {...emptyNotice} />}
       <View>
         {report.weakPoints.slice(0, shownCount).map((weakPoint, index) => {
           const { notation } = getSoundGuide(lang, weakPoint.soundId);

@@ -113,6 +113,10 @@ export const report = {
       en: 'No weak sound in the words that we heard.',
       zh: '听到的单词里没有发现薄弱的发音。',
     },
+    tooFewWords: {
+      en: 'We heard too few of the words to judge your sounds.',
+      zh: '听到的单词太少，暂时无法判断发音。',
+    },
     rowLabel: { en: 'Sound {{sound}}, score {{score}}', zh: '发音 {{sound}}，{{score}} 分' },
     heardAs: { en: 'Heard as {{sound}}', zh: '听起来像 {{sound}}' },
     unclear: { en: 'Not quite clear', zh: '不够清楚' },
