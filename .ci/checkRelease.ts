@@ -58,6 +58,7 @@ function checkNativeConfiguration(): void {
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
   assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['audio']);
+  assert.equal(ios.entitlements['aps-environment'], undefined);
   assert.deepEqual(
     Object.keys(ios.infoPlist)
       .filter((key) => key.endsWith('UsageDescription'))

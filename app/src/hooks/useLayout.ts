@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const TABLET_MIN_WIDTH = 600;
+export const TABLET_MIN_WIDTH = 600;
 const SPLIT_MIN_WIDTH = 900;
 const SHORT_MAX_HEIGHT = 700;
 

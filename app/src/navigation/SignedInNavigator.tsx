@@ -8,6 +8,7 @@ import { useProfile, useProfileSync } from '@/data/profile';
 import { useReminderSync } from '@/hooks/useReminderSync';
 
 import { createLinking } from './linking';
+import { getStackOptions } from './stackOptions';
 import { STACK_SCREENS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -53,7 +54,7 @@ export function SignedInNavigator({ ignoresInitialUrl }: Props): ReactElement {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={getStackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
           <Stack.Screen

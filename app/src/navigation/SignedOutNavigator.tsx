@@ -8,6 +8,7 @@ import { LegalScreen } from '@/components/legal/LegalScreen';
 import type { AppServices } from '@/services/appServices';
 
 import type { RootParams } from './routes';
+import { getStackOptions } from './stackOptions';
 import { useNavigationTheme } from './useNavigationTheme';
 
 type SignedOutParams = Pick<RootParams, 'Legal'> & {
@@ -25,7 +26,7 @@ interface Props {
 export function SignedOutNavigator({ services, hasSessionExpired }: Props): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={getStackOptions}>
         <Stack.Screen name="SignIn">
           {({ navigation }) => (
             <SignInScreen

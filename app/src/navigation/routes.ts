@@ -47,7 +47,7 @@ export interface ScreenDefinition<Name extends keyof RootParams> {
 }
 
 export type ScreenDefinitions<Params> = {
-  [Name in keyof Params & keyof RootParams]?: ScreenDefinition<Name>;
+  [Name in keyof Params & keyof RootParams]: ScreenDefinition<Name>;
 };
 
 declare global {

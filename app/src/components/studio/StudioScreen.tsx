@@ -14,7 +14,7 @@ import { usePendingEvents } from '@/hooks/usePendingEvents';
 import type { RootParams, ScreenProps } from '@/navigation/routes';
 import { createId } from '@/services/ids';
 import { workStartedEvent } from '@/services/sync/events/workEvents';
-import { getClipVideoUri } from '@/services/works/workFiles';
+import { getClipMediaUri } from '@/services/works/workFiles';
 
 import { Studio } from './Studio';
 import { StudioPlaceholder } from './StudioPlaceholder';
@@ -60,7 +60,7 @@ function WorkLoader(props: LoaderProps): ReactElement {
   const workQuery = useWorkQuery(workId, isOnServer);
   const videoQuery = useQuery({
     queryKey: ['clipVideo', clip.id],
-    queryFn: () => getClipVideoUri(account, clip.id, mediaUrl),
+    queryFn: () => getClipMediaUri(account, clip.id, mediaUrl),
     staleTime: 'static',
     gcTime: 0,
   });

@@ -12,7 +12,7 @@ import { pauseAllAudio } from '@/services/audio/audioFocus';
 import type { ClipPlayback } from '@/services/audio/clipPlayback';
 import { showToast } from '@/services/toasts';
 import type { DraftTake } from '@/services/works/draftTakes';
-import { getTakeUri } from '@/services/works/workFiles';
+import { getClipMediaUri, getTakeUri } from '@/services/works/workFiles';
 
 import { addReplayMargin, getLineCue } from './lineTiming';
 
@@ -82,17 +82,24 @@ export function useStudio(
   const { requestPermission } = recorder;
   useEffect(() => void requestPermission(), [requestPermission]);
 
+  const backingUrl = clip.tempo ? clip.backgroundUrl : null;
+  useEffect(() => {
+    // Caches the backing track, which must start with the count-in.
+    if (backingUrl) void getClipMediaUri(account, clip.id, backingUrl);
+  }, [account, clip.id, backingUrl]);
+
   async function recordLine(): Promise<void> {
+    const backingUri = backingUrl && (await getClipMediaUri(account, clip.id, backingUrl));
     const cue = getLineCue(clip, line);
     const recordedUri = await recorder.recordTake(cue, {
       onCountdownStart() {
         playback.seekTo(cue.cueMs);
-        if (!clip.tempo || !clip.backgroundUrl) return;
+        if (!backingUri) return;
         const backingRange = {
           startMs: Math.max(0, cue.cueMs - cue.countdownMs),
           endMs: line.endMs,
         };
-        void backingPlayer.playAudio(account.api.resolveUrl(clip.backgroundUrl), backingRange);
+        void backingPlayer.playAudio(backingUri, backingRange);
       },
       onSpeechStart() {
         if (account.services.canRecordDuringVideoPlayback)

@@ -4,6 +4,8 @@ import type { Account } from '@/services/account';
 
 type TakeIdentity = Pick<Take, 'id' | 'workId'>;
 
+const downloadingPaths = new Set<string>();
+
 export function getTakePath(account: Account, { id, workId }: TakeIdentity): string {
   return `${account.directory}/takes/${workId}/${id}.m4a`;
 }
@@ -17,21 +19,25 @@ export async function getTakeUri(
   return fileUri ?? (take.audioUrl ? account.api.resolveUrl(take.audioUrl) : null);
 }
 
-/** Returns the cached video of a clip, or starts caching it and returns its URL. */
-export async function getClipVideoUri(
+/** Returns the cached video or backing track of a clip, or starts caching it and returns its URL. */
+export async function getClipMediaUri(
   account: Account,
   clipId: string,
   mediaUrl: string,
 ): Promise<string> {
   const { fileStore } = account.services;
-  // The URL's path changes with the video; its query is only a signature.
+  // The URL's path changes with the file; its query is only a signature.
   const path = `${account.directory}/clips/${clipId}/${mediaUrl.split('?')[0].replaceAll('/', '_')}`;
   const cachedUri = await fileStore.getUri(path);
   if (cachedUri) return cachedUri;
   const url = account.api.resolveUrl(mediaUrl);
-  fileStore
-    .downloadFile(url, path)
-    .catch((error) => console.warn(`Caching clip ${clipId} failed`, error));
+  if (!downloadingPaths.has(path)) {
+    downloadingPaths.add(path);
+    fileStore
+      .downloadFile(url, path)
+      .catch((error) => console.warn(`Caching clip ${clipId} failed`, error))
+      .finally(() => downloadingPaths.delete(path));
+  }
   return url;
 }
 
