@@ -6,6 +6,7 @@ import { omit } from 'es-toolkit';
 import type { Learner } from '../accounts/learners';
 import { users } from '../accounts/tables';
 import type { Database } from '../database/connection';
+import { hasNoBlockWith } from '../friends/relations';
 import { episodeProgress, episodes, type EpisodeRow } from './tables';
 
 interface SummaryRow extends Pick<EpisodeRow, 'mediaKey' | 'sortOrder' | 'transcript'> {
@@ -21,7 +22,8 @@ interface SummaryQuery {
 }
 
 export function createVisibleCondition(learner: Learner): SQL {
-  return sql`(${episodes.status} = 'approved' or ${episodes.ownerId} = ${learner.id})`;
+  const isUnblocked = sql`(${episodes.ownerId} is null or ${hasNoBlockWith(learner.id, episodes.ownerId)})`;
+  return sql`(${episodes.ownerId} = ${learner.id} or (${episodes.status} = 'approved' and ${isUnblocked}))`;
 }
 
 export function createUnlockedCondition(learner: Learner): SQL | undefined {

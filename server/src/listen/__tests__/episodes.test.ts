@@ -10,6 +10,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { saveLevel } from '../../accounts/learners';
+import { blocks } from '../../friends/tables';
 import { saveEpisode } from '../saveEpisode';
 import { episodes } from '../tables';
 
@@ -106,6 +107,14 @@ describe('episode lists', () => {
     const items = await listEpisodes(await createLearner(), { theme: 'community' });
 
     expect(items).toMatchObject([{ id: 'approved', ownerName: 'Noor' }]);
+  });
+
+  it('hides the uploads of a blocked learner', async () => {
+    const learner = await createLearner();
+
+    await database.insert(blocks).values({ blockerId: learner.id, blockedId: creator.id });
+
+    expect(await listEpisodes(learner, { theme: 'community' })).toEqual([]);
   });
 
   it('shows a creator their own pending upload', async () => {
