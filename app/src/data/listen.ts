@@ -16,5 +16,5 @@ export function useChannelsQuery(): UseQueryResult<ChannelList> {
 
 export function useEpisodePages(theme: ChannelTheme): UseInfiniteQueryResult<ListedEpisode[]> {
   const query = { lang: useProfile().learnLang, theme, transcripts: 'omit' } as const;
-  return useEndpointPages(listEpisodesEndpoint, { query }, { isPersisted: true });
+  return useEndpointPages(listEpisodesEndpoint, { query }, { isPersisted: true, staleTime: 0 });
 }

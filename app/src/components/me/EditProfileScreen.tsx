@@ -72,7 +72,7 @@ export function EditProfileScreen(): ReactElement {
           <TextField
             ref={field.ref}
             label={t('account:nameLabel')}
-            hint={t('account:onboarding.name.subtitle')}
+            hint={t('profile.nameHint')}
             error={fieldState.error && t('profile.nameInvalid')}
             autoComplete="nickname"
             maxLength={MAX_DISPLAY_NAME_LENGTH}

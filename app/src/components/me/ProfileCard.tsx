@@ -11,7 +11,7 @@ import { useProfile } from '@/data/profile';
 
 export function ProfileCard(props: { isSelected: boolean; onPress(): void }): ReactElement {
   const { t } = useTranslation(['me', 'common', 'account']);
-  const { avatarId, displayName, learnLang, identity, goal } = useProfile();
+  const { avatarId, displayName, learnLang, goal } = useProfile();
   return (
     <Card {...props} label={`${displayName}, ${t('editProfile')}`}>
       <Row gap="lg">
@@ -24,7 +24,7 @@ export function ProfileCard(props: { isSelected: boolean; onPress(): void }): Re
             {displayName}
           </Text>
           <Text variant="caption" color="muted">
-            {t(`account:identities.${identity}`)} · {t(`account:goals.${goal}`)}
+            {t(`account:goals.${goal}`)}
           </Text>
         </Column>
         <Icon name="create-outline" color="muted" size={22} />

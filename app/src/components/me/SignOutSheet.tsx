@@ -4,14 +4,17 @@ import { useStore } from 'zustand';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useProfile } from '@/data/profile';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useAccountStore } from '@/hooks/useAccount';
 import { signOut } from '@/services/session';
+import { uploadTransfersStore } from '@/storage/uploadTransfers';
 
 export function SignOutSheet(props: { isVisible: boolean; onClose(): void }): ReactElement {
   const { t } = useTranslation('me');
   const account = useAccount();
   const { recipient } = useProfile();
-  const unsentCount = useStore(account.outbox.store, (state) => state.events.length);
+  const eventCount = useStore(account.outbox.store, (state) => state.events.length);
+  const uploadCount = useAccountStore(uploadTransfersStore, (state) => state.transfers.length);
+  const unsentCount = eventCount + uploadCount;
   const texts =
     unsentCount > 0
       ? {

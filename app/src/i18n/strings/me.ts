@@ -55,11 +55,15 @@ export const me = {
     done: { en: 'Your account has been deleted.', zh: '账号已注销。' },
   },
   profile: {
+    nameHint: {
+      en: 'Others see your name, avatar, language and level.',
+      zh: '其他人能看到你的昵称、头像、学习语言和水平。',
+    },
     nameInvalid: { en: 'Enter the name that others will see.', zh: '请输入昵称。' },
     language: { en: 'Learning language', zh: '学习语言' },
     languageHint: {
       en: 'Switching loses nothing: your level, plans and notebook wait for you.',
-      zh: '切换不会丢失内容：水平、计划和生词本都会保留。',
+      zh: '切换后，水平、计划和生词本都会保留。',
     },
     identity: { en: 'Stage of life', zh: '当前阶段' },
     goal: { en: 'Goal', zh: '学习目标' },

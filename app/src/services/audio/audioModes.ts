@@ -14,7 +14,6 @@ const PLAYBACK_MODE: AudioMode = {
 const AUDIO_MODES = {
   playback: PLAYBACK_MODE,
   recording: { ...PLAYBACK_MODE, allowsRecording: true },
-  backgroundPlayback: PLAYBACK_MODE,
 };
 
 export function setAudioMode(modeName: keyof typeof AUDIO_MODES): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Episode } from '@cuebird/domain/listen/episode';
 import { findLineIndex } from '@cuebird/domain/listen/transcript';
 import { clamp } from 'es-toolkit';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 
 import { i18n } from '@/i18n/i18n';
@@ -34,6 +35,11 @@ export class EpisodePlayer implements AccountService {
   private nextSource: Promise<EpisodeSource | null> | null = null;
   /** Identifies the current episode's load, so that a superseded one is ignored when it settles. */
   private loadId = 0;
+  // Creating a video player makes the iOS audio session mixable, which hides the lock-screen controls.
+  private readonly appStateSubscription = AppState.addEventListener('change', () => {
+    if (this.store.getState().status !== 'playing') return;
+    setAudioMode('playback').catch((error) => console.warn('setAudioMode failed', error));
+  });
 
   constructor(private readonly account: Account) {}
 
@@ -106,6 +112,7 @@ export class EpisodePlayer implements AccountService {
 
   stop(): void {
     this.resetState({});
+    this.appStateSubscription.remove();
     abandonAudioFocus(this.pause);
     this.output?.release();
     this.output = null;
@@ -143,7 +150,7 @@ export class EpisodePlayer implements AccountService {
     requestAudioFocus(this.pause);
     try {
       // The Studio replaces the audio mode, so it is set before every start.
-      await setAudioMode('backgroundPlayback');
+      await setAudioMode('playback');
       if (this.store.getState().status === 'playing') this.output?.play();
     } catch {
       // iOS refuses to activate the audio session during a call.
