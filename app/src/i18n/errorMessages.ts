@@ -5,10 +5,7 @@ import { accountErrors } from './errors/accountErrors';
 import { commonErrors } from './errors/commonErrors';
 import { communityErrors } from './errors/communityErrors';
 import { discoveryErrors } from './errors/discoveryErrors';
-import { lessonErrors } from './errors/lessonErrors';
-import { listenErrors } from './errors/listenErrors';
 import { membershipErrors } from './errors/membershipErrors';
-import { studyPlanErrors } from './errors/studyPlanErrors';
 import { uploadErrors } from './errors/uploadErrors';
 import { wordBookErrors } from './errors/wordBookErrors';
 import { wordPlanErrors } from './errors/wordPlanErrors';
@@ -19,10 +16,7 @@ export const ERROR_MESSAGES: Partial<Record<string, LocalizedText>> = {
   ...commonErrors,
   ...communityErrors,
   ...discoveryErrors,
-  ...lessonErrors,
-  ...listenErrors,
   ...membershipErrors,
-  ...studyPlanErrors,
   ...uploadErrors,
   ...wordBookErrors,
   ...wordPlanErrors,

@@ -40,3 +40,10 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `cuebird://${path}`,
   openSettings: jest.fn(async () => undefined),
 }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
+}));
+
+// A phone has React Native's FormData, which accepts an expo-file-system File. Node's does not.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;

@@ -2,10 +2,7 @@ import { z } from 'zod';
 
 import type { WordBookErrorCode } from '../word-books/errorCodes';
 import type { WordPlanErrorCode } from '../word-plan/errorCodes';
-import type { ListenErrorCode } from '../listen/errorCodes';
 import type { DiscoveryErrorCode } from '../discovery/errorCodes';
-import type { LessonErrorCode } from '../lessons/errorCodes';
-import type { StudyPlanErrorCode } from '../study-plan/errorCodes';
 import type { MembershipErrorCode } from '../membership/errorCodes';
 import type { CommunityErrorCode } from '../community/errorCodes';
 import type { UploadErrorCode } from '../uploads/errorCodes';
@@ -31,10 +28,7 @@ export type ErrorCode =
   | WorkErrorCode
   | WordBookErrorCode
   | WordPlanErrorCode
-  | ListenErrorCode
   | DiscoveryErrorCode
-  | LessonErrorCode
-  | StudyPlanErrorCode
   | MembershipErrorCode
   | CommunityErrorCode
   | UploadErrorCode;

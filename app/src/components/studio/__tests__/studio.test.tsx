@@ -56,7 +56,7 @@ beforeEach(async () => {
   server = createStudioServer();
 });
 
-afterEach(closeApp);
+afterEach(flushUpdates);
 
 describe('a dub', () => {
   it('runs from the first line to the report', async () => {

@@ -55,9 +55,9 @@ function createWork(id) {
 
 function createTake(form) {
   return {
-    id: form.get('id'),
-    workId: form.get('workId'),
-    lineIndex: Number(form.get('lineIndex')),
+    id: form.getAll('id')[0],
+    workId: form.getAll('workId')[0],
+    lineIndex: Number(form.getAll('lineIndex')[0]),
     audioUrl: '/media/take.m4a',
     createdAt: TEST_PROFILE.createdAt,
     ...{
@@ -87,7 +87,7 @@ export function createStudioServer() {
       case 'GET /works/:id':
         return server.work;
       case 'POST /takes':
-        server.receivedAudio.push(body.get('audio').textSync());
+        server.receivedAudio.push(body.getAll('audio')[0].textSync());
         server.work.takes.push(createTake(body));
         return server.work.takes.at(-1);
       case 'POST /works/:id/finish':
