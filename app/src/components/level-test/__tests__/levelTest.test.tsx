@@ -32,10 +32,7 @@ beforeEach(async () => {
   await pressControl('Start the test');
 });
 
-afterEach(async () => {
-  screen.unmount();
-  await flushUpdates();
-});
+afterEach(flushUpdates);
 
 it('pauses the countdown in the background', async () => {
   await advanceTime(3000);
