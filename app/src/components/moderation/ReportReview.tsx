@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useEndpointMutation } from '@/data/endpointHooks';
 import { MODERATED_ENDPOINTS } from '@/data/moderation';
 import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
 import { showToast } from '@/services/toasts';
 
 import { ReasonSheet } from './ReasonSheet';
@@ -29,6 +30,7 @@ interface Props {
 
 export function ReportReview({ item, onDecided }: Props): ReactElement {
   const { t } = useTranslation('moderation');
+  const { isSplit } = useLayout();
   const { api } = useAccount();
   const { target, title, mediaUrl } = item;
   const segmentPlayback = useSegmentPlayback(
@@ -49,6 +51,7 @@ export function ReportReview({ item, onDecided }: Props): ReactElement {
     <Screen
       title={t('reviewReport')}
       isScrollable={false}
+      contentWidth={isSplit && mediaUrl ? 'wide' : 'regular'}
       footer={
         <Row gap="sm">
           <Button

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useEndpointMutation } from '@/data/endpointHooks';
 import { MODERATED_ENDPOINTS } from '@/data/moderation';
 import { useUploadQuery } from '@/data/uploads';
+import { useLayout } from '@/hooks/useLayout';
 import { showToast } from '@/services/toasts';
 
 import { ReasonSheet } from './ReasonSheet';
@@ -23,6 +24,7 @@ interface Props {
 
 export function UploadReview({ uploadId, onDecided }: Props): ReactElement {
   const { t } = useTranslation('moderation');
+  const { isSplit } = useLayout();
   const uploadQuery = useUploadQuery(uploadId);
   const upload = uploadQuery.data;
   const [isRejecting, setIsRejecting] = useState(false);
@@ -46,6 +48,7 @@ export function UploadReview({ uploadId, onDecided }: Props): ReactElement {
     <Screen
       title={t('reviewUpload')}
       isScrollable={false}
+      contentWidth={isSplit ? 'wide' : 'regular'}
       footer={
         upload &&
         isProcessed(upload.state) && (

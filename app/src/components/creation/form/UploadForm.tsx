@@ -84,6 +84,7 @@ export function UploadForm({
   }
 
   const stepBack = needsFiles && step === 'lines' ? () => setStep('details') : undefined;
+  const hasTwoColumns = !isBook && (step === 'details' || listSegments().length > 0);
   const coverUrl = needsFiles ? null : existingUpload?.coverUrl;
   return (
     <FormProvider {...form}>
@@ -94,14 +95,16 @@ export function UploadForm({
         onLeave={stepBack}
         headerCenter={
           !needsFiles && (
-            <SegmentedControl<FormStep>
-              options={[
-                { value: 'details', label: t('form.tabs.details') },
-                { value: 'lines', label: t(`form.tabs.${secondStepName}`) },
-              ]}
-              value={step}
-              onChange={setStep}
-            />
+            <Column style={styles.tabs}>
+              <SegmentedControl<FormStep>
+                options={[
+                  { value: 'details', label: t('form.tabs.details') },
+                  { value: 'lines', label: t(`form.tabs.${secondStepName}`) },
+                ]}
+                value={step}
+                onChange={setStep}
+              />
+            </Column>
           )
         }
         headerRight={
@@ -111,7 +114,7 @@ export function UploadForm({
             </Text>
           )
         }
-        contentWidth={isSplit && !isBook ? 'wide' : 'regular'}
+        contentWidth={isSplit && hasTwoColumns ? 'wide' : 'regular'}
         isScrollable={step === 'details' || isBook}
         footer={
           <Column gap="sm" style={styles.footer}>
@@ -144,6 +147,7 @@ export function UploadForm({
 }
 
 const styles = StyleSheet.create({
+  tabs: { width: '100%', maxWidth: 360, alignSelf: 'center', paddingVertical: SPACING.sm },
   step: { paddingRight: SPACING.md },
   footer: { width: '100%', maxWidth: CONTENT_WIDTHS.narrow, alignSelf: 'center' },
 });

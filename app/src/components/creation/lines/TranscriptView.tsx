@@ -17,7 +17,7 @@ import { MediaPreview } from './MediaPreview';
 import { containsTime, type SegmentPlayback } from './useSegmentPlayback';
 
 /** The share of the window's height that the video may take above the lines. */
-const MAX_VIDEO_HEIGHT_SHARE = 0.28;
+const MAX_VIDEO_HEIGHT_SHARES = { phone: 0.28, tablet: 0.4 };
 
 interface Props {
   lines: SubtitleLine[];
@@ -46,7 +46,9 @@ export function TranscriptView({
   const { t } = useTranslation('uploads');
   const { height } = useWindowDimensions();
   const isInDetailPane = use(DetailPaneContext);
-  const isSideBySide = useLayout().isSplit && !isInDetailPane;
+  const { isSplit, isTablet } = useLayout();
+  const isSideBySide = isSplit && !isInDetailPane && segmentPlayback.hasMedia;
+  const maxVideoHeight = height * MAX_VIDEO_HEIGHT_SHARES[isTablet ? 'tablet' : 'phone'];
   const currentLine = useClipPlayerState(segmentPlayback.playback, ({ positionMs }) =>
     lines.findLast((line) => containsTime(line, segmentPlayback.offsetMs + positionMs)),
   );
@@ -84,7 +86,7 @@ export function TranscriptView({
             segmentPlayback={segmentPlayback}
             isAudio={isAudio}
             caption={currentLine?.text}
-            maxHeight={isSideBySide ? height : height * MAX_VIDEO_HEIGHT_SHARE}
+            maxHeight={isSideBySide ? height : maxVideoHeight}
             failureMessage={playbackFailureMessage}
           />
         )}
