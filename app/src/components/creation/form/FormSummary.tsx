@@ -36,7 +36,8 @@ export function FormSummary({ step, submitError }: Props): ReactElement | null {
       </Text>
     );
   }
-  if (values.needsFiles && step === 'details') return null;
+  const contentBytes = measureContentBytes(values);
+  if (values.needsFiles && (step === 'details' || contentBytes === 0)) return null;
 
   const count =
     values.type === 'picturebook'
@@ -45,7 +46,7 @@ export function FormSummary({ step, submitError }: Props): ReactElement | null {
   return (
     <Text variant="caption" color="muted" align="center">
       {values.needsFiles
-        ? t('form.summary', { content: count, size: formatBytes(measureContentBytes(values)) })
+        ? t('form.summary', { content: count, size: formatBytes(contentBytes) })
         : t('form.reviewedAgain')}
     </Text>
   );
