@@ -68,7 +68,7 @@ test('living with the word plan', async ({ openApp, server }) => {
 
 test('daily cards', async ({ openApp, server }) => {
   const page = await openApp({
-    learner: await createLearnerWithPlan(server, { bookId: 'ielts' }),
+    learner: await createLearnerWithPlan(server, { bookId: 'toefl' }),
     path: '/words',
   });
   await pressButton(page, "Start today's cards");

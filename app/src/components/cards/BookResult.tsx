@@ -19,7 +19,7 @@ export function BookResult({ planDay }: { planDay: PlanDay }): ReactElement {
 
   return (
     <>
-      <Card tint="primary">
+      <Card>
         <Row gap="lg" justify="center">
           <Mascot pose="cheering" size={140} />
           <BookCover book={book} width={96} />

@@ -35,6 +35,7 @@ export function DaySummary({ planDay, extraWordCount, onLearnMore, onUndo }: Pro
   const { deck, position, queue, status } = planDay;
   const nextQueue = buildDayQueue(deck, addDays(position.today, 1));
   const nextLoad = { newCount: nextQueue.newLeftCount, reviewCount: nextQueue.reviewCards.length };
+  const minutes = estimateMinutes(nextLoad);
   const forgottenCards = queue.answeredCards
     .filter(({ progress }) => progress.forgottenDate === position.today)
     .slice(0, MAX_LISTED_WORD_COUNT);
@@ -79,8 +80,8 @@ export function DaySummary({ planDay, extraWordCount, onLearnMore, onUndo }: Pro
           icon="sunny-outline"
           tint="amber"
           title={t('summary.tomorrow')}
-          subtitle={t('summary.load', nextLoad)}
-          value={t('summary.minutes', { minutes: estimateMinutes(nextLoad) })}
+          subtitle={minutes > 0 ? t('summary.load', nextLoad) : t('summary.nothingDue')}
+          value={minutes > 0 ? t('summary.minutes', { minutes }) : undefined}
         />
         <ListRow
           icon="timer-outline"

@@ -68,7 +68,9 @@ export function WordCard({ word, kind, isRevealed }: Props): ReactElement {
             <WordMeaning word={scene ? word : { ...word, example: null }} />
             {sentenceTranslation ? (
               <Text variant="caption" color="muted">
-                {t('translation', { text: sentenceTranslation })}
+                {t(scene ? 'sceneTranslation' : 'exampleTranslation', {
+                  text: sentenceTranslation,
+                })}
               </Text>
             ) : null}
             <Row gap="sm" wrap>
@@ -112,12 +114,12 @@ export function WordCard({ word, kind, isRevealed }: Props): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.card },
-  splitCard: { flexDirection: 'row' },
+  splitCard: { flexDirection: 'row', marginTop: SPACING.xl },
   splitMedia: {
     width: '62%',
     minHeight: 400,
     justifyContent: 'center',
-    backgroundColor: colors.media,
+    backgroundColor: colors.soft,
   },
   body: { padding: SPACING.lg },
   divider: { height: 1, backgroundColor: colors.border },

@@ -6,7 +6,7 @@ import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Column } from '@/components/ui/Column';
-import { Grid } from '@/components/ui/Grid';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { LineChart } from '@/components/ui/LineChart';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -65,7 +65,7 @@ export function WeekCharts({ report }: { report: WeeklyReport }): ReactElement {
           previousValue={previousWeek.learnedWordCount}
         />
       </Row>
-      <Grid columnCount={isTablet ? 2 : 1}>
+      <ColumnPair isSideBySide={isTablet}>
         <Column gap="md">
           <Card>
             <CardHeader
@@ -97,7 +97,7 @@ export function WeekCharts({ report }: { report: WeeklyReport }): ReactElement {
           <LevelCard history={report.levelHistory} />
           <SoundsCard improvedSounds={report.improvedSounds} weakSounds={report.weakSounds} />
         </Column>
-      </Grid>
+      </ColumnPair>
     </>
   );
 }

@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Grid } from '@/components/ui/Grid';
+import { Column } from '@/components/ui/Column';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -26,7 +26,6 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/data/profile';
 import { useStudyPlanMutation } from '@/data/studyPlan';
-import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
 
 import { MODULE_STYLES } from './moduleStyles';
@@ -35,7 +34,6 @@ import { PresetPicker } from './PresetPicker';
 export function StudyPlanForm({ savedPlan }: { savedPlan: StudyPlan | null }): ReactElement {
   const { t } = useTranslation('studyPlan');
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
   const localDate = useToday();
   const recommendedPlan = STUDY_PLAN_PRESETS[recommendPreset(useProfile())];
   const { control, setValue, reset } = useForm<StudyPlan>({
@@ -85,7 +83,7 @@ export function StudyPlanForm({ savedPlan }: { savedPlan: StudyPlan | null }): R
     >
       <PresetPicker plan={plan} onSelect={(preset) => reset(preset)} />
       <SectionHeader title={t('setup.modules')} />
-      <Grid columnCount={isTablet ? 2 : 1} gap="sm">
+      <Column gap="sm">
         {STUDY_MODULES.map((module) => {
           const task = tasks.find((candidate) => candidate.module === module);
           const hint = t(`modules.${module}.hint`);
@@ -101,7 +99,7 @@ export function StudyPlanForm({ savedPlan }: { savedPlan: StudyPlan | null }): R
             />
           );
         })}
-      </Grid>
+      </Column>
       {savedPlan && (
         <Button
           label={t('setup.stop')}

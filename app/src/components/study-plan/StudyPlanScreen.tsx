@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Grid } from '@/components/ui/Grid';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryView } from '@/components/ui/QueryView';
@@ -26,7 +26,7 @@ import { useOpenTask } from './useOpenTask';
 export function StudyPlanScreen(): ReactElement {
   const { t } = useTranslation('studyPlan');
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
+  const { isSplit } = useLayout();
   const openTask = useOpenTask();
   const query = useStudyStatusQuery();
   const today = query.data?.today;
@@ -54,7 +54,7 @@ export function StudyPlanScreen(): ReactElement {
     >
       <QueryView query={query} skeleton={<SkeletonList heights={[120, 180, 360]} />}>
         {(status) => (
-          <Grid columnCount={isTablet ? 2 : 1}>
+          <ColumnPair isSideBySide={isSplit}>
             {status.today.plan ? (
               <Column gap="md">
                 <Card>
@@ -83,7 +83,7 @@ export function StudyPlanScreen(): ReactElement {
               <StudyCalendar status={status} />
               <ReminderSetting />
             </Column>
-          </Grid>
+          </ColumnPair>
         )}
       </QueryView>
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DayMarker } from '@/components/ui/DayMarker';
 import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
 
 import { MODULE_STYLES } from './moduleStyles';
 
@@ -11,14 +12,21 @@ export function TaskRow({ task, onPress }: { task: Task; onPress?(): void }): Re
   const { t } = useTranslation('studyPlan');
   const { module, doneMin, targetMin, done } = task;
   const openState = onPress ? 'today' : 'missed';
-  return (
+  const title = t(`modules.${module}.name`);
+  const subtitle = t('minutesOf', { doneMin, targetMin });
+  const row = (
     <ListRow
       {...MODULE_STYLES[module]}
-      title={t(`modules.${module}.name`)}
-      subtitle={t('minutesOf', { doneMin, targetMin })}
+      title={title}
+      subtitle={subtitle}
       value={done ? t('dayStates.done') : undefined}
       trailing={<DayMarker state={done ? 'done' : openState} progress={doneMin / targetMin} />}
-      onPress={onPress}
     />
+  );
+  if (!onPress) return row;
+  return (
+    <Touchable label={`${title}, ${subtitle}`} onPress={() => onPress()}>
+      {row}
+    </Touchable>
   );
 }

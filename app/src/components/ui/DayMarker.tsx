@@ -10,7 +10,9 @@ import { ProgressRing } from './ProgressRing';
 import { Text } from './Text';
 
 const MARKER_SIZE = 32;
-const STATE_ICONS: Partial<Record<DayState, IconName>> = {
+/** A dot of colour tells an open ring from a missed day. */
+const MIN_RING_PROGRESS = 0.01;
+const STATE_ICONS: Partial<Record<DayState, 'checkmark' | 'remove' | 'pause'>> = {
   done: 'checkmark',
   missed: 'remove',
   paused: 'pause',
@@ -29,7 +31,9 @@ interface Props {
 export function DayMarker({ state, progress = 0, dayOfMonth, badgeIcon }: Props): ReactElement {
   const styles = useStyles();
   const color = state === 'done' ? 'onPrimary' : 'muted';
-  const icon = badgeIcon ?? STATE_ICONS[state];
+  const icon = STATE_ICONS[state];
+  const badge = badgeIcon ?? (icon && (`${icon}-circle` as const));
+  const stateBadgeColor = state === 'done' ? 'good' : 'muted';
   const content = dayOfMonth ? (
     <Text
       variant="caption"
@@ -46,15 +50,15 @@ export function DayMarker({ state, progress = 0, dayOfMonth, badgeIcon }: Props)
   return (
     <View aria-hidden style={[styles.marker, styles[state]]}>
       {state === 'today' ? (
-        <ProgressRing label="" progress={progress} size={MARKER_SIZE}>
+        <ProgressRing label="" progress={Math.max(progress, MIN_RING_PROGRESS)} size={MARKER_SIZE}>
           {content}
         </ProgressRing>
       ) : (
         content
       )}
-      {dayOfMonth && icon ? (
+      {dayOfMonth && badge ? (
         <View style={styles.badge}>
-          <Icon name={icon} size={11} color={badgeIcon ? 'flame' : 'accent'} />
+          <Icon name={badge} size={14} color={badgeIcon ? 'flame' : stateBadgeColor} />
         </View>
       ) : null}
     </View>
@@ -70,7 +74,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
   },
   done: { backgroundColor: colors.primary },
-  today: { backgroundColor: colors.soft },
+  today: {},
   missed: { backgroundColor: colors.border },
   paused: { backgroundColor: colors.border },
   upcoming: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.faint },
@@ -79,7 +83,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     position: 'absolute',
     right: -5,
     bottom: -4,
-    padding: 2,
+    width: 16,
+    height: 16,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.card,
   },

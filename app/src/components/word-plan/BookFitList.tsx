@@ -73,6 +73,7 @@ export function BookFitList({ books, selectedBookId, initialPace, onSelect }: Pr
     <>
       <Card tint="neutral" gap="sm">
         <DailyCountStepper
+          unit={t('setup.wordsPerDayUnit')}
           value={dailyCount}
           onChange={(count) => setDailyCount(clamp(count, MIN_DAILY_COUNT, MAX_DAILY_COUNT))}
         />

@@ -38,6 +38,7 @@ export function DailyCountCard({ goal, pace, onChange }: Props): ReactElement {
         note={t(isSetByLearner ? 'setup.setByYou' : 'setup.followsDays')}
       />
       <DailyCountStepper
+        unit={t('setup.wordsUnit')}
         value={pace.dailyCount}
         onChange={(dailyCount) => onChange({ dailyCount })}
       />

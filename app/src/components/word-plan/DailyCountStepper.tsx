@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { CountStepper, type CountStepperProps } from './CountStepper';
 
 export function DailyCountStepper({
+  unit,
   value,
   onChange,
-}: Pick<CountStepperProps, 'value' | 'onChange'>): ReactElement {
+}: Pick<CountStepperProps, 'unit' | 'value' | 'onChange'>): ReactElement {
   const { t } = useTranslation('wordPlan');
   return (
     <CountStepper
       label={t('setup.dailyCount')}
-      unit={t('setup.wordsUnit')}
+      unit={unit}
       value={value}
       lowerValue={value > MIN_DAILY_COUNT ? value - 1 : null}
       higherValue={value < MAX_DAILY_COUNT ? value + 1 : null}

@@ -31,7 +31,8 @@ export function ForecastCard({ forecast, today }: Props): ReactElement {
   const { t } = useTranslation('wordPlan');
   const { colors } = useTheme();
   const formatPlanDate = usePlanDateFormat();
-  const height = useLayout().isTablet ? 120 : 72;
+  const { isTablet, isSplit } = useLayout();
+  const height = isTablet && !isSplit ? 240 : 72;
   const { dayLoads } = forecast;
   const bars = chunk(dayLoads, Math.ceil(dayLoads.length / MAX_BAR_COUNT)).map((loads) => ({
     newCount: meanBy(loads, (load) => load.newCount),

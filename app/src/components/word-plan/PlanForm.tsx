@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Grid } from '@/components/ui/Grid';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useWordPlanMutation } from '@/data/wordPlan';
@@ -119,7 +119,7 @@ export function PlanForm({ books, planDay, initialBookId, onSaved }: Props): Rea
       {remainingWordCount === 0 && (
         <Notice tint="good" icon="trophy" message={t('setup.bookLearned')} />
       )}
-      <Grid columnCount={isTablet && remainingWordCount > 0 ? 2 : 1}>
+      <ColumnPair isSideBySide={isTablet}>
         <DailyCountCard goal={goal} pace={pace} onChange={changeGoal} />
         {remainingWordCount > 0 && (
           <DaysCard
@@ -130,7 +130,7 @@ export function PlanForm({ books, planDay, initialBookId, onSaved }: Props): Rea
             onChange={changeGoal}
           />
         )}
-      </Grid>
+      </ColumnPair>
       {remainingWordCount > 0 && (
         <ExamDateField examDate={examDate} finishDate={finishDate} onChange={changeExamDate} />
       )}

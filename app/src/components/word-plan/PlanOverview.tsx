@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
-import { Grid } from '@/components/ui/Grid';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -35,11 +35,10 @@ export function PlanOverview({
   const action = usePlanAction(planDay);
   const { deck, position, status } = planDay;
   const { days } = derivePace(position.remainingWordCount, { dailyCount: deck.plan.dailyCount });
-  const options = <PlanOptions planDay={planDay} />;
 
   return (
     <Screen title={t('plan.title')} onRefresh={onRefresh} footer={<Button {...action} />}>
-      <Grid columnCount={isTablet ? 2 : 1}>
+      <ColumnPair isSideBySide={isTablet}>
         <Column gap="md">
           <Card>
             <PlanHeading planDay={planDay} />
@@ -51,11 +50,10 @@ export function PlanOverview({
           </Card>
           {status === 'paused' && <Notice icon="pause-circle" message={t('today.paused')} />}
           {status !== 'paused' && days > 0 && <ScheduleCard planDay={planDay} />}
-          {isTablet && options}
         </Column>
         <WordPlanCalendar planDay={planDay} />
-        {!isTablet && options}
-      </Grid>
+      </ColumnPair>
+      <PlanOptions planDay={planDay} />
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ export function WeekStrip({ planDay }: { planDay: PlanDay }): ReactElement {
       {range(7).map((dayIndex) => {
         const date = addDays(weekStart, dayIndex);
         const state = getWordDayState(planDay, date);
+        const isToday = date === planDay.position.today;
         return (
           <Column
             key={date}
@@ -30,7 +31,11 @@ export function WeekStrip({ planDay }: { planDay: PlanDay }): ReactElement {
             gap="xs"
             align="center"
           >
-            <Text variant="caption" color="muted">
+            <Text
+              variant="caption"
+              weight={isToday ? 'bold' : 'regular'}
+              color={isToday ? 'accent' : 'muted'}
+            >
               {formatDate(date, { weekday: 'narrow' })}
             </Text>
             <DayMarker

@@ -17,6 +17,7 @@ import { ActivePlanCard } from '@/components/word-plan/ActivePlanCard';
 import { PlanInvitation } from '@/components/word-plan/PlanInvitation';
 import { PlanSetup } from '@/components/word-plan/PlanSetup';
 import { QuickCheckRow } from '@/components/word-plan/QuickCheckRow';
+import { WordPlanCalendar } from '@/components/word-plan/WordPlanCalendar';
 import { WordTestTile } from '@/components/word-tests/WordTestTile';
 import { useWordBooksQuery } from '@/data/wordBooks';
 import { useWordPlanQuery } from '@/data/wordPlan';
@@ -25,7 +26,7 @@ import { useLayout } from '@/hooks/useLayout';
 export function WordsScreen(): ReactElement {
   const { t } = useTranslation(['wordPlan', 'common']);
   const navigation = useNavigation();
-  const { isSplit } = useLayout();
+  const { isTablet, isSplit } = useLayout();
   const planQuery = useWordPlanQuery();
   const booksQuery = useWordBooksQuery();
   const planDay = planQuery.data;
@@ -72,6 +73,7 @@ export function WordsScreen(): ReactElement {
             <WordTestTile />
           </Row>
           <BookShelfRow />
+          {planDay && isTablet && !isSplit && <WordPlanCalendar planDay={planDay} />}
         </Screen>
       }
       // The form starts again from the plan whenever the saved plan changes.

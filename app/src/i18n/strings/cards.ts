@@ -12,7 +12,8 @@ export const cards = {
   },
   recall: { en: 'Try to recall its meaning before you look.', zh: '先回想一下词义，再看答案。' },
   noExample: { en: 'Listen, then say it after me.', zh: '先听一听，再跟我读。' },
-  translation: { en: 'Sentence: {{text}}', zh: '句意：{{text}}' },
+  exampleTranslation: { en: 'The example: {{text}}', zh: '例句翻译：{{text}}' },
+  sceneTranslation: { en: 'In the scene: {{text}}', zh: '台词翻译：{{text}}' },
   reveal: { en: 'Show meaning', zh: '查看释义' },
   grades: {
     forgot: { en: 'Forgot', zh: '不记得' },
@@ -44,6 +45,7 @@ export const cards = {
     reviewed: { en: 'reviewed', zh: '复习' },
     streak: { en: 'day streak', zh: '连续天数' },
     tomorrow: { en: 'Tomorrow', zh: '明天' },
+    nothingDue: { en: 'Nothing is due', zh: '没有到期的单词' },
     load: {
       en: '{{newCount}} new · {{reviewCount}} to review',
       zh: '新词 {{newCount}} · 复习 {{reviewCount}}',

@@ -18,6 +18,7 @@ export const wordPlan = {
     dailyCount: { en: 'New words a day', zh: '每天新词' },
     days: { en: 'Days to finish', zh: '完成天数' },
     daysLeft: { en: 'Days left', zh: '剩余天数' },
+    wordsPerDayUnit: { en: 'a day', zh: '词/天' },
     wordsUnit: { en: 'words', zh: '词' },
     daysUnit_one: { en: 'day', zh: '天' },
     daysUnit_other: { en: 'days', zh: '天' },
@@ -69,8 +70,8 @@ export const wordPlan = {
     finished: { en: 'Finished', zh: '已学完' },
     eachDayTakes: { en: 'Each day takes', zh: '每天用时' },
     demanding: {
-      en: 'That is over {{minutes}} minutes a day. A gentler pace is easier to keep.',
-      zh: '每天超过 {{minutes}} 分钟了，放慢一点更容易坚持。',
+      en: 'Over {{minutes}} minutes a day is hard to keep up.',
+      zh: '每天超过 {{minutes}} 分钟，较难坚持。',
     },
     start: { en: 'Start this plan', zh: '开始这个计划' },
     saveChanges: { en: 'Save changes', zh: '保存修改' },
