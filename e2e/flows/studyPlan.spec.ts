@@ -1,6 +1,7 @@
 import { seedStudyHistory } from '@cuebird/dev/server/testing/studyHistory';
 
 import { disconnectFromApi } from '../support/device';
+import { blockVideos } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { answerCards, createLearnerWithPlan, pressButton } from '../support/wordCards';
 
@@ -9,7 +10,7 @@ test("offline time on cards fills the study plan's words task", async ({ openApp
   const page = await openApp({
     learner,
     path: '/study-plan',
-    beforeLoad: (page) => page.clock.install(),
+    beforeLoad: (page) => Promise.all([page.clock.install(), blockVideos(page)]),
   });
   await pressButton(page, 'Make a study plan');
   await page.getByRole('radio', { name: 'Speak up' }).click();

@@ -2,6 +2,7 @@ import { addDays, getLocalDate } from '@cuebird/domain/localDate';
 import { getDeckEndpoint } from '@cuebird/domain/word-plan/endpoints';
 
 import { disconnectFromApi, reconnectToApi } from '../support/device';
+import { blockVideos } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { answerCards, createLearnerWithPlan, pressButton } from '../support/wordCards';
 
@@ -69,7 +70,7 @@ test('two days of cards survive restarts offline and reach the server', async ({
   server,
 }) => {
   const learner = await createLearnerWithPlan(server);
-  const page = await openApp({ learner, path: '/words/cards' });
+  const page = await openApp({ learner, path: '/words/cards', beforeLoad: blockVideos });
   await expect(page.getByText('0 / 5')).toBeVisible();
   await disconnectFromApi(page);
 

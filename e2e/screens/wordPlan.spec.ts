@@ -6,6 +6,7 @@ import { getMaskedMeaning } from '@cuebird/domain/word-tests/distractors';
 
 import { captureScreen } from '../support/captureScreen';
 import { disconnectFromApi } from '../support/device';
+import { blockVideos } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { answerCards, createLearnerWithPlan, pressButton } from '../support/wordCards';
 
@@ -85,10 +86,15 @@ test('daily cards', async ({ openApp, server }) => {
   await captureScreen(page, 'day-summary');
   await pressButton(page, 'Done');
   await captureScreen(page, 'words-done');
-
-  await disconnectFromApi(page);
   await pressButton(page, 'Learn more today');
+  await expect(page.getByText('5 / 15')).toBeVisible();
+});
+
+test('daily cards offline', async ({ openApp, server }) => {
+  const learner = await createLearnerWithPlan(server);
+  const page = await openApp({ learner, path: '/words/cards', beforeLoad: blockVideos });
   await pressButton(page, 'Show meaning');
+  await disconnectFromApi(page);
   await captureScreen(page, 'card-offline');
 
   const knownButton = page.getByRole('button', { name: 'I already know this word' });
