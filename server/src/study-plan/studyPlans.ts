@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '@cuebird/domain/localDate';
 import { findPlanOnDate, type PlanRevision } from '@cuebird/domain/study-plan/streak';
 import type { StudyDay } from '@cuebird/domain/study-plan/studyDay';
-import { and, between, eq, gt, sum } from 'drizzle-orm';
+import { and, between, gt, sum } from 'drizzle-orm';
 import { groupBy, range } from 'es-toolkit';
 
 import { activityEvents } from '../activity/tables';

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '@cuebird/domain/localDate';
 import type { Deck, DeckCard } from '@cuebird/domain/word-plan/deck';
 import { getReviewLimit } from '@cuebird/domain/word-plan/pace';
-import { and, count, desc, eq, gte, lt, not, sql } from 'drizzle-orm';
+import { and, count, desc, gte, lt, not, sql } from 'drizzle-orm';
 import { clamp, keyBy } from 'es-toolkit';
 
 import type { Learner } from '../accounts/learners';
