@@ -50,8 +50,8 @@ export const account = {
     name: {
       title: { en: 'What should we\ncall you?', zh: '怎么\n称呼你？' },
       subtitle: {
-        en: 'Other learners see only this name and face.',
-        zh: '其他学习者只会看到这个昵称和头像。',
+        en: 'Other learners see this, never your e-mail or number.',
+        zh: '其他学习者会看到昵称和头像，但看不到你的邮箱或手机号。',
       },
     },
     identity: {
