@@ -42,5 +42,5 @@ export function useWordTestQuery(testId: string): UseQueryResult<WordTest> {
 
 export function useWordTestPages(): UseInfiniteQueryResult<WordTestSummary[]> {
   const query = { studyLanguage: getStudyLanguage(useProfile().learnLang) };
-  return useEndpointPages(listWordTestsEndpoint, { query }, { isPersisted: true });
+  return useEndpointPages(listWordTestsEndpoint, { query }, { isPersisted: true, staleTime: 0 });
 }

@@ -1,4 +1,4 @@
-import type { Word, WordScene, WordSummary } from '@cuebird/domain/dictionary/word';
+import type { Example, Word, WordScene, WordSummary } from '@cuebird/domain/dictionary/word';
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import {
   and,
@@ -12,7 +12,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
-import { pick } from 'es-toolkit';
+import { capitalize, escapeRegExp, pick } from 'es-toolkit';
 
 import { clipLines, clips } from '../clips/tables';
 import type { ServerContext } from '../context';
@@ -45,6 +45,20 @@ export function convertToWordSummary(row: WordSummaryRow, lang: LearningLanguage
     headword: (isBritish && row.britishHeadword) || row.headword,
     phonetic: (isBritish && row.britishPhonetic) || row.phonetic,
   };
+}
+
+/** Examples are stored with the American spelling of their headword. */
+function respellExample({
+  example,
+  headword,
+  britishHeadword,
+}: Pick<WordRow, 'example' | 'headword' | 'britishHeadword'>): Example | null {
+  if (!example || !britishHeadword) return example;
+  const headwordPattern = new RegExp(`\\b${escapeRegExp(headword)}(?=s?\\b)`, 'gi');
+  const text = example.text.replace(headwordPattern, (match) =>
+    match === headword ? britishHeadword : capitalize(britishHeadword),
+  );
+  return { ...example, text };
 }
 
 /** Returns a condition that holds when a clip in lang says the word. */
@@ -138,7 +152,7 @@ export async function loadWordsWithoutScenes(
     .map((row) => ({
       ...convertToWordSummary(row, lang),
       secondSense: row.secondSense ?? undefined,
-      example: row.example,
+      example: lang === 'en-GB' ? respellExample(row) : row.example,
     }));
 }
 

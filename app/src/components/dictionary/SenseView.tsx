@@ -36,6 +36,8 @@ export function SenseView({ sense }: { sense: Sense }): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   partOfSpeech: {
+    minWidth: 52,
+    alignItems: 'center',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADIUS.pill,

@@ -18,11 +18,11 @@ export function WordDetail({ summary }: { summary: WordSummary }): ReactElement 
     <Column gap="lg">
       <WordHeading word={word} />
       <WordMeaning word={word} />
-      {word.scene && <SceneFrame scene={word.scene} />}
       <Row gap="sm" wrap>
         <NotebookToggle word={word} />
         {word.scene && <DubSceneButton scene={word.scene} />}
       </Row>
+      {word.scene && <SceneFrame scene={word.scene} />}
     </Column>
   );
 }

@@ -17,12 +17,17 @@ interface Props {
   onCloseDetail(): void;
 }
 
+export function useHasWordPane(): boolean {
+  const isInDetailPane = use(DetailPaneContext);
+  return useLayout().isSplit && !isInDetailPane;
+}
+
 /** Shows the selected word beside its list where there is room, and otherwise in a sheet. */
 export function WordListLayout({ children, detail, onCloseDetail }: Props): ReactElement {
   const { t } = useTranslation('wordBooks');
   const isFocused = useIsFocused();
   const isInDetailPane = use(DetailPaneContext);
-  const hasPane = useLayout().isSplit && !isInDetailPane;
+  const hasPane = useHasWordPane();
   const pane = hasPane && (
     <Screen>
       {detail ? (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useOpenTestBuilder } from '@/components/word-tests/useOpenTestBuilder';
+import { TestMeButton } from '@/components/word-tests/TestMeButton';
 import type { NotebookContent } from '@/data/notebook';
 
 const MAX_REVIEW_SIZE = 50;
@@ -14,7 +14,6 @@ const MAX_REVIEW_SIZE = 50;
 export function NotebookActionBar({ notebook }: { notebook: NotebookContent }): ReactElement {
   const { t } = useTranslation('notebook');
   const navigation = useNavigation();
-  const openTestBuilder = useOpenTestBuilder();
 
   function startReview(): void {
     const { studyLanguage, entries, media } = notebook;
@@ -27,11 +26,7 @@ export function NotebookActionBar({ notebook }: { notebook: NotebookContent }): 
 
   return (
     <Row gap="sm" align="stretch">
-      <Button
-        label={t('test')}
-        variant="soft"
-        onPress={() => openTestBuilder({ rangeKind: 'notebook' })}
-      />
+      <TestMeButton fields={{ rangeKind: 'notebook' }} />
       <Button fill label={t('review')} onPress={startReview} />
     </Row>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useOpenTestBuilder } from '@/components/word-tests/useOpenTestBuilder';
+import { TestMeButton } from '@/components/word-tests/TestMeButton';
 
 interface Props {
   bookId: string;
@@ -14,14 +14,9 @@ interface Props {
 export function BookActions({ bookId, isPlanBook }: Props): ReactElement {
   const { t } = useTranslation('wordBooks');
   const navigation = useNavigation();
-  const openTestBuilder = useOpenTestBuilder();
   return (
     <Row gap="sm" align="stretch">
-      <Button
-        label={t('testMe')}
-        variant="soft"
-        onPress={() => openTestBuilder({ rangeKind: 'book', bookId })}
-      />
+      <TestMeButton fields={{ rangeKind: 'book', bookId }} />
       {isPlanBook ? (
         <Button fill label={t('openPlan')} onPress={() => navigation.navigate('WordPlan')} />
       ) : (

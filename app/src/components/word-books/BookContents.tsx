@@ -1,13 +1,12 @@
 import { WORD_STATES, type ListedWord, type WordState } from '@cuebird/domain/dictionary/word';
 import type { WordBook } from '@cuebird/domain/word-books/wordBook';
-import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { NoMatchState } from '@/components/dictionary/NoMatchState';
 import { WordDetail } from '@/components/dictionary/WordDetail';
-import { WordListLayout } from '@/components/dictionary/WordListLayout';
+import { useHasWordPane, WordListLayout } from '@/components/dictionary/WordListLayout';
 import { WordRow } from '@/components/dictionary/WordRow';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -32,9 +31,11 @@ export function BookContents({ book }: { book: WordBook }): ReactElement {
   const isPlanBook = usePlanBookId() === book.id;
   const [state, setState] = useState<WordState>();
   const [typedText, setTypedText] = useState('');
-  const [selectedWord, setSelectedWord] = useState<ListedWord | null>(null);
+  const [chosenWord, setChosenWord] = useState<ListedWord | null>(null);
   const search = useDebouncedValue(typedText.trim());
   const query = useBookWordPages(book.id, state, search);
+  const defaultWord = useHasWordPane() ? query.data?.at(0) : undefined;
+  const selectedWord = chosenWord ?? defaultWord;
 
   const stateCounts: Record<WordState, number> = {
     new: book.wordCount - book.learningCount - book.masteredCount,
@@ -45,14 +46,11 @@ export function BookContents({ book }: { book: WordBook }): ReactElement {
     value,
     label: `${t(`states.${value}`)} ${formatNumber(stateCounts[value])}`,
   }));
-  const notes = compact([
-    selectTranslation(book.description),
-    book.isUnofficial && t('unofficial'),
-  ]);
+  const description = selectTranslation(book.description);
 
   function selectWord(word: ListedWord): void {
     Keyboard.dismiss();
-    setSelectedWord(word);
+    setChosenWord(word);
   }
 
   // During a search, the summary and the actions make room for results above the keyboard.
@@ -61,7 +59,12 @@ export function BookContents({ book }: { book: WordBook }): ReactElement {
       {!typedText && (
         <Card>
           <BookSummary book={book} isPlanBook={isPlanBook} isLarge />
-          {notes.length > 0 && <Text color="muted">{notes.join(' ')}</Text>}
+          {description ? <Text color="muted">{description}</Text> : null}
+          {book.isUnofficial && (
+            <Text variant="caption" color="muted">
+              {t('unofficial')}
+            </Text>
+          )}
         </Card>
       )}
       <SearchField label={t('search.bookLabel')} value={typedText} onChangeText={setTypedText} />
@@ -90,7 +93,7 @@ export function BookContents({ book }: { book: WordBook }): ReactElement {
   return (
     <WordListLayout
       detail={selectedWord && <WordDetail key={selectedWord.id} summary={selectedWord} />}
-      onCloseDetail={() => setSelectedWord(null)}
+      onCloseDetail={() => setChosenWord(null)}
     >
       <Screen
         title={t('bookTitle')}

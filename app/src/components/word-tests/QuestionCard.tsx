@@ -54,6 +54,6 @@ export function QuestionCard({ question, durationMs, ...promptProps }: Props): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, maxHeight: 460 },
+  card: { flexGrow: 1 },
   prompt: { flexGrow: 1 },
 });

@@ -29,7 +29,7 @@ const QUESTION_COUNT_STEP = 5;
 export function TestBuilderForm({ books }: { books: WordBook[] }): ReactElement {
   const { t } = useTranslation('wordTests');
   const navigation = useNavigation();
-  const { isTablet, isSplit } = useLayout();
+  const { isSplit } = useLayout();
   const changeForm = useAccount().getStore(testBuilderStore).setState;
   const { rangeKind, bookId, ...fields } = useAccountStore(testBuilderStore, (form) => form);
   const planBookId = usePlanBookId();
@@ -66,7 +66,7 @@ export function TestBuilderForm({ books }: { books: WordBook[] }): ReactElement 
         onChange={changeForm}
       />
       <QuestionTypesCard types={fields.types} onChange={(types) => changeForm({ types })} />
-      <Grid columnCount={isTablet ? 2 : 1}>
+      <Grid columnCount={isSplit ? 2 : 1}>
         <NumberCard
           label={t('builder.questionCount')}
           value={fields.questionCount}

@@ -94,6 +94,7 @@ describe('a word', () => {
     expect(await getWord(british, 'en:harbor')).toMatchObject({
       headword: 'harbour',
       phonetic: 'ˈhɑːbə',
+      example: { text: 'The boats are back in the harbour.' },
     });
   });
 
