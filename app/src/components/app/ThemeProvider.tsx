@@ -1,14 +1,22 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 
 import { useProfileStore, useSettingsStore } from '@/storage/deviceStores';
 import { createTheme, ThemeContext } from '@/theme/theme';
 
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 /** Colours the app by the learning language and the appearance setting. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const deviceScheme =
+    useSyncExternalStore(subscribeToAppearance, Appearance.getColorScheme) === 'dark'
+      ? 'dark'
+      : 'light';
   const appearance = useSettingsStore((settings) => settings.appearance);
   const learnLang = useProfileStore((state) => state.profile?.learnLang ?? 'en-US');
   const scheme = appearance === 'system' ? deviceScheme : appearance;
