@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { getLocalDate } from '@cuebird/domain/localDate';
-import { buildDayQueue, isDayComplete, selectNextCard } from '@cuebird/domain/word-plan/dayQueue';
-import { applyDeckChanges, type Deck } from '@cuebird/domain/word-plan/deck';
+import { buildDayQueue, isDayComplete } from '@cuebird/domain/word-plan/dayQueue';
+import { applyDeckChanges, type Deck, type DeckChanges } from '@cuebird/domain/word-plan/deck';
 import {
   MAX_PLAN_EVENT_BATCH_SIZE,
   recordPlanEventsEndpoint,
@@ -37,7 +37,7 @@ function selectGrade(answerNumber: number): Grade {
   return answerNumber % ANSWERS_PER_UNSURE_GRADE === 0 ? 'unsure' : 'gotIt';
 }
 
-/** Answers one day's cards without a connection, by the same rules as the app. */
+/** Answers one day's queue without a connection, in passes until no forgotten word is left. */
 export function simulateCardSession(
   initialDeck: Deck,
   { startedAt, timeZone = 'utc', maxAnswerCount = Infinity }: SessionOptions,
@@ -48,18 +48,25 @@ export function simulateCardSession(
   let deck = initialDeck;
 
   while (events.length < maxAnswerCount) {
-    const card = selectNextCard(buildDayQueue(deck, localDate));
-    if (!card) break;
-    if (!card.progress) newWordIds.push(card.word.id);
-    const event = {
-      id: randomUUID(),
-      kind: selectGrade(events.length + 1),
-      wordId: card.word.id,
-      localDate,
-      occurredAt: new Date(startedAt.getTime() + events.length * ANSWER_INTERVAL_MS).toISOString(),
-    };
-    events.push(event);
-    const progressByWordId = { [event.wordId]: replayWordEvents([event], card.progress) };
+    const { reviewCards, newCards, retryCards } = buildDayQueue(deck, localDate);
+    const cards = [...reviewCards, ...newCards, ...retryCards];
+    if (cards.length === 0) break;
+
+    const progressByWordId: DeckChanges['progressByWordId'] = {};
+    for (const { word, progress } of cards.slice(0, maxAnswerCount - events.length)) {
+      if (!progress) newWordIds.push(word.id);
+      const event = {
+        id: randomUUID(),
+        kind: selectGrade(events.length + 1),
+        wordId: word.id,
+        localDate,
+        occurredAt: new Date(
+          startedAt.getTime() + events.length * ANSWER_INTERVAL_MS,
+        ).toISOString(),
+      };
+      events.push(event);
+      progressByWordId[word.id] = replayWordEvents([event], progress);
+    }
     deck = applyDeckChanges(deck, { progressByWordId, completedDates: [] });
   }
 

@@ -1,6 +1,6 @@
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import { MAX_BOOK_WORD_COUNT, type WordBook } from '@cuebird/domain/word-books/wordBook';
-import { and, count, desc, eq, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../database/connection';
@@ -34,11 +34,6 @@ export async function getBookProgress(
   return { ...book, ...counts };
 }
 
-function hasScene(lang: LearningLanguage): SQL {
-  const isMatch = and(eq(wordScenes.wordId, bookWords.wordId), eq(wordScenes.lang, lang));
-  return sql`exists (select from ${wordScenes} where ${isMatch})`;
-}
-
 interface UnlearnedWordOptions {
   limit?: number;
   /** Words with a scene in this language come first. */
@@ -51,15 +46,24 @@ export async function listUnlearnedWordIds(
   plan: WordPlanRow,
   { limit = MAX_BOOK_WORD_COUNT, sceneLang }: UnlearnedWordOptions = {},
 ): Promise<string[]> {
-  const progress = database
+  // PostgreSQL hashes these subqueries. NOT EXISTS becomes a quadratic nested loop for a learner
+  // who is absent from the table's statistics.
+  const startedWordIds = database
     .select({ wordId: wordProgress.wordId })
     .from(wordProgress)
-    .where(and(eq(wordProgress.userId, plan.userId), eq(wordProgress.wordId, bookWords.wordId)));
+    .where(eq(wordProgress.userId, plan.userId));
+  const sceneWordIds =
+    sceneLang &&
+    database
+      .select({ wordId: wordScenes.wordId })
+      .from(wordScenes)
+      .where(eq(wordScenes.lang, sceneLang));
+  const sceneOrder = sceneWordIds ? [desc(inArray(bookWords.wordId, sceneWordIds))] : [];
   const rows = await database
     .select({ wordId: bookWords.wordId })
     .from(bookWords)
-    .where(and(eq(bookWords.bookId, plan.bookId), notExists(progress)))
-    .orderBy(...(sceneLang ? [desc(hasScene(sceneLang))] : []), bookWords.position)
+    .where(and(eq(bookWords.bookId, plan.bookId), notInArray(bookWords.wordId, startedWordIds)))
+    .orderBy(...sceneOrder, bookWords.position)
     .limit(limit);
   return rows.map((row) => row.wordId);
 }
