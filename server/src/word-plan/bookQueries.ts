@@ -46,8 +46,7 @@ export async function listUnlearnedWordIds(
   plan: WordPlanRow,
   { limit = MAX_BOOK_WORD_COUNT, sceneLang }: UnlearnedWordOptions = {},
 ): Promise<string[]> {
-  // PostgreSQL hashes these subqueries. NOT EXISTS becomes a quadratic nested loop for a learner
-  // who is absent from the table's statistics.
+  // Both subqueries are uncorrelated, so PostgreSQL runs and hashes each once.
   const startedWordIds = database
     .select({ wordId: wordProgress.wordId })
     .from(wordProgress)
