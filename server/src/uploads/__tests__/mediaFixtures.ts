@@ -4,23 +4,41 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { runFfmpeg } from '@cuebird/scorer/audio/ffmpeg';
-import { afterAll } from 'vitest';
+import { onTestFinished } from 'vitest';
 
-const directory = mkdtempSync(join(tmpdir(), 'cuebird-fixtures-'));
+import { runInTemporaryDirectory } from '../../media/localFiles';
+
+let testDirectory = null;
 let fileCount = 0;
 
-afterAll(() => rm(directory, { recursive: true }));
-
+/** Returns a new path in a directory that is deleted when the running test ends. */
 export function createFixturePath(name) {
+  if (testDirectory === null) {
+    const directory = mkdtempSync(join(tmpdir(), 'cuebird-fixtures-'));
+    testDirectory = directory;
+    onTestFinished(() => {
+      testDirectory = null;
+      return rm(directory, { recursive: true });
+    });
+  }
   fileCount += 1;
-  return join(directory, `${fileCount}-${name}`);
+  return join(testDirectory, `${fileCount}-${name}`);
 }
 
-/** Runs ffmpeg with args and returns the path of its output, whose format follows name. */
-export async function renderFixture(name, args) {
-  const outputPath = createFixturePath(name);
+async function renderFile(outputPath, args) {
   await runFfmpeg([...args, outputPath], { timeoutMs: 60_000 });
   return outputPath;
+}
+
+/** Runs ffmpeg within a test and returns the path of its output, whose format follows name. */
+export function renderFixture(name, args) {
+  return renderFile(createFixturePath(name), args);
+}
+
+function renderBytes(name, args) {
+  return runInTemporaryDirectory(async (directory) =>
+    readFile(await renderFile(join(directory, name), args)),
+  );
 }
 
 export function getPictureInput(durationSec, { size = '64x36', rate = 5 } = {}) {
@@ -31,18 +49,18 @@ export function getToneInput(durationSec) {
   return ['-f', 'lavfi', '-i', `sine=d=${durationSec}:r=8000`];
 }
 
-export async function createVideo(durationSec = 4) {
+export function createVideo(durationSec = 4) {
   const args = [...getPictureInput(durationSec), ...getToneInput(durationSec)];
-  return readFile(await renderFixture('video.mp4', args));
+  return renderBytes('video.mp4', args);
 }
 
-export async function createAudio(durationSec = 4, extension = 'mp3') {
-  return readFile(await renderFixture(`audio.${extension}`, getToneInput(durationSec)));
+export function createAudio(durationSec = 4, extension = 'mp3') {
+  return renderBytes(`audio.${extension}`, getToneInput(durationSec));
 }
 
-export async function createImage(colour, { size = '80x60', extension = 'png' } = {}) {
+export function createImage(colour, { size = '80x60', extension = 'png' } = {}) {
   const args = ['-f', 'lavfi', '-i', `color=${colour}:s=${size},format=rgba`, '-frames:v', '1'];
-  return readFile(await renderFixture(`image.${extension}`, args));
+  return renderBytes(`image.${extension}`, args);
 }
 
 /** Returns which of red, green and blue are bright in the frame at timeMs: "rgb" for white. */
