@@ -35,7 +35,7 @@ const TABLES_WITHOUT_ACCOUNT_DATA = [
     'word_scenes',
     'words',
   ],
-  ...['rate_limit_counters', 'worker_heartbeats'],
+  ...['rate_limit_counters', 'upload_locks', 'worker_heartbeats'],
 ];
 /** Deleted by recipient, since a code can precede its account. */
 const TABLES_DELETED_EXPLICITLY = ['verification_codes'];
