@@ -1,6 +1,6 @@
 import { dirname, resolve } from 'node:path';
 
-import { round } from 'es-toolkit';
+import { pick, round } from 'es-toolkit';
 import { z } from 'zod';
 
 import { decodeAudioFile } from '../src/audio/decodeAudioFile';
@@ -23,7 +23,18 @@ async function scoreRow(scorer: Scorer, row: ManifestRow, directory: string): Pr
   const startTime = performance.now();
   const result = await scorer.scoreTake({ samples, preparedText, mode: 'speech', reference: null });
   const scoringMs = round(performance.now() - startTime, 1);
-  return { id: row.id, status: result.status, ...getScores(result), scoringMs };
+  const scores = getScores(result, preparedText);
+  return {
+    id: row.id,
+    status: result.status,
+    ...pick(scores, ['score', 'accuracy', 'fluency', 'completeness', 'overall']),
+    scoringMs,
+    wordScores: scores.wordScores.map(({ text, score, phonemeScores }) => ({
+      text,
+      score,
+      phonemeScores: phonemeScores.map((phoneme) => pick(phoneme, ['phoneme', 'score'])),
+    })),
+  };
 }
 
 function describeError(error: unknown): string {

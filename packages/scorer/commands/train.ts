@@ -13,7 +13,7 @@ const recordings = await loadCorpus(getPathArgument('scorer:train', 'data direct
 // An interrupted run resumes from the stages in this directory; a finished run removes them.
 await mkdir(STAGE_DIRECTORY, { recursive: true });
 const acousticModelPaths = await trainAcousticModels(recordings);
-await trainToneModel(recordings, acousticModelPaths.pretrained);
+await trainToneModel(recordings, acousticModelPaths.aligner);
 await trainHead(recordings, acousticModelPaths);
 await copyFile(acousticModelPaths.final, MODEL_PATHS.acoustic);
 await rm(STAGE_DIRECTORY, { recursive: true });

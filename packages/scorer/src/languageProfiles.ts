@@ -5,8 +5,8 @@ import { isVowel } from '@cuebird/domain/sounds/inventories';
 interface LanguageProfile {
   /** The duration of a phoneme when a native speaker reads aloud. */
   getTypicalDurationMs(phoneme: string): number;
-  /** Added to the identity logit. It trades missed errors against false marks on native speech. */
-  identityOffset: number;
+  /** A higher threshold on the identity logit catches more errors, and marks more correct sounds. */
+  identityThreshold: number;
   /** Pairs that the model confuses too often to say that one was heard in place of the other. */
   uncertainPairs: [string, string][];
   /** Pairs that differ only in length, which a melody overrides. */
@@ -16,7 +16,7 @@ interface LanguageProfile {
 export const LANGUAGE_PROFILES: Record<StudyLanguage, LanguageProfile> = {
   en: {
     getTypicalDurationMs: (phoneme) => (isVowel('en', phoneme) ? 95 : 85),
-    identityOffset: 1,
+    identityThreshold: 1.35,
     uncertainPairs: [
       ['AE', 'EH'],
       ['AA', 'AO'],
@@ -26,17 +26,18 @@ export const LANGUAGE_PROFILES: Record<StudyLanguage, LanguageProfile> = {
     lengthPairs: [],
   },
   ja: {
-    getTypicalDurationMs: (phoneme) => (phoneme.endsWith(':') ? 150 : 75),
-    identityOffset: 1,
+    getTypicalDurationMs: (phoneme) => (phoneme.endsWith(':') ? 140 : 72),
+    identityThreshold: 0.6,
     uncertainPairs: [
       ['N', 'n'],
       ['N', 'm'],
+      ['w', 'n'],
     ],
     lengthPairs: ['a', 'i', 'u', 'e', 'o'].map((vowel) => [vowel, `${vowel}:`]),
   },
   zh: {
-    getTypicalDurationMs: (phoneme) => (isVowel('zh', phoneme) ? 170 : 95),
-    identityOffset: 1,
+    getTypicalDurationMs: (phoneme) => (isVowel('zh', phoneme) ? 135 : 105),
+    identityThreshold: -0.4,
     uncertainPairs: [
       ['in', 'ing'],
       ['en', 'eng'],

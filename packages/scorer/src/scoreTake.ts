@@ -10,6 +10,9 @@ import { type PitchTrack, trackPitch } from './features/pitch';
 import type { Models } from './models/loadModels';
 import type { ScoringRequest, ScoringResult } from './scorerTypes';
 
+/** Under this, a take with none of the words is noise or music, not a different sentence. */
+const MIN_SPEECH_SHARE = 0.4;
+
 async function judgeTake(
   models: Models,
   take: AlignedTake,
@@ -41,6 +44,8 @@ export async function scoreTake(models: Models, request: ScoringRequest): Promis
 
   const originalTimings = getOriginalTimings(preparedText, reference);
   const saidWords = selectSaidWords(take, await judgeTake(models, take, pitch, originalTimings));
+  if (saidWords.length === 0 && take.speechShare < MIN_SPEECH_SHARE) return { status: 'noSpeech' };
+
   const speechRange = findSpeechRange(take, [...speechRuns, ...saidWords]);
   const analysis = { take, pitch, saidWords, speechRange, originalTimings };
   return { status: 'scored', assessment: assessTake(request, analysis) };

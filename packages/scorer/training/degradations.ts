@@ -2,7 +2,7 @@ import type { Random } from './random';
 
 function measureRms(samples: Float32Array): number {
   let squareSum = 0;
-  for (const sample of samples) squareSum += sample * sample;
+  for (let index = 0; index < samples.length; index++) squareSum += samples[index] * samples[index];
   return Math.sqrt(squareSum / samples.length);
 }
 

@@ -4,8 +4,10 @@ import { type AudioFeatures, extractFeatures } from '../features/extractFeatures
 import type { AcousticModel, AcousticOutput } from '../models/acousticModel';
 import type { DeliveryMode, SpokenText } from '../scorerTypes';
 import type { ExpectedPhoneme, PreparedText } from '../text/preparedText';
-import { type AlignedWord, type Alignment, type AlignmentCosts, alignWords } from './alignWords';
+import { type AlignedWord, type Alignment, alignWords } from './alignWords';
+import { measureSpeechShare, treatForegroundAsVoice } from './foreground';
 import { getWordVariants } from './states';
+import type { AlignmentCosts } from './viterbi';
 
 /** A badly pronounced word should be aligned and scored rather than skipped. */
 const TAKE_COSTS: AlignmentCosts = { skipCost: 12, fillerCost: 4.5 };
@@ -15,6 +17,8 @@ export interface AlignedTake extends Alignment, AcousticOutput {
   preparedText: PreparedText;
   language: StudyLanguage;
   mode: DeliveryMode;
+  /** The share of the foreground that the model hears as speech rather than noise or music. */
+  speechShare: number;
 }
 
 export function alignTake(
@@ -24,9 +28,23 @@ export function alignTake(
   mode: DeliveryMode,
 ): AlignedTake {
   const words = getWordVariants(preparedText);
-  const alignment = alignWords(acousticOutput.stateScores, words, TAKE_COSTS);
+  const stateScores =
+    mode === 'song'
+      ? treatForegroundAsVoice(acousticOutput.stateScores, features)
+      : acousticOutput.stateScores;
+  const alignment = alignWords(stateScores, words, TAKE_COSTS);
   const language = getStudyLanguage(preparedText.lang);
-  return { ...alignment, ...acousticOutput, features, preparedText, language, mode };
+  const speechShare = measureSpeechShare(acousticOutput.stateScores, features);
+  return {
+    ...alignment,
+    ...acousticOutput,
+    stateScores,
+    speechShare,
+    features,
+    preparedText,
+    language,
+    mode,
+  };
 }
 
 /** Runs the pipeline from PCM to the alignment. Resolves to null when the recording is silent. */

@@ -1,17 +1,10 @@
 import type { FrameMatrix, FrameRange } from '../features/frames';
 import { buildGraph } from './graph';
 import { SILENCE_STATE, type WordVariants } from './states';
-import { findBestPath } from './viterbi';
+import { type AlignmentCosts, findBestPath } from './viterbi';
 
 /** Marks a frame of speech that matches no word of the text. */
 export const FILLER_STATE = -1;
-
-export interface AlignmentCosts {
-  /** The log likelihood lost for each phoneme of a skipped word. */
-  skipCost: number;
-  /** The log likelihood lost, against the best state, for each frame of filler. */
-  fillerCost: number;
-}
 
 export interface AlignedPhoneme extends FrameRange {
   phonemeId: number;
@@ -34,21 +27,18 @@ export interface Alignment {
 export function alignWords(
   stateScores: FrameMatrix,
   words: WordVariants[],
-  { skipCost, fillerCost }: AlignmentCosts,
+  costs: AlignmentCosts,
 ): Alignment {
   const { values, frameCount, columnCount } = stateScores;
   const graph = buildGraph(words);
-  const gapScores = new Float32Array(frameCount).map((_, frame) =>
-    Math.max(values[frame * columnCount + SILENCE_STATE], -fillerCost),
-  );
-  const path = findBestPath(graph, stateScores, gapScores, skipCost);
+  const path = findBestPath(graph, stateScores, costs);
 
   const alignedWords: AlignedWord[] = [];
   const frameStates = new Int32Array(frameCount);
   for (let frame = 0; frame < frameCount; frame++) {
     const { state, wordIndex, variantIndex, position } = graph.nodes[path[frame]];
     if (state === SILENCE_STATE) {
-      const isSilence = values[frame * columnCount + SILENCE_STATE] >= -fillerCost;
+      const isSilence = values[frame * columnCount + SILENCE_STATE] >= -costs.fillerCost;
       frameStates[frame] = isSilence ? SILENCE_STATE : FILLER_STATE;
       continue;
     }

@@ -1,7 +1,7 @@
 import { getPhonemeStates, SILENCE_STATE, STATES_PER_PHONEME, type WordVariants } from './states';
 
 /** One HMM state at one position in the text. */
-export interface GraphNode {
+interface GraphNode {
   state: number;
   /** A gap has the index of the word after it. */
   wordIndex: number;

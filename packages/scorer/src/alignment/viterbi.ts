@@ -1,10 +1,18 @@
 import { type FrameMatrix, getFrameRow } from '../features/frames';
 import type { AlignmentGraph } from './graph';
+import { SILENCE_STATE } from './states';
 
 /** Entering a gap has a cost, so that the closure of a stop consonant is not taken for a pause. */
 const GAP_ENTRY_COST = 4;
 /** Paths further behind than the cost of skipping this many phonemes are dropped. */
 const BEAM_PHONEME_COUNT = 60;
+
+export interface AlignmentCosts {
+  /** The log likelihood lost for each phoneme of a skipped word. */
+  skipCost: number;
+  /** The log likelihood lost, against the best state, for each frame of filler. */
+  fillerCost: number;
+}
 
 /** The best predecessor of each node from firstNode on, in one frame. */
 interface Backpointers {
@@ -119,16 +127,16 @@ class ViterbiSearch {
   }
 }
 
-/** Returns the node index of each frame on the most likely path. skipCost is per phoneme. */
+/** Returns the node index of each frame on the most likely path. */
 export function findBestPath(
   graph: AlignmentGraph,
   stateScores: FrameMatrix,
-  gapScores: Float32Array,
-  skipCost: number,
+  { skipCost, fillerCost }: AlignmentCosts,
 ): Int32Array {
   const search = new ViterbiSearch(graph, skipCost);
   for (let frame = 0; frame < stateScores.frameCount; frame++) {
-    search.advanceFrame(getFrameRow(stateScores, frame), gapScores[frame]);
+    const scores = getFrameRow(stateScores, frame);
+    search.advanceFrame(scores, Math.max(scores[SILENCE_STATE], -fillerCost));
   }
   return search.tracePath();
 }

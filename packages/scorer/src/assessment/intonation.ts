@@ -10,12 +10,13 @@ import { REFERENCE_FRAME_MS } from '../lineReference';
 import { applyScale, type Scale, toScore } from './scales';
 
 const MIN_POINT_COUNT = 3;
+const MIN_SAID_WORD_SHARE = 0.5;
 /** Differences of about a semitone are ignored, so a level original can be matched too. */
-const VARIANCE_TOLERANCE = 1.5;
+const VARIANCE_TOLERANCE = 1;
 /** A flat reading has a concordance near 0, and an inverted one near -1. */
-const CONCORDANCE_SCALE: Scale = [-0.45, 0.9];
+const CONCORDANCE_SCALE: Scale = [-0.35, 0.88];
 
-export interface Melody {
+interface Melody {
   /** One value for every REFERENCE_FRAME_MS from time 0; 0 when unvoiced. */
   pitchHz: number[];
   /** One for each word of the text; null when the word is missing. */
@@ -51,6 +52,8 @@ function calculateVariance(values: number[]): number {
  * rises and falls at the same size, whatever the height of the voice or the tempo.
  */
 export function compareIntonation(take: Melody, original: Melody): Intonation | null {
+  if (meanBy(take.wordRanges, (word) => Number(word !== null)) < MIN_SAID_WORD_SHARE) return null;
+
   const takeCurve = sampleCurve(take);
   const originalCurve = sampleCurve(original);
   const pairs = takeCurve.flatMap((takeValue, index) => {

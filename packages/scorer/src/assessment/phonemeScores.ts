@@ -7,20 +7,25 @@ import type { PhonemeEvidence } from '../evidence/phonemeEvidence';
 import { hasPair, LANGUAGE_PROFILES } from '../languageProfiles';
 import type { PhonemeJudgement } from '../models/headModel';
 import type { ExpectedPhoneme } from '../text/preparedText';
-import { applyScale, type Scale, toProbability, toScore } from './scales';
+import { getAccuracyRating } from './expertRatings';
+import { toProbability, toScore } from './scales';
 
 /** The experts give even the weakest learners 70% of the marks, so their scale is stretched. */
-const QUALITY_SCALE: Scale = [0.3, 1];
+const QUALITY_EXPONENT = 2.5;
+/** How far under the threshold an identity logit must lie for the error to be certain. */
+const CERTAIN_ERROR_MARGIN = 5;
+/** What every phoneme loses in a take that the experts would find hard to understand. */
+const MAX_ACCENT_LOSS = 0.15;
 /** Singing blurs sounds, so it takes more evidence to mark one. */
 const SONG_LOGIT_BONUS = 1.5;
 
-const MAX_MISHEARD_IDENTITY = 0.3;
-const MIN_HEARD_RATIO = 8;
-const MIN_HEARD_LEAD = 3;
+const MAX_MISHEARD_MARGIN = -1;
+const MIN_HEARD_RATIO = 12;
+const MIN_HEARD_LEAD = 8;
 
 const NEUTRAL_TONE = 5;
 /** The probability of the expected tone that scores 50. */
-const TONE_MIDPOINT_PROBABILITY = 0.05;
+const TONE_MIDPOINT_PROBABILITY = 0.03;
 const MIN_HEARD_TONE_PROBABILITY = 0.85;
 
 export interface JudgedPhoneme extends PhonemeEvidence, PhonemeJudgement {
@@ -58,6 +63,11 @@ export function scoreOmittedPhoneme(expected: ExpectedPhoneme): PhonemeScore {
   return { phoneme: soundId ?? phoneme, score: 0, startOffset, endOffset, heardAs: null };
 }
 
+/** A likely error loses half, which is enough to be marked, and a certain one loses the rest. */
+function rateIdentity(margin: number): number {
+  return (toProbability(2 * margin) + toProbability(margin + CERTAIN_ERROR_MARGIN)) / 2;
+}
+
 /** A phoneme scores the lowest of its quality, its identity and its tone. */
 export function scorePhoneme(
   take: AlignedTake,
@@ -65,13 +75,13 @@ export function scorePhoneme(
   judged: JudgedPhoneme,
 ): PhonemeScore {
   const bonus = take.mode === 'song' ? SONG_LOGIT_BONUS : 0;
-  const { identityOffset } = LANGUAGE_PROFILES[take.language];
-  const quality = applyScale(toProbability(judged.qualityLogit + bonus), QUALITY_SCALE);
-  const identity = toProbability(judged.identityLogit + identityOffset + bonus);
+  const quality = toProbability(judged.qualityLogit + bonus) ** QUALITY_EXPONENT;
+  const margin = judged.identityLogit + bonus - LANGUAGE_PROFILES[take.language].identityThreshold;
+  const accentLoss = MAX_ACCENT_LOSS * (1 - (getAccuracyRating(take, judged) ?? 1));
   const soundScore = {
     ...scoreOmittedPhoneme(expected),
-    score: toScore(Math.min(quality, identity)),
-    heardAs: identity <= MAX_MISHEARD_IDENTITY ? findHeardPhoneme(take, judged) : null,
+    score: toScore((1 - accentLoss) * Math.min(quality, rateIdentity(margin))),
+    heardAs: margin <= MAX_MISHEARD_MARGIN ? findHeardPhoneme(take, judged) : null,
   };
   const tone =
     expected.tones &&

@@ -2,12 +2,11 @@ import type { TimeRange } from '@cuebird/domain/scoring/assessment';
 import { range } from 'es-toolkit';
 
 import type { AlignedTake } from '../alignment/alignTake';
-import { SILENCE_STATE } from '../alignment/states';
+import { isSpeechFrame } from '../alignment/foreground';
 import { toTimeRange } from '../features/extractFeatures';
 import type { FrameRange } from '../features/frames';
 import type { PitchTrack } from '../features/pitch';
 
-const MAX_SILENCE_SCORE_IN_SPEECH = -2.5;
 const MIN_RUN_FRAME_COUNT = 8;
 const MIN_VOICED_FRAME_COUNT = 3;
 /** How far the acoustic edge of speech may lie from the model's. */
@@ -15,11 +14,10 @@ const EDGE_SEARCH_FRAME_COUNT = 8;
 
 /** Returns the runs of frames that the acoustic model hears as speech and that have a voice. */
 export function findSpeechRuns({ stateScores }: AlignedTake, pitch: PitchTrack): FrameRange[] {
-  const { values, frameCount, columnCount } = stateScores;
   const runs: FrameRange[] = [];
   let startFrame = 0;
-  for (let frame = 0; frame <= frameCount; frame++) {
-    if (values[frame * columnCount + SILENCE_STATE] <= MAX_SILENCE_SCORE_IN_SPEECH) continue;
+  for (let frame = 0; frame <= stateScores.frameCount; frame++) {
+    if (isSpeechFrame(stateScores, frame)) continue;
     if (frame - startFrame >= MIN_RUN_FRAME_COUNT) runs.push({ startFrame, endFrame: frame });
     startFrame = frame + 1;
   }

@@ -7,12 +7,12 @@ import { SILENCE_STATE } from '../alignment/states';
 import { countFrames, FRAME_MS, type FrameRange } from '../features/frames';
 import { hasPair, LANGUAGE_PROFILES } from '../languageProfiles';
 import { computeLikelihoodRatios, type LikelihoodRatios } from './likelihoodRatios';
-import { measureHesitationMs, measureStretch, type OriginalTimings, type Stretch } from './timing';
+import { getAllowedPauseMs, measureStretch, type OriginalTimings, type Stretch } from './timing';
 
-export const RIVAL_COUNT = 4;
+const RIVAL_COUNT = 4;
 
 /** A phoneme that could have been said in place of the expected one. */
-export interface Rival {
+interface Rival {
   phonemeId: number;
   ratio: number;
 }
@@ -115,14 +115,16 @@ export function collectPhonemeEvidence(
   take: AlignedTake,
   originalTimings: OriginalTimings,
 ): PhonemeEvidence[] {
-  const { words, language, stateScores, preparedText } = take;
+  const { words, language, stateScores } = take;
   const phonemes = words.flatMap((word) => word.phonemes);
   const allRatios = computeLikelihoodRatios(stateScores, phonemes);
   const stretch = measureStretch(take, originalTimings);
   const fillers = measureFillersMs(take).map(compressDuration);
-  const hesitations = windowed(words, 2).map((pair) =>
-    compressDuration(measureHesitationMs(preparedText, originalTimings, pair)),
-  );
+  const hesitations = windowed(words, 2).map(([word, nextWord]) => {
+    const pauseMs = FRAME_MS * (nextWord.startFrame - word.endFrame);
+    const allowedMs = getAllowedPauseMs(take, originalTimings, word, nextWord);
+    return compressDuration(Math.max(pauseMs - allowedMs, 0));
+  });
 
   const evidence: PhonemeEvidence[] = [];
   for (const [index, word] of words.entries()) {

@@ -1,4 +1,4 @@
-import type { TimeRange, WordScore } from '@cuebird/domain/scoring/assessment';
+import type { TimeRange } from '@cuebird/domain/scoring/assessment';
 import { clamp, sumBy } from 'es-toolkit';
 
 import { type AlignedTake, getPronunciation } from '../alignment/alignTake';
@@ -28,17 +28,6 @@ export function getOriginalTimings(
   });
 }
 
-/** Returns how much later each word starts in the take than in the original. */
-export function listWordDelaysMs(
-  wordScores: WordScore[],
-  originalTimings: OriginalTimings,
-): number[] {
-  return wordScores.flatMap(({ timeRange }, index) => {
-    const original = originalTimings[index];
-    return timeRange && original ? timeRange.startMs - original.startMs : [];
-  });
-}
-
 export function getDurationMs({ startMs, endMs }: TimeRange): number {
   return endMs - startMs;
 }
@@ -46,7 +35,7 @@ export function getDurationMs({ startMs, endMs }: TimeRange): number {
 /** Durations of the words, without pauses, relative to a typical native reading. */
 export interface Stretch {
   actual: number;
-  /** The part of actual that is no fault, because the original is slow or the text is short. */
+  /** The part of actual that is no fault, in a song, a short text, or after a slow original. */
   excused: number;
 }
 
@@ -56,24 +45,27 @@ export function measureStretch(take: AlignedTake, originalTimings: OriginalTimin
   const typicalMs = sumBy(phonemes, ({ phoneme }) => getTypicalDurationMs(phoneme));
   const actualMs = FRAME_MS * sumBy(take.words, countFrames);
   const originalRanges = take.words.flatMap(({ wordIndex }) => originalTimings[wordIndex] ?? []);
-  const allowedMs = Math.max(typicalMs, sumBy(originalRanges, getDurationMs), CITATION_DURATION_MS);
+  const allowedMs =
+    take.mode === 'song'
+      ? Infinity
+      : Math.max(typicalMs, sumBy(originalRanges, getDurationMs), CITATION_DURATION_MS);
   return {
     actual: actualMs / typicalMs,
     excused: clamp(actualMs, typicalMs, allowedMs) / typicalMs,
   };
 }
 
-/** Returns the part of the pause between two words that neither punctuation nor the original has. */
-export function measureHesitationMs(
-  { words }: PreparedText,
+/** Returns the pause between two words that punctuation or the original voice calls for. */
+export function getAllowedPauseMs(
+  { preparedText }: AlignedTake,
   originalTimings: OriginalTimings,
-  [word, nextWord]: AlignedWord[],
+  word: AlignedWord,
+  nextWord: AlignedWord,
 ): number {
   const original = originalTimings[word.wordIndex];
   const nextOriginal = originalTimings[nextWord.wordIndex];
-  const allowedMs = Math.max(
-    words[word.wordIndex].endsPhrase ? PHRASE_PAUSE_MS : 0,
+  return Math.max(
+    preparedText.words[word.wordIndex].endsPhrase ? PHRASE_PAUSE_MS : 0,
     original && nextOriginal ? nextOriginal.startMs - original.endMs : 0,
   );
-  return Math.max(FRAME_MS * (nextWord.startFrame - word.endFrame) - allowedMs, 0);
 }

@@ -5,8 +5,9 @@ import { type AlignedTake, getPronunciation } from '../alignment/alignTake';
 import { getFrameRow } from '../features/frames';
 import { type PitchTrack, toSemitones } from '../features/pitch';
 
-const INITIAL_POINT_COUNT = 3;
-const FINAL_POINT_COUNT = 13;
+const POINT_COUNT = 20;
+/** A tone reaches its target late, often after the syllable's aligned end. */
+const CARRY_OVER_FRAME_COUNT = 4;
 /** The lowest mel bands show harmonics and creak where the pitch tracker fails. */
 const LOW_BAND_COUNT = 20;
 
@@ -34,9 +35,9 @@ function interpolatePitch(pitchHz: number[]): number[] {
   });
 }
 
-function sampleFrames(startFrame: number, endFrame: number, pointCount: number): number[] {
-  const step = (endFrame - startFrame) / pointCount;
-  return range(pointCount).map((point) => Math.floor(startFrame + (point + 0.5) * step));
+function sampleFrames(startFrame: number, endFrame: number): number[] {
+  const step = (endFrame - startFrame) / POINT_COUNT;
+  return range(POINT_COUNT).map((point) => Math.floor(startFrame + (point + 0.5) * step));
 }
 
 export function collectToneEvidence(take: AlignedTake, pitch: PitchTrack): ToneEvidence[] {
@@ -63,11 +64,8 @@ export function collectToneEvidence(take: AlignedTake, pitch: PitchTrack): ToneE
       Math.log((final.endFrame - startFrame) / 25),
       Math.log((final.endFrame - final.startFrame) / 16),
     ];
-    const frames = [
-      ...sampleFrames(startFrame, final.startFrame, INITIAL_POINT_COUNT),
-      ...sampleFrames(final.startFrame, final.endFrame, FINAL_POINT_COUNT),
-    ];
-    for (const frame of frames) {
+    const endFrame = Math.min(final.endFrame + CARRY_OVER_FRAME_COUNT, logMel.frameCount);
+    for (const frame of sampleFrames(startFrame, endFrame)) {
       features.push(semitones[frame], pitch.clarities[frame], levelsDb[frame] - speechLevelDb);
       const bands = getFrameRow(logMel, frame);
       for (let band = 0; band < LOW_BAND_COUNT; band++) features.push(bands[band]);

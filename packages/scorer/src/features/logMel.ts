@@ -19,7 +19,7 @@ const MEAN_SPECTRUM_PRIOR_FRAME_COUNT = 80;
 
 interface MelFilter {
   firstBin: number;
-  weights: Float64Array;
+  weights: Float32Array;
 }
 
 function createMelFilters(): MelFilter[] {
@@ -32,7 +32,7 @@ function createMelFilters(): MelFilter[] {
   return range(MEL_BAND_COUNT).map((band) => {
     const [low, centre, high] = edgeBins.slice(band, band + 3);
     const bins = range(Math.ceil(low), Math.ceil(high));
-    const weights = Float64Array.from(bins, (bin) =>
+    const weights = Float32Array.from(bins, (bin) =>
       Math.min((bin - low) / (centre - low), (high - bin) / (high - centre)),
     );
     return { firstBin: bins[0], weights };
@@ -40,7 +40,7 @@ function createMelFilters(): MelFilter[] {
 }
 
 const MEL_FILTERS = createMelFilters();
-const HANN_WINDOW = Float64Array.from(
+const HANN_WINDOW = Float32Array.from(
   range(WINDOW_SIZE),
   (index) => Math.sin((Math.PI * (index + 0.5)) / WINDOW_SIZE) ** 2,
 );
@@ -50,8 +50,8 @@ function computeMelEnergies(samples: Float32Array, frameCount: number): Float32A
   // Centres each window on its frame; the extra sample is for the pre-emphasis filter.
   const padding = (WINDOW_SIZE - SAMPLES_PER_FRAME) / 2 + 1;
   const padded = slicePadded(samples, -padding, samples.length + padding);
-  const windowed = new Float64Array(FFT_SIZE);
-  const spectrum = new Float64Array(2 * FFT_SIZE);
+  const windowed = new Float32Array(FFT_SIZE);
+  const spectrum = new Float32Array(2 * FFT_SIZE);
   const energies = new Float32Array(frameCount * MEL_BAND_COUNT);
   for (let frame = 0; frame < frameCount; frame++) {
     const start = frame * SAMPLES_PER_FRAME;
@@ -67,7 +67,7 @@ function computeMelEnergies(samples: Float32Array, frameCount: number): Float32A
   return energies;
 }
 
-function applyMelFilter({ firstBin, weights }: MelFilter, spectrum: Float64Array): number {
+function applyMelFilter({ firstBin, weights }: MelFilter, spectrum: Float32Array): number {
   let energy = Number.EPSILON;
   for (let index = 0; index < weights.length; index++) {
     const real = spectrum[2 * (firstBin + index)];

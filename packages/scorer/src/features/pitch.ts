@@ -1,22 +1,22 @@
-import { maxBy, median, range } from 'es-toolkit';
+import { clamp, maxBy, median } from 'es-toolkit';
 import { Autocorrelator } from 'pitchy';
 
 import { SCORER_SAMPLE_RATE_HZ } from '../scorerTypes';
 import type { AudioFeatures } from './extractFeatures';
-import { SAMPLES_PER_FRAME, slicePadded } from './frames';
+import { SAMPLES_PER_FRAME } from './frames';
 
 const DECIMATION = 4;
 const RATE_HZ = SCORER_SAMPLE_RATE_HZ / DECIMATION;
 const HOP_SIZE = SAMPLES_PER_FRAME / DECIMATION;
 const WINDOW_SIZE = 128;
-const LOW_PASS_TAPS = Float64Array.from(
-  range(15),
-  (tap) => Math.sin((Math.PI * (tap + 1)) / 16) ** 2,
-);
+const LOW_PASS_COEFFICIENT = 0.3;
+const RUMBLE_COEFFICIENT = 0.025;
 const MIN_LAG = Math.floor(RATE_HZ / 750);
 const MAX_LAG = Math.ceil(RATE_HZ / 62);
-/** Frames further under the speech level are unvoiced. */
-const VOICED_RANGE_DB = 32;
+/** How far under the speech level a frame can be voiced depends on the noise level. */
+const MIN_VOICED_RANGE_DB = 12;
+const MAX_VOICED_RANGE_DB = 35;
+const NOISE_MARGIN_DB = 4;
 
 // The path search follows Boersma (1993). All costs are in units of correlation.
 const MIN_CANDIDATE_CLARITY = 0.3;
@@ -50,28 +50,23 @@ export function toSemitones(pitchHz: number): number {
   return 12 * Math.log2(pitchHz);
 }
 
-/** Returns the samples at RATE_HZ, padded so that window n is centred on frame n. */
-function decimateSamples(samples: Float32Array): Float32Array {
-  const padding = (DECIMATION * (WINDOW_SIZE - HOP_SIZE) + LOW_PASS_TAPS.length - 1) / 2;
-  const padded = slicePadded(samples, -padding, samples.length + padding);
-  const decimated = new Float32Array(samples.length / DECIMATION + WINDOW_SIZE - HOP_SIZE);
-  for (let index = 0; index < decimated.length; index++) {
-    let sum = 0;
-    for (let tap = 0; tap < LOW_PASS_TAPS.length; tap++) {
-      sum += LOW_PASS_TAPS[tap] * padded[index * DECIMATION + tap];
-    }
-    decimated[index] = sum;
+/**
+ * Returns the band from about 60 to 1000 Hz at RATE_HZ, padded so that window n is centred on
+ * frame n. Rumble would correlate at every lag, and formants at the wrong ones.
+ */
+function filterVoiceBand(samples: Float32Array): Float32Array {
+  const padding = (WINDOW_SIZE - HOP_SIZE) / 2;
+  const signal = new Float32Array(samples.length / DECIMATION + 2 * padding);
+  let smoothed = 0;
+  let lowBand = 0;
+  let rumble = 0;
+  for (let index = 0; index < samples.length; index++) {
+    smoothed += LOW_PASS_COEFFICIENT * (samples[index] - smoothed);
+    lowBand += LOW_PASS_COEFFICIENT * (smoothed - lowBand);
+    rumble += RUMBLE_COEFFICIENT * (lowBand - rumble);
+    if (index % DECIMATION === 0) signal[padding + index / DECIMATION] = lowBand - rumble;
   }
-  return decimated;
-}
-
-/** A one-pole high-pass filter at about 60 Hz, in place. Rumble correlates at every lag. */
-function removeRumble(signal: Float32Array): void {
-  let average = 0;
-  for (let index = 0; index < signal.length; index++) {
-    average += 0.1 * (signal[index] - average);
-    signal[index] -= average;
-  }
+  return signal;
 }
 
 /** Returns the peaks of the normalized square difference function (McLeod and Wyvill, 2005). */
@@ -80,7 +75,9 @@ function findCandidates(window: Float32Array): Candidate[] {
   let energy = correlations[0];
   for (let lag = 0; lag <= MAX_LAG + 1; lag++) {
     correlations[lag] /= energy;
-    energy -= (window[lag] ** 2 + window[WINDOW_SIZE - 1 - lag] ** 2) / 2;
+    const first = window[lag];
+    const last = window[WINDOW_SIZE - 1 - lag];
+    energy -= (first * first + last * last) / 2;
   }
   const candidates = [UNVOICED];
   for (let lag = MIN_LAG; lag <= MAX_LAG; lag++) {
@@ -138,10 +135,13 @@ function selectCandidates(frames: Candidate[][]): Candidate[] {
 }
 
 export function trackPitch(features: AudioFeatures): PitchTrack {
-  const { samples, levelsDb, speechLevelDb, audibleLevelDb } = features;
-  const signal = decimateSamples(samples);
-  removeRumble(signal);
-  const minLevelDb = Math.max(speechLevelDb - VOICED_RANGE_DB, audibleLevelDb);
+  const { samples, levelsDb, speechLevelDb, noiseLevelDb } = features;
+  const signal = filterVoiceBand(samples);
+  const minLevelDb = clamp(
+    noiseLevelDb + NOISE_MARGIN_DB,
+    speechLevelDb - MAX_VOICED_RANGE_DB,
+    speechLevelDb - MIN_VOICED_RANGE_DB,
+  );
   const selected = selectCandidates(
     Array.from(levelsDb, (levelDb, frame) =>
       levelDb < minLevelDb

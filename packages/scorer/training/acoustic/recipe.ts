@@ -1,10 +1,9 @@
 import { groupBy, range, sortBy } from 'es-toolkit';
 
-import type { AlignmentCosts } from '../../src/alignment/alignWords';
-import { MEL_BAND_COUNT } from '../../src/features/logMel';
+import type { AlignmentCosts } from '../../src/alignment/viterbi';
 import type { Recording } from '../corpus/recording';
 import { isCalibrationSpeaker, isLearner, LEARNER_FOLDS } from '../corpus/speakerGroups';
-import { type Table, writeTable } from '../pythonJob';
+import { type FeatureTables, writeFeatureTables } from './featureTables';
 import { type Stage, trainAcousticModel } from './trainAcousticModel';
 import { createUtterances, realignUtterances, type Utterance } from './utterances';
 
@@ -27,11 +26,12 @@ const BOOTSTRAP = {
     'zh-sentences': 11,
     'zh-syllables': 2,
   },
+  heldVowelProbability: 0.08,
+  noteProbability: 0,
   stepCount: 150,
   learningRate: 0.01,
   priorScale: 1,
   maxPrior: 0.02,
-  threadCount: 1,
 };
 const ALIGNER = {
   ...BOOTSTRAP,
@@ -44,6 +44,7 @@ const ALIGNER = {
 
 /** Native speech only, so that the model learns the target sounds before it hears an accent. */
 const PRETRAINING: Stage = {
+  ...ALIGNER,
   name: 'pretrained',
   dilations: [1, 1, 2, 2, 3, 1, 1],
   chunkCounts: {
@@ -53,15 +54,13 @@ const PRETRAINING: Stage = {
     'zh-sentences': 17,
     'zh-syllables': 2,
   },
-  stepCount: 4500,
+  stepCount: 3600,
   learningRate: 0.008,
   priorScale: 0.3,
-  maxPrior: ALIGNER.maxPrior,
-  threadCount: 2,
 };
 const FINE_TUNING: Stage = {
   ...PRETRAINING,
-  name: 'final',
+  name: 'fine-tuned',
   initialStageName: PRETRAINING.name,
   chunkCounts: {
     'en-learners': 18,
@@ -71,18 +70,28 @@ const FINE_TUNING: Stage = {
     'zh-sentences': 13,
     'zh-syllables': 2,
   },
-  stepCount: 2000,
+  stepCount: 1100,
   learningRate: 0.004,
-  threadCount: 1,
 };
-/** Sees each learner as often as FINE_TUNING does, so that the two behave alike in English. */
+/** Sees each learner about as often as FINE_TUNING does, so that the two behave alike in English. */
 const FOLD_TUNING: Stage = {
   ...FINE_TUNING,
   chunkCounts: { 'en-learners': 30, 'en-native': 14 },
-  stepCount: 800,
+  stepCount: 400,
+};
+/** Teaches the model that a steady note can be a voice, which it has so far heard only as music. */
+const SINGING: Stage = {
+  ...FINE_TUNING,
+  name: 'singing',
+  initialStageName: FINE_TUNING.name,
+  heldVowelProbability: 0.2,
+  noteProbability: 0.8,
+  stepCount: 600,
+  learningRate: 0.002,
 };
 
 export interface AcousticModelPaths {
+  aligner: string;
   /** Has heard no learner and no calibration speaker. */
   pretrained: string;
   /** Has heard no calibration speaker, nor the learners of the same index in LEARNER_FOLDS. */
@@ -97,7 +106,7 @@ export interface AcousticModelPaths {
 async function trainInRounds(
   stage: Stage & { roundCount: number },
   utterances: Utterance[],
-  features: Table,
+  features: FeatureTables,
   initialModelPath?: string,
 ): Promise<string> {
   const trainRound = (round: number, alignerPath?: string): Promise<string> =>
@@ -116,16 +125,18 @@ async function trainInRounds(
 }
 
 /** Starts from the shortest utterances, where a uniform segmentation is nearest to the truth. */
-async function alignFromScratch(utterances: Utterance[], features: Table): Promise<Utterance[]> {
+async function trainAligner(utterances: Utterance[], features: FeatureTables): Promise<string> {
   const shortest = Object.values(groupBy(utterances, ({ setName }) => setName)).flatMap((set) =>
     sortBy(set, [({ logMel }) => logMel.frameCount]).slice(0, set.length * BOOTSTRAP_FRACTION),
   );
   const bootstrapPath = await trainInRounds(BOOTSTRAP, shortest, features);
-  const alignerPath = await trainInRounds(ALIGNER, utterances, features, bootstrapPath);
-  return realignUtterances(utterances, alignerPath, TOLERANT_COSTS);
+  return trainInRounds(ALIGNER, utterances, features, bootstrapPath);
 }
 
-async function trainFoldModels(utterances: Utterance[], features: Table): Promise<string[]> {
+async function trainFoldModels(
+  utterances: Utterance[],
+  features: FeatureTables,
+): Promise<string[]> {
   const modelPaths: string[] = [];
   for (const [index, groups] of LEARNER_FOLDS.entries()) {
     const others = utterances.filter(
@@ -139,11 +150,11 @@ async function trainFoldModels(utterances: Utterance[], features: Table): Promis
 
 export async function trainAcousticModels(recordings: Recording[]): Promise<AcousticModelPaths> {
   const unaligned = await createUtterances(recordings);
-  const featureBlocks = unaligned.map(({ logMel }) => logMel.values);
-  const features = await writeTable('log-mel', featureBlocks, MEL_BAND_COUNT);
+  const features = await writeFeatureTables(unaligned);
   const isTrainable = (utterance: Utterance): boolean => !isCalibrationSpeaker(utterance);
 
-  const aligned = await alignFromScratch(unaligned, features);
+  const aligner = await trainAligner(unaligned, features);
+  const aligned = await realignUtterances(unaligned, aligner, TOLERANT_COSTS);
   const pretrained = await trainAcousticModel(
     PRETRAINING,
     () => aligned.filter(isTrainable),
@@ -155,9 +166,10 @@ export async function trainAcousticModels(recordings: Recording[]): Promise<Acou
     ...aligned.filter(isLearner),
     ...(await realignUtterances(natives, pretrained, TOLERANT_COSTS)),
   ];
-  const [final, folds] = await Promise.all([
+  const [, folds] = await Promise.all([
     trainAcousticModel(FINE_TUNING, () => realigned, features),
     trainFoldModels(realigned.filter(isTrainable), features),
   ]);
-  return { pretrained, folds, final };
+  const final = await trainAcousticModel(SINGING, () => realigned, features);
+  return { aligner, pretrained, folds, final };
 }

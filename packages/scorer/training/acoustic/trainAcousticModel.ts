@@ -7,8 +7,9 @@ import { sumBy } from 'es-toolkit';
 import { countStates } from '../../src/alignment/states';
 import { getOutputRange } from '../../src/models/acousticModel';
 import type { SetName } from '../corpus/recording';
-import { runPythonJob, type Table, writeTable } from '../pythonJob';
+import { runPythonJob, writeTable } from '../pythonJob';
 import { WORK_DIRECTORY } from '../workDirectory';
+import type { FeatureTables } from './featureTables';
 import { createFrameLabels, LABEL_COLUMN_COUNT } from './frameLabels';
 import type { Utterance } from './utterances';
 
@@ -22,20 +23,22 @@ export interface Stage {
   dilations: number[];
   /** How many chunks of each set go into a batch. */
   chunkCounts: Partial<Record<SetName, number>>;
+  /** The share of chunks whose vowels are held, and the share of those that get sung notes. */
+  heldVowelProbability: number;
+  noteProbability: number;
   stepCount: number;
   learningRate: number;
   /** The exponent of the state priors by which the posteriors are divided. */
   priorScale: number;
   /** Limits the prior of silence, or the first and last phonemes of a take would absorb it. */
   maxPrior: number;
-  threadCount: number;
 }
 
 /** Resolves to the path of the stage's ONNX model. A stage that has a model is not trained again. */
 export async function trainAcousticModel(
   stage: Stage,
   getUtterances: () => Utterance[] | Promise<Utterance[]>,
-  features: Table,
+  features: FeatureTables,
 ): Promise<string> {
   const { name, initialStageName, chunkCounts } = stage;
   const modelPath = join(STAGE_DIRECTORY, `${name}.onnx`);

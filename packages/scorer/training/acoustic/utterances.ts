@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 
-import { type AlignmentCosts, alignWords } from '../../src/alignment/alignWords';
+import { alignWords } from '../../src/alignment/alignWords';
 import { getWordVariants, type WordVariants } from '../../src/alignment/states';
+import type { AlignmentCosts } from '../../src/alignment/viterbi';
 import { extractFeatures } from '../../src/features/extractFeatures';
 import type { FrameMatrix } from '../../src/features/frames';
 import { loadAcousticModel } from '../../src/models/acousticModel';

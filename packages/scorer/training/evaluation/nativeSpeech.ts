@@ -1,6 +1,6 @@
 import type { WordScore } from '@cuebird/domain/scoring/assessment';
 import { FAIR_SCORE_MIN, GOOD_SCORE_MIN } from '@cuebird/domain/scoring/scoreRules';
-import { groupBy, sortBy } from 'es-toolkit';
+import { compact, groupBy, sortBy } from 'es-toolkit';
 
 import type { Scorer } from '../../src/scorerTypes';
 import type { PreparedWord } from '../../src/text/preparedText';
@@ -18,6 +18,15 @@ type Alter = (word: PreparedWord, recording: ScoredRecording, random: Random) =>
 
 function isMarked({ phonemeScores }: WordScore): boolean {
   return phonemeScores.some(({ score }) => score < FAIR_SCORE_MIN);
+}
+
+/** For each sound or tone that the scorer says it heard, returns whether saidWord has it. */
+function checkNamedSounds({ phonemeScores }: WordScore, saidWord: PreparedWord): boolean[] {
+  const said = saidWord.pronunciations
+    .flat()
+    .flatMap(({ phoneme, tones = [] }) => [phoneme, ...tones]);
+  const named = compact(phonemeScores.flatMap(({ heardAs, tone }) => [heardAs, tone?.heardAs]));
+  return named.map((sound) => said.includes(sound));
 }
 
 /** Scores each recording against the text of the one nearest to it in duration. */
@@ -46,7 +55,8 @@ async function measureMinimalPairs(
 ): Promise<object> {
   const isChangedWordMarked: boolean[] = [];
   const isTrueWordMarked: boolean[] = [];
-  for (const recording of recordings.filter(({ scores }) => scores.wordScores.length > 0)) {
+  const isNamedSoundSaid: boolean[] = [];
+  for (const recording of recordings) {
     const { id, preparedText, samples, scores } = recording;
     const random = createRandom(id);
     for (let trial = 0; trial < TRIALS_PER_RECORDING; trial++) {
@@ -56,12 +66,14 @@ async function measureMinimalPairs(
       const words = preparedText.words.with(index, altered.word);
       const { wordScores } = await scoreSamples(scorer, samples, { ...preparedText, words });
       isChangedWordMarked.push(isMarked(wordScores[index]));
+      isNamedSoundSaid.push(...checkNamedSounds(wordScores[index], word));
       isTrueWordMarked.push(isMarked(scores.wordScores[index]));
     }
   }
   return {
     'changed words marked': formatRate(isChangedWordMarked),
     'true words marked': formatRate(isTrueWordMarked),
+    '"sounded like" is right': formatRate(isNamedSoundSaid),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Assessment } from '@cuebird/domain/scoring/assessment';
 
+import { scoreOmittedWord } from '../../src/assessment/wordScores';
 import type { Scorer, ScoringResult } from '../../src/scorerTypes';
 import type { PreparedText } from '../../src/text/preparedText';
 import type { Recording } from '../corpus/recording';
@@ -16,9 +17,10 @@ export interface ScoredRecording extends Recording {
 }
 
 /** A take without speech scores 0. */
-export function getScores(result: ScoringResult): Scores {
+export function getScores(result: ScoringResult, { words }: PreparedText): Scores {
   if (result.status === 'scored') return result.assessment;
-  return { score: 0, accuracy: 0, fluency: 0, completeness: 0, overall: 0, wordScores: [] };
+  const wordScores = words.map(scoreOmittedWord);
+  return { score: 0, accuracy: 0, fluency: 0, completeness: 0, overall: 0, wordScores };
 }
 
 export async function scoreSamples(
@@ -26,7 +28,6 @@ export async function scoreSamples(
   samples: Float32Array,
   preparedText: PreparedText,
 ): Promise<Scores> {
-  return getScores(
-    await scorer.scoreTake({ samples, preparedText, mode: 'speech', reference: null }),
-  );
+  const result = await scorer.scoreTake({ samples, preparedText, mode: 'speech', reference: null });
+  return getScores(result, preparedText);
 }

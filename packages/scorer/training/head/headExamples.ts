@@ -11,6 +11,7 @@ import type { Recording, SetName } from '../corpus/recording';
 import { readCachedSamples } from '../corpus/sampleCache';
 import { isLearner } from '../corpus/speakerGroups';
 import { addNoise, changeSpeed } from '../degradations';
+import { synthesizeMusic } from '../music';
 import { createRandom, type Random } from '../random';
 import { getPhonemeTargets, getTakeTargets } from './headTargets';
 import {
@@ -30,6 +31,13 @@ const COPY_COUNTS: Record<SetName, number> = {
   'zh-sentences': 3,
   'zh-syllables': 2,
 };
+
+const MUSIC_ONLY_PROBABILITY = 0.04;
+
+interface Trial {
+  samples: Float32Array;
+  texts: LabelledWord[][];
+}
 
 /** One take, with a row for each aligned phoneme in each table. */
 export interface HeadExample {
@@ -64,7 +72,7 @@ function createExample(recording: Recording, text: LabelledWord[], take: Aligned
   const takeTargets = getTakeTargets(recording, text);
   const targets = take.words.flatMap((word) =>
     getPronunciation(take, word).map((phoneme, position) => [
-      ...getPhonemeTargets(text[word.wordIndex], position, phoneme),
+      ...getPhonemeTargets({ text, word: text[word.wordIndex], position, phoneme }),
       ...takeTargets,
     ]),
   );
@@ -76,6 +84,21 @@ function createExample(recording: Recording, text: LabelledWord[], take: Aligned
   };
 }
 
+/** Returns the audio variants of a recording, each with the texts to score it against. */
+async function drawTrials(recording: Recording, others: Recording[]): Promise<Trial[]> {
+  const random = createRandom(recording.id);
+  const clean = await readCachedSamples(recording);
+  const trials = range(COPY_COUNTS[recording.setName]).map((copy) => ({
+    samples: copy === 0 ? clean : degradeSamples(clean, recording, random),
+    texts: drawTexts(recording, others, random),
+  }));
+  if (random.drawFlag(MUSIC_ONLY_PROBABILITY)) {
+    const samples = synthesizeMusic(clean.length, random);
+    trials.push({ samples, texts: [createOtherText(recording, random.drawItem(others))] });
+  }
+  return trials;
+}
+
 /** Scores each recording against its own text and against wrong ones, as the scorer would. */
 export async function createHeadExamples(
   recordings: Recording[],
@@ -85,15 +108,11 @@ export async function createHeadExamples(
   const sets = groupBy(recordings, ({ setName }) => setName);
   const examples: HeadExample[] = [];
   for (const recording of recordings) {
-    const random = createRandom(recording.id);
-    const samples = await readCachedSamples(recording);
-    for (const copy of range(COPY_COUNTS[recording.setName])) {
-      const features = extractFeatures(
-        copy === 0 ? samples : degradeSamples(samples, recording, random),
-      );
+    for (const { samples, texts } of await drawTrials(recording, sets[recording.setName])) {
+      const features = extractFeatures(samples);
       if (features === null) continue;
       const acousticOutput = await model.scoreFrames(features.logMel, recording.language);
-      for (const text of drawTexts(recording, sets[recording.setName], random)) {
+      for (const text of texts) {
         const preparedText = { ...recording.preparedText, words: text.map(({ word }) => word) };
         const take = alignTake(features, acousticOutput, preparedText, 'speech');
         if (take.words.length > 0) examples.push(createExample(recording, text, take));

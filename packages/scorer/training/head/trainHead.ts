@@ -52,9 +52,8 @@ export async function trainHead(
     targets: await writeExampleTable('targets'),
     weights: await writeExampleTable('weights'),
     takeLengths: examples.map(({ phonemeCount }) => phonemeCount),
-    headCount: 1,
-    stepCount: 1500,
-    threadCount: 1,
+    modelCount: 3,
+    stepCount: 3500,
     modelPath: MODEL_PATHS.head,
   });
 }

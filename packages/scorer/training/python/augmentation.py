@@ -8,6 +8,7 @@ from torch import Tensor
 from acoustic_model import MEL_BAND_COUNT
 
 BANDS = torch.arange(MEL_BAND_COUNT).float()
+BAND_CENTRES_HZ = 760 * (8300 / 760) ** ((BANDS + 1) / (MEL_BAND_COUNT + 1)) - 700
 EQUALIZER_BASIS = torch.cos(torch.arange(6)[:, None] * BANDS * torch.pi / MEL_BAND_COUNT)
 MIN_LOG_ENERGY = math.log(1e-4)  # ENERGY_FLOOR in logMel.ts.
 
@@ -32,6 +33,22 @@ def warp_frequencies(log_mel: Tensor) -> Tensor:
     return log_mel @ (1 - (sources - BANDS[:, None]).abs()).clamp(min=0)
 
 
+def impose_notes(log_mel: Tensor) -> Tensor:
+    """Replaces the harmonics of voiced frames by those of steady, often high, sung notes."""
+    chunk_count, frame_count, _ = log_mel.shape
+    note_length = int(torch.randint(25, 80, ()))
+    pitch_hz = 170 * 3.6 ** torch.rand(chunk_count, frame_count // note_length + 1, 1)
+    distances_hz = BAND_CENTRES_HZ - pitch_hz * (BAND_CENTRES_HZ / pitch_hz).round().clamp(min=1)
+    band_widths_hz = 22 + 0.033 * (BAND_CENTRES_HZ + 700)
+    combs = (-((distances_hz / band_widths_hz) ** 2)).exp() + 0.001
+    harmonics = (combs * (1 + 0.3 * pitch_hz / band_widths_hz)).log()
+    smoothing = (3 - BANDS / 24 - (BANDS[:, None] - BANDS).abs()).clamp(min=0)
+    envelope = (log_mel.exp() @ (smoothing / smoothing.sum(0))).log()
+    is_voiced = log_mel[..., :12].mean(2, keepdim=True) > -2.5
+    sung = envelope + harmonics[:, torch.arange(frame_count) // note_length]
+    return restore_mean(torch.where(is_voiced, sung, log_mel), log_mel)
+
+
 def add_reverberation(energy: Tensor) -> Tensor:
     chunk_count, frame_count, _ = energy.shape
     delays = torch.arange(frame_count)[:, None] - torch.arange(frame_count)
@@ -42,21 +59,14 @@ def add_reverberation(energy: Tensor) -> Tensor:
 
 
 def sample_noise(chunk_count: int, frame_count: int) -> Tensor:
-    """Returns the energy of steady noise. Some chunks also get musical notes or clicks."""
+    """Returns the energy of steady noise with occasional clicks."""
     fluctuation = torch.linspace(0.8, 0.35, MEL_BAND_COUNT) * torch.randn(frame_count, len(BANDS))
     tilt = sample_uniform(-2, 4, chunk_count) * torch.linspace(-1, 1, MEL_BAND_COUNT)
     colour = (sample_equalizer(0.5, chunk_count) + tilt).exp()
 
-    note_length = int(torch.randint(12, 50, ()))
-    frames = torch.arange(frame_count)
-    note_spectra = 1.5 * torch.randn(chunk_count, frame_count // note_length + 1, len(BANDS))
-    notes = (note_spectra + torch.linspace(1.5, -2.5, len(BANDS))).exp()[:, frames // note_length]
-    envelope = (-sample_uniform(0, 0.15, chunk_count) * (frames % note_length)[:, None]).exp()
-    music = notes * (envelope * sample_flags(0.25, chunk_count))
-
     impulses = 1000 * (torch.rand(chunk_count, frame_count, 1) < 0.001)
     clicks = impulses + 0.3 * impulses.roll(1, 1) + 0.03 * impulses.roll(2, 1)
-    return colour * (fluctuation.exp() + clicks) + music
+    return colour * (fluctuation.exp() + clicks)
 
 
 def mask_ranges(log_mel: Tensor) -> Tensor:
@@ -72,16 +82,18 @@ def mask_ranges(log_mel: Tensor) -> Tensor:
 
 
 def restore_mean(degraded: Tensor, clean: Tensor) -> Tensor:
-    """Removes most of the level that noise added to the loud frames, as logMel.ts would."""
+    """Removes most of the level that was added to the loud frames, as logMel.ts would."""
     is_loud = (clean.mean(2)[:, None] > -2).float()
     return degraded - is_loud @ (degraded - clean) / (1.15 * is_loud.sum(2, keepdim=True) + 1)
 
 
-def augment_chunks(log_mel: Tensor, is_muted: Tensor) -> Tensor:
+def augment_chunks(log_mel: Tensor, music: Tensor, is_muted: Tensor, is_sung: Tensor) -> Tensor:
     """Chunks for which is_muted is true lose their speech, and get noise as loud as speech."""
     chunk_count, frame_count, _ = log_mel.shape
     speech = warp_frequencies(log_mel)
-    noise = sample_noise(chunk_count, frame_count)
+    speech[is_sung.flatten()] = impose_notes(speech[is_sung.flatten()])
+    has_music = sample_flags(0.25, chunk_count) | (is_muted & sample_flags(0.5, chunk_count))
+    noise = torch.where(has_music, music.exp(), sample_noise(chunk_count, frame_count))
     energy = add_reverberation(speech.exp()) + sample_uniform(-14, -0.5, chunk_count).exp() * noise
     mixture = torch.where(is_muted, noise.log() - 0.5, restore_mean(energy.log(), speech))
     low_pass = -2 * (BANDS - sample_uniform(36, 130, chunk_count)).clamp(min=0)

@@ -15,7 +15,8 @@ Job = dict[str, Any]
 def load_job() -> Job:
     """Parses the JSON file named by the first argument, and makes the run repeatable."""
     job = json.loads(Path(sys.argv[1]).read_text())
-    torch.set_num_threads(job["threadCount"])
+    # The models are too small to gain much from a second thread.
+    torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     torch.manual_seed(0)
     return job

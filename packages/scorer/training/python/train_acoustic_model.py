@@ -10,17 +10,17 @@ from job import Job, export_model, load_job, load_table
 from optimization import fit_model
 
 CHUNK_FRAME_COUNT = 120
-MUTED_PROBABILITY = 0.02
-HELD_VOWEL_PROBABILITY = 0.08
+MUTED_PROBABILITY = 0.03
 # The columns of a label table, as in frameLabels.ts.
 FEATURE_ROW, STATE, STATE_WEIGHT, IS_VOWEL_CENTRE, IS_RATED, QUALITY, ACCURACY, FLUENCY = range(8)
 
 
-def sample_chunks(labels: Tensor, chunk_count: int) -> Tensor:
-    """Cuts chunks at random tempos. Some have their vowels held, as in singing."""
+def sample_chunks(labels: Tensor, is_held: Tensor) -> Tensor:
+    """Cuts a chunk at a random tempo for each of is_held, with long vowels where it is true."""
+    chunk_count = len(is_held)
     window = torch.arange(2 * CHUNK_FRAME_COUNT)
     starts = torch.randint(len(labels) - len(window), (chunk_count, 1))
-    hold = sample_flags(HELD_VOWEL_PROBABILITY, chunk_count) * sample_uniform(1, 10, chunk_count)
+    hold = is_held * sample_uniform(1, 10, chunk_count)
     stretch = sample_uniform(-0.25, 0.22, chunk_count).exp()
     durations = stretch[:, 0] * (1 + hold[:, 0] * labels[starts + window, IS_VOWEL_CENTRE])
     times = (torch.arange(CHUNK_FRAME_COUNT) + 0.5).repeat(chunk_count, 1)
@@ -48,11 +48,12 @@ def estimate_log_priors(job: Job, tables: list[Tensor]) -> Tensor:
         weights = torch.bincount(labels[:, STATE].long(), labels[:, STATE_WEIGHT], end - start)
         counts[start:end] += source["chunkCount"] * weights / weights.sum()
         totals[start:end] += source["chunkCount"]
-    return (counts / totals).clamp(2e-4, job.get("maxPrior", 0.12)).log()
+    return (counts / totals).clamp(2e-4, job["maxPrior"]).log()
 
 
 def train_model(job: Job) -> None:
-    features = load_table(job["features"])
+    speech = load_table(job["features"]["speech"])
+    music = load_table(job["features"]["music"]).unfold(0, CHUNK_FRAME_COUNT, 1).transpose(1, 2)
     tables = [load_table(source["labels"]) for source in job["sources"]]
     chunk_counts = [source["chunkCount"] for source in job["sources"]]
     outputs = [torch.arange(*source["outputRange"]) for source in job["sources"]]
@@ -61,9 +62,14 @@ def train_model(job: Job) -> None:
         model.load_state_dict(torch.load(job["initialCheckpointPath"]))
 
     def compute_loss() -> Tensor:
-        labels = torch.cat(list(map(sample_chunks, tables, chunk_counts)))
+        is_held = sample_flags(job["heldVowelProbability"], sum(chunk_counts))
+        is_sung = is_held & sample_flags(job["noteProbability"], len(is_held))
+        labels = torch.cat(list(map(sample_chunks, tables, is_held.split(chunk_counts))))
         is_muted = sample_flags(MUTED_PROBABILITY, len(labels))
-        log_mel = augment_chunks(features[labels[..., FEATURE_ROW].long()], is_muted)
+        music_chunks = music[torch.randint(len(music), (len(labels),))]
+        log_mel = augment_chunks(
+            speech[labels[..., FEATURE_ROW].long()], music_chunks, is_muted, is_sung
+        )
         silence_label = functional.one_hot(torch.tensor(STATE_WEIGHT), labels.shape[2])
         labels = torch.where(is_muted, silence_label, labels)
 
@@ -79,7 +85,7 @@ def train_model(job: Job) -> None:
     torch.save(model.state_dict(), job["checkpointPath"])
     export_model(
         InferenceModel(model, job["priorScale"] * estimate_log_priors(job, tables)),
-        {"logMel": features[:CHUNK_FRAME_COUNT], "outputIndexes": outputs[0].int()},
+        {"logMel": speech[:CHUNK_FRAME_COUNT], "outputIndexes": outputs[0].int()},
         ["stateScores", "ratings"],
         job["modelPath"],
     )

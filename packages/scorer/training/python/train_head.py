@@ -40,7 +40,7 @@ def train_model(job: Job) -> None:
     take_rows = list(torch.arange(len(rows)).split(job["takeLengths"]))
     heads = [
         fit_head(rows, targets, weights, take_rows, job["stepCount"])
-        for _ in range(job["headCount"])
+        for _ in range(job["modelCount"])
     ]
     export_model(HeadEnsemble(heads), {"rows": rows[take_rows[0]]}, ["logits"], job["modelPath"])
 

@@ -13,7 +13,7 @@ from optimization import fit_model
 PAUSE_BEFORE, PAUSE_AFTER = range(2)
 DURATIONS = slice(2, 4)
 SCALAR_COUNT = 4
-POINT_COUNT = 16
+POINT_COUNT = 20
 PITCH, CLARITY, LEVEL = range(3)
 BANDS = slice(3, None)
 BAND_COUNT = 20
@@ -43,6 +43,7 @@ class ToneModel(nn.Module):
             nn.Conv1d(32, 32, 4, stride=2, padding=1),
             nn.SiLU(),
             nn.Flatten(),
+            nn.Dropout(0.15),
         )
         self.syllable = nn.Sequential(
             nn.Linear(16 * POINT_COUNT + SCALAR_COUNT, WIDTH), nn.LayerNorm(WIDTH), nn.SiLU()
@@ -52,13 +53,10 @@ class ToneModel(nn.Module):
             nn.Dropout(0.15), nn.Linear(2 * WIDTH, WIDTH), nn.SiLU(), nn.Linear(WIDTH, TONE_COUNT)
         )
 
-    def forward(self, rows: Tensor) -> Tensor:
-        return self.classify_excerpts(rows, 1)
-
-    def classify_excerpts(self, rows: Tensor, excerpt_count: int) -> Tensor:
+    def forward(self, rows: Tensor, excerpt_count: int) -> Tensor:
         scalars, points = split_rows(rows)
         pitch = points[..., PITCH]
-        shape = pitch - pitch[:, POINT_COUNT // 4 :].mean(1, keepdim=True)
+        shape = pitch - pitch[:, POINT_COUNT // 4 : -2].mean(1, keepdim=True)
         curves = [
             2 * (pitch / 6).tanh(),
             2 * (shape / 3).tanh(),
@@ -69,6 +67,13 @@ class ToneModel(nn.Module):
         syllables = self.syllable(torch.cat([self.contour(inputs.transpose(1, 2)), scalars], 1))
         context, _ = self.sequence(syllables.reshape(excerpt_count, -1, WIDTH))
         return self.output(torch.cat([syllables, context.reshape(-1, WIDTH)], 1))
+
+
+class ToneEnsemble(nn.ModuleList):
+    """The exported graph: the mean of several models, on the syllables of one take."""
+
+    def forward(self, rows: Tensor) -> Tensor:
+        return torch.stack([model(rows, 1) for model in self]).mean(0)
 
 
 def augment_excerpts(rows: Tensor) -> Tensor:
@@ -85,6 +90,8 @@ def augment_excerpts(rows: Tensor) -> Tensor:
         scalars[:, 0, PAUSE_BEFORE] = scalars[:, -1, PAUSE_AFTER] = 1
     points[..., PITCH] *= (0.25 * torch.randn(count, 1, 1)).exp()
     points[..., PITCH] += 0.6 * torch.randn(count, 1, 1) + 0.3 * torch.randn(count, length, 1)
+    points[..., PITCH] += 0.5 * torch.randn(count, length, 1) * torch.linspace(-1, 1, POINT_COUNT)
+    points[..., BANDS] += torch.randn(count, length, 1, BAND_COUNT)
     points[..., LEVEL] += 2 * torch.randn(count, length, 1)
     points[..., BANDS] += 0.7 * torch.randn(count, 1, 1, BAND_COUNT)
     # Without this the model would guess the tone from the vowel, which a learner gets right.
@@ -111,10 +118,10 @@ def fit_tone_model(
         candidates = excerpts[int(torch.randint(len(excerpts), ()))]
         count = BATCH_SYLLABLE_COUNT // candidates.shape[1]
         indexes = candidates[torch.randint(len(candidates), (count,))]
-        logits = model.classify_excerpts(augment_excerpts(rows[indexes]), count) + log_priors
+        logits = model(augment_excerpts(rows[indexes]), count) + log_priors
         likelihoods = (logits.softmax(1) * accepted[indexes.flatten()]).sum(1)
         # The constant limits the pull of a wrong dictionary tone.
-        return -(likelihoods + 0.01).log().mean()
+        return -(likelihoods + 0.003).log().mean()
 
     fit_model(model, compute_loss, step_count, learning_rate=0.005)
     return model
@@ -123,8 +130,11 @@ def fit_tone_model(
 def train_model(job: Job) -> None:
     rows, accepted = load_table(job["rows"]), load_table(job["accepted"])
     take_rows = torch.arange(len(rows)).split(job["takeLengths"])
-    model = fit_tone_model(rows, accepted, take_rows, job["stepCount"])
-    export_model(model, {"rows": rows[take_rows[0]]}, ["logits"], job["modelPath"])
+    models = [
+        fit_tone_model(rows, accepted, take_rows, job["stepCount"])
+        for _ in range(job["modelCount"])
+    ]
+    export_model(ToneEnsemble(models), {"rows": rows[take_rows[0]]}, ["logits"], job["modelPath"])
 
 
 if __name__ == "__main__":

@@ -49,8 +49,8 @@ export async function trainToneModel(
     rows: await writeTable('tone-rows', [packRows(rows)], rows[0].length),
     accepted: await writeTable('tone-accepted', [packRows(accepted)], TONES.length),
     takeLengths: takes.map((syllables) => syllables.length),
-    stepCount: 1000,
-    threadCount: 1,
+    modelCount: 3,
+    stepCount: 5000,
     modelPath: MODEL_PATHS.tone,
   });
 }
