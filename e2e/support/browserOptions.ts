@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 
 export const VIEWPORTS = {
   'small-phone': { width: 360, height: 640 },
@@ -7,18 +7,21 @@ export const VIEWPORTS = {
   'tablet-landscape': { width: 1180, height: 820 },
 };
 
+/** Prefers the headless shell, which has no browser interface to draw and so is faster. */
 function findChromium() {
-  try {
-    return execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  } catch {
+  const { stdout } = spawnSync('which', ['chromium-headless-shell', 'chromium'], {
+    encoding: 'utf8',
+  });
+  if (!stdout)
     throw new Error('The tests need Chromium: put `chromium` on PATH or set CHROMIUM_PATH.');
-  }
+  return stdout.split('\n')[0];
 }
 
 export function createLaunchOptions(microphoneFilePath: string) {
   return {
     executablePath: process.env.CHROMIUM_PATH || findChromium(),
     args: [
+      '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-audio-capture=${microphoneFilePath}%noloop`,
       '--autoplay-policy=no-user-gesture-required',

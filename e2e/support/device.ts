@@ -26,6 +26,12 @@ function disableVoiceProcessing() {
     });
 }
 
+/** The fake permission prompt, which the headless shell needs, would grant every request. */
+function denyMicrophone() {
+  navigator.mediaDevices.getUserMedia = () =>
+    Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+}
+
 async function createSessionEntries(learner: DeviceOptions['learner']) {
   if (!learner) return [];
   const profile = await (await learner.fetch('/me')).json();
@@ -51,7 +57,7 @@ export async function openDevice(browser: Browser, apiUrl: string, options: Devi
     permissions: hasMicrophonePermission ? ['microphone'] : [],
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
-  await context.addInitScript(disableVoiceProcessing);
+  await context.addInitScript(hasMicrophonePermission ? disableVoiceProcessing : denyMicrophone);
   const page = await context.newPage();
   apiUrlsByPage.set(page, apiUrl);
   await options.beforeLoad?.(page);
