@@ -16,7 +16,7 @@ export function ClipBackdrop({ coverUrl }: { coverUrl: string | null }): ReactEl
       {coverUrl !== null && (
         <Image
           source={api.resolveUrl(coverUrl)}
-          alt=""
+          accessibilityLabel=""
           blurRadius={BLUR_RADIUS}
           style={styles.image}
         />

@@ -58,7 +58,7 @@ export function ClipCover({
           // The signature in the query string changes daily; the picture does not.
           source={{ uri: api.resolveUrl(clip.coverUrl), cacheKey: clip.coverUrl.split('?')[0] }}
           recyclingKey={clip.id}
-          alt=""
+          accessibilityLabel=""
           contentPosition={CROP_POSITION}
           style={StyleSheet.absoluteFill}
         />

@@ -35,7 +35,12 @@ export function Thumbnail({
     >
       <Icon name={icon} tint={tint} size={iconSize} />
       {uri !== null && (
-        <Image source={uri} recyclingKey={uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={uri}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </Column>
   );

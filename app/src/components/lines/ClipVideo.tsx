@@ -44,7 +44,7 @@ export function ClipVideo({
       {coverUrl && contentFit === 'contain' ? (
         <Image
           source={api.resolveUrl(coverUrl)}
-          alt=""
+          accessibilityLabel=""
           blurRadius={24}
           style={[styles.layer, styles.backdrop]}
         />
@@ -61,7 +61,7 @@ export function ClipVideo({
       {coverUrl && (!hasStarted || hasFailed) ? (
         <Image
           source={api.resolveUrl(coverUrl)}
-          alt=""
+          accessibilityLabel=""
           contentFit={contentFit}
           style={styles.layer}
         />

@@ -47,7 +47,7 @@ export function Avatar({ avatarId, size = 40 }: Props): ReactElement {
       style={[dimensions, { backgroundColor: colors.soft }]}
     >
       {avatarId ? (
-        <Image source={AVATAR_IMAGES[avatarId]} alt="" style={dimensions} />
+        <Image source={AVATAR_IMAGES[avatarId]} accessibilityLabel="" style={dimensions} />
       ) : (
         <Icon name="person" color="accent" size={size / 2} />
       )}

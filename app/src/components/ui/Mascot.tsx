@@ -30,7 +30,7 @@ export function Mascot({ pose = 'speaking', size = 150 }: Props): ReactElement {
     >
       <Image
         source={POSE_IMAGES[pose]}
-        alt=""
+        accessibilityLabel=""
         style={{ width: size * 0.8, height: size * 0.8 }}
         contentFit="contain"
       />
