@@ -18,7 +18,6 @@ import { wordPlanFeature } from './word-plan/feature';
 import { wordTestsFeature } from './word-tests/feature';
 import { worksFeature } from './works/feature';
 
-/** Content is imported in this order: word books index the clips. */
 export const FEATURES: Feature[] = [
   accountsFeature,
   membershipFeature,

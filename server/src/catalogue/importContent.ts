@@ -3,15 +3,20 @@ import type { RenderedCatalogue } from '@cuebird/content/catalogue/renderedCatal
 
 import type { ServerContext } from '../context';
 import { runWithSetupLock } from '../database/migrate';
+import { indexScenes } from '../dictionary/sceneIndex';
 
-/** Loads each feature's content. catalogueDirectory defaults to the starter catalogue. */
+/** Loads all content concurrently. catalogueDirectory defaults to the starter catalogue. */
 export async function importContent(
   context: ServerContext,
   catalogueDirectory?: string,
 ): Promise<RenderedCatalogue> {
   const catalogue = await loadCatalogue(catalogueDirectory);
   await runWithSetupLock(context, async () => {
-    for (const feature of context.features) await feature.importContent?.(context, catalogue);
+    const imports = context.features.map((feature) => feature.importContent?.(context, catalogue));
+    // The lock is held until every import has ended, also when one fails.
+    await Promise.all(imports).finally(() => Promise.allSettled(imports));
+    // Scenes join clips to words, which were imported side by side.
+    await context.database.transaction((transaction) => indexScenes(transaction));
   });
   return catalogue;
 }

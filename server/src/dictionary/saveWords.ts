@@ -2,7 +2,7 @@ import { foldReading, splitGlosses } from '@cuebird/domain/dictionary/searchKeys
 import { normalizeWordText } from '@cuebird/domain/dictionary/wordText';
 import type { StudyLanguage } from '@cuebird/domain/languages';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { chunk, mapValues, snakeCase, uniq } from 'es-toolkit';
+import { chunk, mapValues, omit, snakeCase, uniq } from 'es-toolkit';
 
 import type { Database } from '../database/connection';
 import type { DictionaryEntry } from './sources/entry';
@@ -46,7 +46,9 @@ export async function saveWords(
       .select(sql`select * from jsonb_to_recordset(${rows}::jsonb) as (${sql.raw(RECORD_TYPE)})`)
       .onConflictDoUpdate({
         target: words.id,
-        set: mapValues(COLUMNS, (_column, name) => sql.raw(`excluded.${snakeCase(name)}`)),
+        set: mapValues(omit(COLUMNS, ['id']), (_column, name) =>
+          sql.raw(`excluded.${snakeCase(name)}`),
+        ),
       });
   }
 }

@@ -45,7 +45,7 @@ async function indexLanguage(
   });
   const firstScenes = uniqBy(scenes, ({ clipId, wordId }) => `${clipId}/${wordId}`);
   for (const batch of chunk(firstScenes, INSERT_BATCH_SIZE)) {
-    await transaction.insert(wordScenes).values(batch);
+    await transaction.insert(wordScenes).values(batch).onConflictDoNothing();
   }
 }
 

@@ -19,7 +19,6 @@ export const notebook = {
     mastered: { en: 'Mastered {{count, number}}', zh: '已掌握 {{count, number}}' },
   },
   review: { en: 'Review as cards', zh: '用卡片复习' },
-  test: { en: 'Test me', zh: '测一测' },
   markMastered: { en: 'I know it', zh: '标为已掌握' },
   markLearning: { en: 'Learn again', zh: '重新学习' },
   markWordMastered: { en: 'Mark {{text}} as mastered', zh: '将 {{text}} 标为已掌握' },

@@ -2,6 +2,8 @@ import type { InterfaceLanguage, StudyLanguage, Translations } from '../language
 import type { WordSummary } from './word';
 
 const EDGE_PUNCTUATION = /^[\p{P}\p{S}\s]+|[\p{P}\p{S}\s]+$/gu;
+/** Lower-case letters and common Chinese characters: most of the dictionary's million texts. */
+const NORMALIZED_TEXT = /^[a-z\u4e00-\u9fff]*$/;
 
 export function trimPunctuation(text: string): string {
   return text.replace(EDGE_PUNCTUATION, '');
@@ -9,6 +11,7 @@ export function trimPunctuation(text: string): string {
 
 /** Applies NFKC and case folding and trims punctuation, so that "Harbour," equals "harbour". */
 export function normalizeWordText(text: string): string {
+  if (NORMALIZED_TEXT.test(text)) return text;
   return text
     .normalize('NFKC')
     .toLowerCase()

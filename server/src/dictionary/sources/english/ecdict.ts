@@ -17,8 +17,6 @@ export interface EcdictRow {
   lemma: string | undefined;
 }
 
-type CsvRecord = Record<'word' | 'translation' | 'tag' | 'bnc' | 'frq' | 'exchange', string>;
-
 const CSV_PATH = createRequire(import.meta.url).resolve('ecdict/assets/ecdict.csv');
 /** The tag, bnc and frq fields of the 710,000 rows that have no exam tag and no rank. */
 const UNRANKED_FIELDS = ',,0,0,';
@@ -30,15 +28,17 @@ const LEMMA_PATTERN = /(?:^|\/)0:([^/]+)/;
 export async function loadEcdictRows(): Promise<EcdictRow[]> {
   const lines = (await readFile(CSV_PATH, 'utf8')).split('\n');
   const rankedLines = lines.filter((line) => !line.includes(UNRANKED_FIELDS));
-  return parse<CsvRecord>(rankedLines.join('\n'), { columns: true }).map((record) => ({
-    headword: record.word,
-    translation: record.translation.replace(/(\\r)?\\n/g, '\n'),
-    examTags: record.tag.split(' ').filter(Boolean),
-    britishRank: Number(record.bnc) || Infinity,
-    americanRank: Number(record.frq) || Infinity,
-    inflections: uniq([...record.exchange.matchAll(INFLECTION_PATTERN)].flatMap((m) => m[1] ?? [])),
-    lemma: LEMMA_PATTERN.exec(record.exchange)?.[1],
-  }));
+  return parse(rankedLines.join('\n'), { from_line: 2 }).map(
+    ([headword, , , translation, , , , tag, bnc, frq, exchange]) => ({
+      headword,
+      translation: translation.replace(/(\\r)?\\n/g, '\n'),
+      examTags: tag.split(' ').filter(Boolean),
+      britishRank: Number(bnc) || Infinity,
+      americanRank: Number(frq) || Infinity,
+      inflections: uniq([...exchange.matchAll(INFLECTION_PATTERN)].map(([, form]) => form)),
+      lemma: LEMMA_PATTERN.exec(exchange)?.[1],
+    }),
+  );
 }
 
 /** A word that one corpus lacks counts as this rank there. */

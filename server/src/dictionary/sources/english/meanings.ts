@@ -23,6 +23,8 @@ const ownEntrySchema = z.object({
   example: z.string(),
 });
 
+/** Comparing senses with glosses is the slowest step of an import, so rare words skip it. */
+const MAX_COMPARED_RANK = 12_000;
 const MIN_SECOND_SENSE_TAG_COUNT = 3;
 
 /** Returns our own entries by lower-case headword. A repeated headword gives a second sense. */
@@ -61,7 +63,9 @@ export function describeFromDictionaries(
 ): Description | undefined {
   const senses = wordNet.listSenses(row.headword);
   if (row.examTags.length === 0 && hasOffensiveUse(row.headword, senses)) return undefined;
-  const [first, ...others] = selectSenses(row.headword, senses, parseGlossGroups(row.translation));
+  const [first, ...others] = selectSenses(row.headword, senses, parseGlossGroups(row.translation), {
+    comparesGlosses: row.examTags.length > 0 || row.americanRank <= MAX_COMPARED_RANK,
+  });
   if (!first) return undefined;
   const second = others.find(
     (sense) =>

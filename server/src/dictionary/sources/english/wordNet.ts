@@ -13,8 +13,8 @@ export interface WordNetSense {
   isConcrete: boolean;
   /** The words of the synset, with their capitals. */
   synonyms: string[];
-  /** The words of the synsets that this one is a kind of, or similar to. */
-  relatedWords: string[];
+  /** Returns the words of the synsets that this one is a kind of, or similar to. */
+  listRelatedWords(): string[];
   definition: string;
   examples: string[];
   /** Such as "slang" or "ethnic slur". */
@@ -99,7 +99,8 @@ export async function loadWordNet(): Promise<WordNet> {
         tagCount: Number(tagCount),
         isConcrete: CONCRETE_FILE_PATTERN.test(line),
         synonyms: parseSynonyms(line),
-        relatedWords: followPointers(line, type === '5' ? / & (\d{8})/g : / @ (\d{8})/g, fileText),
+        listRelatedWords: () =>
+          followPointers(line, type === '5' ? / & (\d{8})/g : / @ (\d{8})/g, fileText),
         usageLabels: followPointers(line, / ;u (\d{8}) n/g, files.n),
         ...parseGloss(line),
       },
