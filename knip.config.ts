@@ -9,7 +9,7 @@ export default {
   ignoreIssues: { 'server/src/**/*ThreadEntry.mjs': ['exports'] },
   workspaces: {
     '.': {
-      entry: ['benchmarks/*.benchmark.ts'],
+      entry: ['benchmarks/*.benchmark.ts', 'benchmarks/scorer/measureMemory.ts'],
       playwright: { config: 'e2e/*.config.ts' },
       includeEntryExports: false,
     },

@@ -1,7 +1,7 @@
 import { parseRecipient } from '@cuebird/domain/accounts/recipient';
 import type { ServerContext } from '@cuebird/server/context';
 import { ApiError } from '@cuebird/server/http/apiError';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { CodeInbox } from './stand-ins/codeInbox';
 
@@ -14,6 +14,12 @@ declare module 'fastify' {
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
+export function checkLoopbackClient(request: FastifyRequest): void {
+  if (!LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress ?? '')) {
+    throw new ApiError(403, 'forbidden', 'This call answers loopback clients only');
+  }
+}
+
 export function registerCodeRoute(
   server: FastifyInstance,
   context: ServerContext,
@@ -24,9 +30,7 @@ export function registerCodeRoute(
     '/dev/codes',
     { config: { cors: false } },
     async (request) => {
-      if (!LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress ?? '')) {
-        throw new ApiError(403, 'forbidden', '/dev/codes answers loopback clients only');
-      }
+      checkLoopbackClient(request);
       const recipient = parseRecipient(
         String(request.query.recipient),
         context.config.DEFAULT_PHONE_COUNTRY,

@@ -5,9 +5,8 @@ import type { ServerContext } from '@cuebird/server/context';
 import { ApiError } from '@cuebird/server/http/apiError';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { checkLoopbackClient } from './devRoutes';
 import { STORE_COMMANDS, type FakeStore } from './stand-ins/fakeStore';
-
-const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
 /** Serves fakeStore to the app's fake Billing, and takes a developer's commands for it. */
 export function registerStoreRoutes(
@@ -42,8 +41,7 @@ export function registerStoreRoutes(
     '/dev/store/:command',
     { config: { cors: false } },
     async (request) => {
-      if (!LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress ?? ''))
-        throw new ApiError(403, 'forbidden', 'Store commands answer loopback clients only');
+      checkLoopbackClient(request);
       const command = STORE_COMMANDS.find((name) => name === request.params.command);
       const recipient = parseRecipient(
         String(request.query.recipient),

@@ -1,6 +1,8 @@
+import { getSoundLessonId } from '@cuebird/domain/lessons/lesson';
 import { getSoundGuide, getSoundTip } from '@cuebird/domain/sounds/soundGuide';
 import type { Report } from '@cuebird/domain/works/report';
 import type { WeakPoint } from '@cuebird/domain/works/weakPoints';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +10,7 @@ import { ScoredSpelling } from '@/components/scoring/ScoredSpelling';
 import { ScoreRing } from '@/components/scoring/ScoreRing';
 import { SoundTile } from '@/components/scoring/SoundTile';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -26,9 +29,16 @@ interface Props {
 
 export function WeakPointSheet({ report, weakPoint, summary, onClose }: Props): ReactElement {
   const { t } = useTranslation('report');
+  const navigation = useNavigation();
   const { selectText } = useFormat();
   const { lang } = report.work.clip;
   const guide = getSoundGuide(lang, weakPoint.soundId);
+
+  function openLesson(): void {
+    onClose();
+    navigation.navigate('Lesson', { lessonId: getSoundLessonId(weakPoint.soundId), lang });
+  }
+
   return (
     <Sheet isVisible onClose={onClose}>
       <Row gap="md">
@@ -83,6 +93,7 @@ export function WeakPointSheet({ report, weakPoint, summary, onClose }: Props): 
           />
         ))}
       </Row>
+      <Button label={t('weakPoints.practise', { sound: guide.notation })} onPress={openLesson} />
     </Sheet>
   );
 }

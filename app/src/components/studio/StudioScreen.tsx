@@ -89,7 +89,10 @@ export function StudioScreen({
 
   if (!clip || isLoading) return <StudioPlaceholder query={clipQuery} />;
   if (!clip.mediaUrl) {
-    const action = { label: t('locked.action'), onPress: () => navigation.navigate('Paywall') };
+    const action = {
+      label: t('locked.action'),
+      onPress: () => navigation.navigate('Paywall', { clipId: clip.id }),
+    };
     return (
       <Screen headerKind="close" title={clip.title}>
         <EmptyState title={t('locked.title')} message={t('locked.message')} action={action} />

@@ -123,6 +123,7 @@ export const report = {
     times_one: { en: 'once', zh: '1 次' },
     times_other: { en: '{{count}} times', zh: '{{count}} 次' },
     showAll: { en: 'Show all {{count}} sounds', zh: '查看全部 {{count}} 个发音' },
+    practise: { en: 'Practise {{sound}}', zh: '练习 {{sound}}' },
     howToMakeIt: { en: 'How to make it', zh: '发音方法' },
     inYourDub: { en: 'In your dub', zh: '你的配音里' },
     alsoIn: { en: 'Also in', zh: '更多例词' },
