@@ -3,7 +3,7 @@ import { parseConfig, readEnvironment } from '../config';
 import { closeContext, createContext } from '../createContext';
 import { migrateDatabase } from '../database/migrate';
 import { buildServer } from '../http/buildServer';
-import { startListening } from '../http/listen';
+import { startListening, stopListening } from '../http/listen';
 import { checkDatabase, checkFfmpeg, runMain, waitForShutdownSignal } from './process';
 
 await runMain(async () => {
@@ -17,6 +17,6 @@ await runMain(async () => {
   await startListening(server, context.config);
 
   await waitForShutdownSignal();
-  await server.close();
+  await stopListening(server);
   await closeContext(context);
 });

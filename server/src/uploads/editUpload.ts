@@ -79,6 +79,8 @@ export async function setUploadCover(
   uploadId: string,
   image: Buffer,
 ): Promise<UploadRow> {
+  // Checks ownership before the image is decoded.
+  await lockOwnUpload(context.database, learner, uploadId);
   await consumeRateLimit(context, SUBMISSION_LIMIT, learner.id);
   const cover = await readCover(image);
   return context.database.transaction(async (transaction) => {
