@@ -1,9 +1,14 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 
+const yearCheck = z.regex(/^2\d{3}-/, 'year must be from 2000 to 2999');
+
 /** A calendar date on the learner's device, as YYYY-MM-DD. It has no time zone. */
-export const localDateSchema = z.iso.date().regex(/^2\d{3}-/, 'year must be from 2000 to 2999');
+export const localDateSchema = z.iso.date().check(yearCheck);
 export type LocalDate = z.infer<typeof localDateSchema>;
+
+/** An instant from the clock of the learner's device. */
+export const deviceTimeSchema = z.iso.datetime().check(yearCheck);
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,3 +1,5 @@
+import { foldReading } from '@cuebird/domain/dictionary/searchKeys';
+import { getStudyLanguage } from '@cuebird/domain/languages';
 import type { ClipStatus } from '@cuebird/domain/clips/clip';
 import { eq, inArray } from 'drizzle-orm';
 import { chunk, difference } from 'es-toolkit';
@@ -38,7 +40,11 @@ async function createSearchText(
     item.title,
     ...Object.values(item.titleTranslations ?? {}),
   ]);
-  const lineTexts = lines.flatMap((line) => [line.text, ...Object.values(line.translations)]);
+  const lineTexts = lines.flatMap((line) => [
+    line.text,
+    foldReading(getStudyLanguage(clip.lang), line.words.map((word) => word.reading).join('')),
+    ...Object.values(line.translations),
+  ]);
   return normalizeSearchText([...titles, ...(clip.tags ?? []), ...lineTexts].join(' '));
 }
 

@@ -35,10 +35,17 @@ async function indexLanguage(
   if (lines.length === 0) return;
 
   const occurrences = lines.flatMap(({ words, ...line }) =>
-    words.map(({ baseForm }, wordIndex) => ({ ...line, lang, wordIndex, baseForm })),
+    words.map(({ baseForm, reading }, wordIndex) => ({
+      ...line,
+      lang,
+      wordIndex,
+      baseForm,
+      reading,
+    })),
   );
   const baseForms = occurrences.map(({ baseForm }) => baseForm);
-  const wordIds = await findWordIds(transaction, getStudyLanguage(lang), baseForms);
+  const readings = occurrences.map(({ reading }) => reading);
+  const wordIds = await findWordIds(transaction, getStudyLanguage(lang), baseForms, readings);
   const scenes = occurrences.flatMap((occurrence, index) => {
     const wordId = wordIds[index];
     return wordId ? { ...occurrence, wordId } : [];

@@ -1,3 +1,4 @@
+import { isHeteronym } from '@cuebird/domain/dictionary/heteronyms';
 import { createWordId, normalizeWordText } from '@cuebird/domain/dictionary/wordText';
 import type { StudyLanguage } from '@cuebird/domain/languages';
 import { and, getTableColumns, arrayOverlaps, eq, or } from 'drizzle-orm';
@@ -50,18 +51,24 @@ export async function createWordMatcher(
   });
 }
 
-/** Returns the dictionary word that each text of a sentence denotes: "saw" finds "see". */
+/**
+ * Returns the dictionary word that each text of a sentence denotes: "saw" finds "see". A Mandarin
+ * character finds none if its entry in readings belongs to another word.
+ */
 export async function findWordIds(
   database: Database,
   studyLanguage: StudyLanguage,
   texts: string[],
+  readings: (string | null | undefined)[] = [],
 ): Promise<(string | undefined)[]> {
   const stems = texts.map((text) => normalizeWordText(text).replace(CLITIC_PATTERN, ''));
   const matchText = await createWordMatcher(database, studyLanguage, [...texts, ...stems]);
-  return texts.map((text, index) =>
-    [text, stems[index]]
+  return texts.map((text, index) => {
+    const word = [text, stems[index]]
       .map(matchText)
-      .map((match) => (match.formMatch ?? match.headwordMatch)?.id)
-      .find((wordId) => wordId !== undefined),
-  );
+      .flatMap((match) => match.formMatch ?? match.headwordMatch ?? [])
+      .at(0);
+    const reading = studyLanguage === 'zh' && readings[index];
+    return word && reading && isHeteronym(text, reading, word.phonetic) ? undefined : word?.id;
+  });
 }

@@ -36,7 +36,8 @@ async function linkToDictionary(
     .from(words)
     .where(and(eq(words.studyLanguage, studyLanguage), equalsAny(words.id, namedIds)));
   const texts = entries.map((entry) => entry.text);
-  const foundIds = await findWordIds(database, studyLanguage, texts);
+  const readings = entries.map((entry) => entry.source?.lineWord.reading);
+  const foundIds = await findWordIds(database, studyLanguage, texts, readings);
   return entries.map((entry, index) => ({
     ...entry,
     wordId: namedWords.find(({ id }) => id === entry.wordId)?.id ?? foundIds[index] ?? null,

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/i18n/useFormat';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -32,10 +33,11 @@ export function ClipCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('discovery');
+  const translatedTitle = useFormat().selectTranslation(clip.titleTranslations);
   const defaultDetail = clip.series
     ? t('episode', { number: clip.series.episodeNumber })
     : t('lineCount', { count: clip.lineCount });
-  const caption = `${detail ?? defaultDetail} · ${clip.level}`;
+  const caption = compact([detail ?? defaultDetail, clip.level, translatedTitle]).join(' · ');
   const labelParts = compact([
     title,
     caption,

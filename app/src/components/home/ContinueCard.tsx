@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '@/data/profile';
 import { useDrafts } from '@/data/works';
 
 import { ProgressCard } from './ProgressCard';
@@ -16,7 +17,8 @@ export function ContinueCard({
 }): ReactElement | null {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
-  const draft = useDrafts().drafts.at(0);
+  const { learnLang } = useProfile();
+  const draft = useDrafts().drafts.find(({ clip }) => clip.lang === learnLang);
 
   if (draft) {
     const { clip, speaker, recordedLineCount, roleLineCount } = draft;

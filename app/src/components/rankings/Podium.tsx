@@ -31,7 +31,10 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactEleme
     <Row gap="sm" align="flex-end">
       {STEPS.map(({ rank, medal, avatarSize, height }) => {
         const entry = entries.find((candidate) => candidate.rank === rank);
-        const name = entry?.learner.displayName ?? t('rankings.vacant');
+        // A rank is missing above a later one when a block hides its learner.
+        const isHidden = entries.some((candidate) => candidate.rank > rank);
+        const name =
+          entry?.learner.displayName ?? t(isHidden ? 'rankings.hidden' : 'rankings.vacant');
         return (
           <Touchable
             key={rank}

@@ -30,6 +30,7 @@ const rankings = {
   workCount_one: { en: '{{count}} dub', zh: '{{count}} 个作品' },
   workCount_other: { en: '{{count}} dubs', zh: '{{count}} 个作品' },
   vacant: { en: 'Open', zh: '虚位以待' },
+  hidden: { en: 'Hidden', zh: '已隐藏' },
   empty: {
     en: 'Nobody has published a dub this week. The first one takes the lead.',
     zh: '本周还没有人发布作品，第一个发布的就是榜首。',
@@ -77,8 +78,8 @@ const friends = {
   unblock: { en: 'Unblock', zh: '取消屏蔽' },
   blockTitle: { en: 'Block {{name}}?', zh: '屏蔽 {{name}}？' },
   blockMessage: {
-    en: "You won't see each other's dubs, and they can't invite you. They aren't told.",
-    zh: '你们将看不到彼此的作品，对方也无法再邀请你。对方不会收到通知。',
+    en: "You won't see each other's dubs, and any friendship or invitation between you ends. They aren't told.",
+    zh: '你们将看不到彼此的作品，好友关系和邀请也会解除。对方不会收到通知。',
   },
 };
 

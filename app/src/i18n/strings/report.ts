@@ -206,8 +206,8 @@ export const report = {
     deleteLabel: { en: 'Delete {{title}}', zh: '删除 {{title}}' },
     deleteTitle: { en: 'Delete this dub?', zh: '删除这个配音？' },
     deleteMessage: {
-      en: "Its recordings, video and report are deleted too. This can't be undone.",
-      zh: '录音、视频和报告会一并删除，且无法恢复。',
+      en: "Its recordings, video and report are deleted too, and a joint dub or contest that it belongs to ends. This can't be undone.",
+      zh: '录音、视频和报告会一并删除，所属的合配或比赛也会结束，且无法恢复。',
     },
   },
 };

@@ -41,7 +41,8 @@ export const profileFieldsSchema = z.object({
     .trim()
     .min(1)
     .max(MAX_DISPLAY_NAME_LENGTH)
-    .regex(/^\P{Cc}*$/u),
+    .regex(/^[^\p{Cc}\p{Bidi_Control}]*$/u, 'must not contain a control character')
+    .regex(/[^\p{Z}\p{M}\p{Default_Ignorable_Code_Point}]/u, 'must contain a visible character'),
   avatarId: avatarIdSchema,
   learnLang: learningLanguageSchema,
   identity: z.enum(IDENTITIES),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { wordIdSchema } from '../dictionary/word';
 import { studyLanguageSchema } from '../languages';
-import { localDateSchema } from '../localDate';
+import { deviceTimeSchema, localDateSchema } from '../localDate';
 import { GRADES } from './memoryModel';
 
 /** `known` retires a word, `reset` makes it new again, and `undo` cancels undoneEventId. */
@@ -16,7 +16,7 @@ export const cardEventSchema = z.object({
   kind: z.enum(DEVICE_EVENT_KINDS),
   wordId: wordIdSchema,
   localDate: localDateSchema,
-  occurredAt: z.iso.datetime(),
+  occurredAt: deviceTimeSchema,
   undoneEventId: z.uuid().nullish(),
 });
 export type CardEvent = z.infer<typeof cardEventSchema>;

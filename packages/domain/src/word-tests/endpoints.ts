@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineEndpoint, uuidParamsSchema } from '../api/endpoint';
 import { createPageSchema, pageQuerySchema } from '../api/pages';
 import { studyLanguageSchema } from '../languages';
-import { localDateSchema } from '../localDate';
+import { deviceTimeSchema, localDateSchema } from '../localDate';
 import {
   answerSchema,
   MAX_QUESTION_COUNT,
@@ -52,7 +52,7 @@ export const getWordTestEndpoint = defineEndpoint({
 const testSubmissionSchema = z.object({
   answers: z.array(answerSchema).max(MAX_QUESTION_COUNT),
   localDate: localDateSchema,
-  finishedAt: z.iso.datetime(),
+  finishedAt: deviceTimeSchema,
 });
 export type TestSubmission = z.infer<typeof testSubmissionSchema>;
 

@@ -117,6 +117,13 @@ describe('a word', () => {
   ] as const)('is found from the %s text %j', async (lang, text, wordId) => {
     expect(await findWordIds(database, lang, [text])).toEqual([wordId]);
   });
+
+  it('is found from a Mandarin character only with its own reading', async () => {
+    expect(await findWordIds(database, 'zh', ['只', '只'], ['zhǐ', 'zhī'])).toEqual([
+      'zh:只',
+      undefined,
+    ]);
+  });
 });
 
 describe('scenes', () => {
