@@ -8,20 +8,20 @@ const rankings = {
       zh: '本周每个片段已发布作品的最高分之和',
     },
     toPass_one: {
-      en: '{{count}} point passes no. {{rank}}',
+      en: '{{count}} point to pass no. {{rank}}',
       zh: '再得 {{count}} 分就超过第 {{rank}} 名',
     },
     toPass_other: {
-      en: '{{count}} points pass no. {{rank}}',
+      en: '{{count}} points to pass no. {{rank}}',
       zh: '再得 {{count}} 分就超过第 {{rank}} 名',
     },
   },
   weeklyWorks: {
     title: { en: 'Weekly dubs', zh: '本周作品数' },
     rule: { en: "How many of this week's dubs you have published", zh: '本周完成并发布的作品数量' },
-    toPass_one: { en: 'One more dub passes no. {{rank}}', zh: '再发布 1 个就超过第 {{rank}} 名' },
+    toPass_one: { en: 'One more dub to pass no. {{rank}}', zh: '再发布 1 个就超过第 {{rank}} 名' },
     toPass_other: {
-      en: '{{count}} more dubs pass no. {{rank}}',
+      en: '{{count}} more dubs to pass no. {{rank}}',
       zh: '再发布 {{count}} 个就超过第 {{rank}} 名',
     },
   },
