@@ -21,15 +21,13 @@ export async function createCardAnswers(learner, answerCount) {
   });
   const { deck } = await learner.call(getDeckEndpoint, { query: { localDate: TODAY } });
   const occurredAt = new Date().toISOString();
-  return deck.cards
-    .slice(0, answerCount)
-    .map(({ word }) => ({
-      id: randomUUID(),
-      kind: 'known',
-      wordId: word.id,
-      localDate: TODAY,
-      occurredAt,
-    }));
+  return deck.cards.slice(0, answerCount).map(({ word }) => ({
+    id: randomUUID(),
+    kind: 'known',
+    wordId: word.id,
+    localDate: TODAY,
+    occurredAt,
+  }));
 }
 
 /** Gives owner one private resource of each kind, and returns their ids by kind. */

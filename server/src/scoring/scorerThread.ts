@@ -1,13 +1,9 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { MAX_TAKE_DURATION_MS } from '@cuebird/domain/works/work';
-import { decodeAudioFile, UnreadableMediaError } from '@cuebird/scorer/audio/decodeAudioFile';
 import { createScorer } from '@cuebird/scorer/createScorer';
 import type { LineReference } from '@cuebird/scorer/lineReference';
 import { SCORER_SAMPLE_RATE_HZ, type SpokenText } from '@cuebird/scorer/scorerTypes';
 
-import { runInTemporaryDirectory } from '../media/localFiles';
+import { createRecordingDecoder } from './recordingDecoder';
 import type { RecordingRequest, RecordingResult } from './recordingScorer';
 import { calculateRms, createWaveform } from './waveform';
 
@@ -15,27 +11,12 @@ const SAMPLES_PER_MS = SCORER_SAMPLE_RATE_HZ / 1000;
 // Encoders pad a recording by a few frames.
 const CODEC_PADDING_MS = 200;
 
+// Decoding stops just past the duration limit.
+const decodeRecording = createRecordingDecoder(MAX_TAKE_DURATION_MS + 2 * CODEC_PADDING_MS);
 const scorer = await createScorer();
 
 /** A thread runs no task until this module has loaded, so an empty task shows that it is ready. */
 export function confirmReady(): void {}
-
-/** Resolves to null when audio cannot be decoded. Decoding stops just past the duration limit. */
-function decodeRecording(audio: Uint8Array): Promise<Float32Array | null> {
-  return runInTemporaryDirectory(async (directory) => {
-    const filePath = path.join(directory, 'recording');
-    await writeFile(filePath, audio);
-    try {
-      return await decodeAudioFile(filePath, {
-        sampleRateHz: SCORER_SAMPLE_RATE_HZ,
-        maxDurationMs: MAX_TAKE_DURATION_MS + 2 * CODEC_PADDING_MS,
-      });
-    } catch (error) {
-      if (error instanceof UnreadableMediaError) return null;
-      throw error;
-    }
-  });
-}
 
 export async function scoreRecording({
   audio,

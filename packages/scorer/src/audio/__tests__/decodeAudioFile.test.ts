@@ -1,10 +1,10 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { afterAll, afterEach, expect, it, vi } from 'vitest';
 
-import { decodeAudioFile, UnreadableMediaError } from '../decodeAudioFile';
+import { decodeAudioFile, startAudioDecoder, UnreadableMediaError } from '../decodeAudioFile';
 import { runFfmpeg } from '../ffmpeg';
 
 const OPTIONS = { sampleRateHz: 16_000 };
@@ -13,9 +13,11 @@ const directory = await mkdtemp(join(tmpdir(), 'cuebird-decode-'));
 afterAll(() => rm(directory, { recursive: true }));
 afterEach(() => vi.unstubAllEnvs());
 
-async function createToneFile(fileName: string) {
+async function createToneFile(fileName: string, durationSec = 1) {
   const filePath = join(directory, fileName);
-  await runFfmpeg(['-f', 'lavfi', '-i', 'sine=duration=1', '-y', filePath], { timeoutMs: 60_000 });
+  await runFfmpeg(['-f', 'lavfi', '-i', `sine=duration=${durationSec}`, '-y', filePath], {
+    timeoutMs: 60_000,
+  });
   return filePath;
 }
 
@@ -26,6 +28,18 @@ it.each(['m4a', 'webm', 'opus'])('decodes a file in %s format', async (extension
 
   expect(samples.length / OPTIONS.sampleRateHz).toBeCloseTo(1, 1);
 });
+
+it.each(['m4a', 'webm', 'opus', 'wav'])(
+  'decodes the bytes of a 30 s %s file to the same samples as the file',
+  async (extension) => {
+    const filePath = await createToneFile(`long.${extension}`, 30);
+
+    const samples = await startAudioDecoder(OPTIONS)(await readFile(filePath));
+
+    const expectedSamples = await decodeAudioFile(filePath, OPTIONS);
+    expect(Buffer.from(samples.buffer).equals(Buffer.from(expectedSamples.buffer))).toBe(true);
+  },
+);
 
 it('decodes no more than maxDurationMs', async () => {
   expect(await decodeAudioFile(wavPath, { ...OPTIONS, maxDurationMs: 250 })).toHaveLength(4000);
