@@ -16,7 +16,7 @@ async function serveWebBuild() {
   const server = Fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: WEB_BUILD_DIRECTORY });
   server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
-  process.env.PREVIEW_URL = await server.listen({ host: '127.0.0.1' });
+  process.env.PREVIEW_URL = await server.listen({ host: '127.0.0.1', port: 0 });
   return server;
 }
 
