@@ -1,7 +1,8 @@
 import type { Page } from '@cuebird/domain/api/pages';
 import type { PublicWork, PublicWorkQuery } from '@cuebird/domain/community/publications';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
@@ -31,10 +32,17 @@ async function selectPublicWorks(
   const rows = await context.database
     .select({
       ...getClipSummaryColumns(learner),
-      publication: publications,
-      work: works,
+      publication: pick(getTableColumns(publications), ['publishedAt', 'feedScore']),
+      work: pick(getTableColumns(works), [
+        'id',
+        'speaker',
+        'overall',
+        'mixKey',
+        'likes',
+        'boosted',
+      ]),
       author: getLearnerSummaryColumns(users),
-      partnerWork: partnerWorks,
+      partnerWork: pick(getTableColumns(partnerWorks), ['id', 'speaker', 'overall', 'boosted']),
       partner: getLearnerSummaryColumns(partners),
       ownLikeCount: context.database.$count(
         workLikes,
