@@ -16,7 +16,8 @@ export async function importContent(
     // The lock is held until every import has ended, also when one fails.
     await Promise.all(imports).finally(() => Promise.allSettled(imports));
     // Scenes join clips to words, which were imported side by side.
-    await context.database.transaction((transaction) => indexScenes(transaction));
+    const clipIds = catalogue.clips.map((clip) => clip.id);
+    await context.database.transaction((transaction) => indexScenes(transaction, clipIds));
   });
   return catalogue;
 }
