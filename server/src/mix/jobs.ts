@@ -5,7 +5,6 @@ import type { Database } from '../database/connection';
 import { enqueueJob, type Job } from '../jobs/job';
 import { enqueueMediaDeletion } from '../media/jobs';
 import { works, type WorkRow } from '../works/tables';
-import { mixWorks } from './mixWorks';
 
 /** Matches the scored work with workId and, in a joint dub, its partner's scored work. */
 function isScoredWorkOfDub(workId: string): SQL | undefined {
@@ -60,6 +59,8 @@ export const mixWorkJob: Job<{ workId: string }> = {
       .where(isScoredWorkOfDub(workId))
       .orderBy(works.id);
     if (mixedWorks.length === 0) return;
+    // The decoders are slow to load, and an API process never mixes.
+    const { mixWorks } = await import('./mixWorks');
     await saveMixKeys(context, workId, mixedWorks, await mixWorks(context, mixedWorks));
   },
 };

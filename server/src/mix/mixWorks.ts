@@ -1,16 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import { eq } from 'drizzle-orm';
 
 import { clipLines, clips, type ClipRow } from '../clips/tables';
 import type { ServerContext } from '../context';
 import { downloadMediaFile, runInTemporaryDirectory } from '../media/localFiles';
+import type { MediaStore } from '../media/mediaStore';
+import { decodeRecording } from '../recordings/decodeRecording';
 import type { WorkRow } from '../works/tables';
 import { getWorkMediaPrefix, listCurrentTakeRows } from '../works/workRows';
 import { placeTake } from './placeTake';
 import { renderMix, type MixVoice } from './renderMix';
+
+/** Uses the scorer's decoder: ffmpeg trims the encoder's delay, which would shift speechRange. */
+async function writeTakePcm(
+  mediaStore: MediaStore,
+  audioKey: string,
+  directory: string,
+): Promise<Pick<MixVoice, 'pcmPath' | 'sampleRateHz'>> {
+  const recording = await decodeRecording(await buffer(await mediaStore.openReadStream(audioKey)));
+  if (recording.status !== 'decoded')
+    throw new Error(`audioKey ${audioKey} is ${recording.status}`);
+  const pcmPath = path.join(directory, `${randomUUID()}.pcm`);
+  await writeFile(pcmPath, recording.samples);
+  return { pcmPath, sampleRateHz: recording.sampleRateHz };
+}
 
 async function loadVoices(
   { database, mediaStore }: ServerContext,
@@ -36,7 +54,7 @@ async function loadVoices(
     const nextLine = lines.find(({ startMs }) => startMs > line.startMs);
     voices.push({
       ...placeTake({ speechRange: assessment.speechRange, speechRms }, line, nextLine, clip),
-      filePath: await downloadMediaFile(mediaStore, audioKey, directory),
+      ...(await writeTakePcm(mediaStore, audioKey, directory)),
       lineRange: line,
     });
   }

@@ -10,7 +10,9 @@ const MONO_FORMAT =
   'aresample=44100:rematrix_maxval=1,aformat=sample_fmts=fltp:channel_layouts=mono';
 
 export interface MixVoice extends TakePlacement {
-  filePath: string;
+  /** A file of mono 32-bit float samples, with no header. */
+  pcmPath: string;
+  sampleRateHz: number;
   /** The original line that the take replaces. */
   lineRange: TimeRange;
 }
@@ -35,11 +37,13 @@ function createGainFilters(expression: string): string {
   return `${MONO_FORMAT},asetnsamples=256,volume='${expression}':eval=frame`;
 }
 
+function getVoiceInputArguments({ pcmPath, sampleRateHz }: MixVoice): string[] {
+  return ['-f', 'f32le', '-ar', String(sampleRateHz), '-i', `file:${pcmPath}`];
+}
+
 function createVoiceFilters({ sourceRange, tempo, gain, startMs }: MixVoice): string {
   const durationSec = (sourceRange.endMs - sourceRange.startMs) / 1000;
   return [
-    // The scorer's times count samples, whatever timestamps the container has.
-    'asetpts=N/SR/TB',
     `atrim=start=${sourceRange.startMs}ms:end=${sourceRange.endMs}ms`,
     'asetpts=N/SR/TB',
     MONO_FORMAT,
@@ -61,11 +65,22 @@ export async function renderMix(
 ): Promise<void> {
   const dubbedExpression = createDubbedExpression(voices);
   const tracks = [
-    { filePath: videoPath, filters: createGainFilters(`1-${dubbedExpression}`) },
+    {
+      inputArguments: getInputArguments(videoPath),
+      filters: createGainFilters(`1-${dubbedExpression}`),
+    },
     ...(backgroundPath
-      ? [{ filePath: backgroundPath, filters: createGainFilters(dubbedExpression) }]
+      ? [
+          {
+            inputArguments: getInputArguments(backgroundPath),
+            filters: createGainFilters(dubbedExpression),
+          },
+        ]
       : []),
-    ...voices.map((voice) => ({ filePath: voice.filePath, filters: createVoiceFilters(voice) })),
+    ...voices.map((voice) => ({
+      inputArguments: getVoiceInputArguments(voice),
+      filters: createVoiceFilters(voice),
+    })),
   ];
   const trackLabels = tracks.map((_track, index) => `[track${index}]`);
   const filterGraph = [
@@ -74,7 +89,7 @@ export async function renderMix(
   ].join(';');
   await runFfmpeg(
     [
-      ...tracks.flatMap(({ filePath }) => getInputArguments(filePath)),
+      ...tracks.flatMap(({ inputArguments }) => inputArguments),
       ...['-filter_complex', filterGraph, '-map', '0:v:0', '-map', '[mix]', '-map_metadata', '-1'],
       ...['-c:v', 'copy', '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '112k'],
       ...['-movflags', '+faststart', outputPath],

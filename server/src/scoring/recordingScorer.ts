@@ -1,12 +1,13 @@
 import type { Assessment } from '@cuebird/domain/scoring/assessment';
+import { SCORING_TIMEOUT_MS } from '@cuebird/domain/works/work';
 import type { LineReference } from '@cuebird/scorer/lineReference';
 import type { ScoringRequest, SpokenText } from '@cuebird/scorer/scorerTypes';
 import { Piscina } from 'piscina';
 
 // Past this backlog a request is rejected at once, which keeps latency and memory bounded.
 const MAX_QUEUED_TASKS_PER_THREAD = 12;
-// While one task waits for ffmpeg, another can use the thread.
-const CONCURRENT_TASKS_PER_THREAD = 2;
+// A corrupt file that exhausts this heap ends its thread, and not the process.
+const THREAD_HEAP_LIMIT_MB = 256;
 
 export interface RecordingRequest extends Omit<ScoringRequest, 'samples'> {
   /** The bytes of an audio file. */
@@ -41,7 +42,7 @@ export function createPooledScorer(threadCount: number): RecordingScorer {
       filename: new URL('./scorerThreadEntry.mjs', import.meta.url).href,
       minThreads: threadCount,
       maxThreads: threadCount,
-      concurrentTasksPerWorker: CONCURRENT_TASKS_PER_THREAD,
+      resourceLimits: { maxOldGenerationSizeMb: THREAD_HEAP_LIMIT_MB },
       maxQueue: threadCount * MAX_QUEUED_TASKS_PER_THREAD,
     });
     return pool;
@@ -49,7 +50,12 @@ export function createPooledScorer(threadCount: number): RecordingScorer {
 
   return {
     start: () => getPool().run(null, { name: 'confirmReady' }),
-    scoreRecording: (request) => getPool().run(request, { name: 'scoreRecording' }),
+    scoreRecording: (request) =>
+      getPool().run(request, {
+        name: 'scoreRecording',
+        // Aborting replaces a thread that is stuck.
+        signal: AbortSignal.timeout(SCORING_TIMEOUT_MS),
+      }),
     analyzeReference: (original) => getPool().run(original, { name: 'analyzeReference' }),
     close: async () => pool?.close(),
   };

@@ -1,18 +1,14 @@
-import { MAX_TAKE_DURATION_MS } from '@cuebird/domain/works/work';
+import resample from '@audio/resample-polyphase';
 import { createScorer } from '@cuebird/scorer/createScorer';
 import type { LineReference } from '@cuebird/scorer/lineReference';
 import { SCORER_SAMPLE_RATE_HZ, type SpokenText } from '@cuebird/scorer/scorerTypes';
 
-import { createRecordingDecoder } from './recordingDecoder';
+import { decodeRecording } from '../recordings/decodeRecording';
 import type { RecordingRequest, RecordingResult } from './recordingScorer';
 import { calculateRms, createWaveform } from './waveform';
 
 const SAMPLES_PER_MS = SCORER_SAMPLE_RATE_HZ / 1000;
-// Encoders pad a recording by a few frames.
-const CODEC_PADDING_MS = 200;
 
-// Decoding stops just past the duration limit.
-const decodeRecording = createRecordingDecoder(MAX_TAKE_DURATION_MS + 2 * CODEC_PADDING_MS);
 const scorer = await createScorer();
 
 /** A thread runs no task until this module has loaded, so an empty task shows that it is ready. */
@@ -22,10 +18,12 @@ export async function scoreRecording({
   audio,
   ...request
 }: RecordingRequest): Promise<RecordingResult> {
-  const samples = await decodeRecording(audio);
-  if (!samples) return { status: 'unreadable' };
-  if (samples.length / SAMPLES_PER_MS > MAX_TAKE_DURATION_MS + CODEC_PADDING_MS)
-    return { status: 'tooLong' };
+  const recording = await decodeRecording(audio);
+  if (recording.status !== 'decoded') return recording;
+  const samples = resample(recording.samples, {
+    from: recording.sampleRateHz,
+    to: SCORER_SAMPLE_RATE_HZ,
+  });
 
   const result = await scorer.scoreTake({ ...request, samples });
   if (result.status === 'noSpeech') return result;

@@ -1,0 +1,77 @@
+import decodeWav from '@audio/decode-wav';
+import { MAX_TAKE_DURATION_MS } from '@cuebird/domain/works/work';
+import { BufferSource, EncodedPacketSink, Input, MP4, OGG, WAVE, WEBM } from 'mediabunny';
+
+import { createPacketDecoder, type DecodedAudio } from './packetDecoders';
+
+const SAMPLE_RATES_HZ = [
+  8000, 11_025, 12_000, 16_000, 22_050, 24_000, 32_000, 44_100, 48_000, 64_000, 88_200, 96_000,
+  176_400, 192_000,
+];
+// Encoders pad a recording by a few frames.
+const CODEC_PADDING_MS = 200;
+
+export interface DecodedRecording {
+  status: 'decoded';
+  /** Mono PCM from -1 to 1. */
+  samples: Float32Array;
+  sampleRateHz: number;
+}
+
+export type DecodingResult = DecodedRecording | { status: 'unreadable' | 'tooLong' };
+
+async function* decodeChunks(audio: Uint8Array): AsyncGenerator<DecodedAudio> {
+  const input = new Input({ source: new BufferSource(audio), formats: [MP4, WEBM, OGG, WAVE] });
+  if ((await input.getFormat()) === WAVE) {
+    yield decodeWav(audio);
+    return;
+  }
+  const track = await input.getPrimaryAudioTrack();
+  if (!track) return;
+  const decoder = await createPacketDecoder(track);
+  try {
+    for await (const packet of new EncodedPacketSink(track).packets()) {
+      yield decoder.decode(packet.data);
+    }
+  } finally {
+    decoder.free();
+  }
+}
+
+function joinToMono(chunks: DecodedAudio[], sampleCount: number): Float32Array {
+  const samples = new Float32Array(sampleCount);
+  let offset = 0;
+  for (const { channelData } of chunks) {
+    for (const channel of channelData) {
+      for (let index = 0; index < channel.length; index++) {
+        samples[offset + index] += channel[index] / channelData.length;
+      }
+    }
+    offset += channelData[0].length;
+  }
+  return samples;
+}
+
+/**
+ * Decodes the bytes of a take, and stops as soon as it exceeds MAX_TAKE_DURATION_MS. It does not
+ * use ffmpeg, because starting that process costs more CPU time than decoding and scoring together.
+ */
+export async function decodeRecording(audio: Uint8Array): Promise<DecodingResult> {
+  const chunks: DecodedAudio[] = [];
+  let sampleCount = 0;
+  try {
+    for await (const chunk of decodeChunks(audio)) {
+      if (chunk.channelData.length === 0) continue;
+      if (!SAMPLE_RATES_HZ.includes(chunk.sampleRate)) return { status: 'unreadable' };
+      chunks.push(chunk);
+      sampleCount += chunk.channelData[0].length;
+      const durationMs = (1000 * sampleCount) / chunk.sampleRate;
+      if (durationMs > MAX_TAKE_DURATION_MS + CODEC_PADDING_MS) return { status: 'tooLong' };
+    }
+  } catch {
+    return { status: 'unreadable' };
+  }
+  if (chunks.length === 0) return { status: 'unreadable' };
+  const samples = joinToMono(chunks, sampleCount);
+  return { status: 'decoded', samples, sampleRateHz: chunks[0].sampleRate };
+}
