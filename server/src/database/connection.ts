@@ -15,6 +15,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): PooledData
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a plan with a high estimated cost takes longer than any of our queries runs.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without these listeners, a lost connection is an uncaught exception.
   const logLostConnection = (error: Error): void =>

@@ -1,8 +1,10 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { sql } from 'drizzle-orm';
+import { once } from 'es-toolkit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import type { ServerContext } from '../context';
 import { ApiError } from './apiError';
@@ -11,6 +13,12 @@ import { registerOpenApi } from './openApi';
 import { registerRoute } from './registerRoute';
 
 const MAX_JSON_BODY_BYTES = 4_000_000;
+
+/** Parsing drops every property that schema does not name, such as a row's private columns. */
+function createResponseSerializer(schema: z.ZodType): (response: unknown) => string {
+  const getCompiledSchema = once(() => z.compile(schema));
+  return (response) => JSON.stringify(getCompiledSchema().parse(response));
+}
 
 export async function buildServer(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
@@ -23,7 +31,7 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
     frameworkErrors: sendError,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => createResponseSerializer(schema));
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request) => {
     throw new ApiError(404, 'notFound', `No route for this ${request.method} request`);
