@@ -43,7 +43,8 @@ export function convertToClipSummary(
 ): ClipSummary {
   const { seriesId, episodeNumber } = clip;
   return {
-    ...pick(clip, ['id', 'title', 'titleTranslations', 'lang', 'kind', 'level', 'tags']),
+    id: clip.id,
+    ...pick(clip, ['title', 'titleTranslations', 'lang', 'kind', 'level', 'tags']),
     ...pick(clip, ['lineCount', 'membersOnly', 'ownerId', 'status']),
     durationSec: Math.round(clip.durationMs / 1000),
     aspectRatio: clip.width / clip.height,

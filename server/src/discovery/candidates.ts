@@ -18,7 +18,6 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { groupBy } from 'es-toolkit';
 
 import type { Learner } from '../accounts/learners';
 import { getClipSummaryColumns } from '../clips/clipSummaries';
@@ -28,7 +27,13 @@ import type { Database } from '../database/connection';
 import { words, wordScenes } from '../dictionary/tables';
 import { equalsAny } from '../dictionary/wordQueries';
 import { wordProgress } from '../word-plan/tables';
-import { getLevelDistance, isDubbedBy, isPublicIn, subqueryBuilder } from './clipConditions';
+import {
+  getLevelDistance,
+  isDubbedBy,
+  isPublicIn,
+  selectDubbedClipIds,
+  subqueryBuilder,
+} from './clipConditions';
 import { clipLikes, clipRecommendations, clipSounds } from './tables';
 
 const MAX_CANDIDATE_COUNT = 100;
@@ -36,20 +41,22 @@ const REPEAT_INTERVAL_MS = 12 * 60 * 60 * 1000;
 
 type ShortlistedClip = Omit<ClipCandidate, 'dueHeadwords'>;
 
-function followsEpisodeDubbedBy(learner: Learner): SQL<boolean> {
+/** Lists the episodes that come directly after one that learner has dubbed. */
+async function listFollowingEpisodeIds(database: Database, learner: Learner): Promise<string[]> {
   const dubbed = alias(clips, 'dubbed_episodes');
-  const following = alias(clips, 'following_episodes');
-  const followingIds = subqueryBuilder
-    .select({ id: following.id })
+  const rows = await database
+    .select({ id: clips.id })
     .from(dubbed)
-    .innerJoin(following, eq(following.seriesId, dubbed.seriesId))
+    .innerJoin(clips, eq(clips.seriesId, dubbed.seriesId))
     .where(
       and(
-        isDubbedBy(learner, dubbed.id),
-        eq(following.episodeNumber, sql`${dubbed.episodeNumber} + 1`),
+        // Unlike `in`, an array is looked up in the index, however long the history is.
+        sql`${dubbed.id} = any(array${selectDubbedClipIds(learner)})`,
+        eq(dubbed.kind, 'series'),
+        eq(clips.episodeNumber, sql`${dubbed.episodeNumber} + 1`),
       ),
     );
-  return sql`${inArray(clips.id, followingIds)}`;
+  return rows.map((row) => row.id);
 }
 
 function isLikedBy(learner: Learner): SQL<boolean> {
@@ -70,7 +77,8 @@ async function loadShortlist(
   profile: RankingProfile,
 ): Promise<ShortlistedClip[]> {
   const { recommendedAt } = clipRecommendations;
-  const followsDubbedEpisode = followsEpisodeDubbedBy(learner);
+  const followingEpisodeIds = await listFollowingEpisodeIds(database, learner);
+  const followsDubbedEpisode = sql<boolean>`${equalsAny(clips.id, followingEpisodeIds)}`;
   const isLiked = isLikedBy(learner);
   const soundCounts = subqueryBuilder
     .select({ soundCounts: clipSounds.soundCounts })
@@ -108,7 +116,7 @@ async function loadShortlist(
       sql`${recommendedAt} nulls first`,
       isDubbedBy(learner),
       desc(columns.followsDubbedEpisode),
-      getLevelDistance(profile.level),
+      getLevelDistance(clips.level, profile.level),
       desc(columns.isLiked),
       desc(arrayOverlaps(clips.tags, listPreferredTags(profile))),
       clips.sortOrder,
@@ -119,17 +127,19 @@ async function loadShortlist(
   return unrecommendedRows.length > 0 ? unrecommendedRows : rows.slice(0, 1);
 }
 
-function listDueWords(
+/** Returns each clip's due words by clipId, the longest overdue first. */
+async function loadDueHeadwords(
   database: Database,
   learner: Learner,
   clipIds: string[],
   localDate: LocalDate,
-): Promise<{ clipId: string; headword: string }[]> {
+): Promise<Map<string, string[]>> {
   const britishHeadword = sql<string>`coalesce(${words.britishHeadword}, ${words.headword})`;
-  return database
+  const headword = learner.learnLang === 'en-GB' ? britishHeadword : words.headword;
+  const rows = await database
     .select({
       clipId: wordScenes.clipId,
-      headword: learner.learnLang === 'en-GB' ? britishHeadword : words.headword,
+      headwords: sql<string[]>`json_agg(${headword} order by ${wordProgress.dueDate}, ${words.id})`,
     })
     .from(wordScenes)
     .innerJoin(wordProgress, eq(wordProgress.wordId, wordScenes.wordId))
@@ -141,7 +151,8 @@ function listDueWords(
         lte(wordProgress.dueDate, localDate),
       ),
     )
-    .orderBy(wordProgress.dueDate, words.id);
+    .groupBy(wordScenes.clipId);
+  return new Map(rows.map((row) => [row.clipId, row.headwords]));
 }
 
 /** Loads the clips to rank for learner, with the sounds and due words of each. */
@@ -153,10 +164,9 @@ export async function loadCandidates(
 ): Promise<ClipCandidate[]> {
   const shortlist = await loadShortlist(context, learner, profile);
   const clipIds = shortlist.map((clip) => clip.id);
-  const dueWords = await listDueWords(context.database, learner, clipIds, localDate);
-  const dueWordsByClipId = groupBy(dueWords, (word) => word.clipId);
+  const dueHeadwords = await loadDueHeadwords(context.database, learner, clipIds, localDate);
   return shortlist.map((clip) => ({
     ...clip,
-    dueHeadwords: dueWordsByClipId[clip.id]?.map((word) => word.headword) ?? [],
+    dueHeadwords: dueHeadwords.get(clip.id) ?? [],
   }));
 }

@@ -5,7 +5,16 @@ import {
   type CefrLevel,
   type LearningLanguage,
 } from '@cuebird/domain/languages';
-import { and, eq, inArray, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import type { Learner } from '../accounts/learners';
@@ -23,17 +32,20 @@ export function isPublicIn(lang: LearningLanguage): SQL | undefined {
   return and(eq(clips.lang, lang), eq(clips.status, 'approved'));
 }
 
-/** True for a clip on which learner has a scored work. */
-export function isDubbedBy(learner: Learner, clipIdColumn: Column = clips.id): SQL {
-  const dubbedClipIds = subqueryBuilder
+/** Selects the clips on which learner has a scored work. */
+export function selectDubbedClipIds(learner: Learner): SQLWrapper {
+  return subqueryBuilder
     .select({ clipId: works.clipId })
     .from(works)
     .where(and(eq(works.userId, learner.id), isNotNull(works.overall)));
-  return inArray(clipIdColumn, dubbedClipIds);
 }
 
-/** Returns the number of CEFR levels between a clip's level and level. */
-export function getLevelDistance(level: CefrLevel): SQL<number> {
-  const clipLevelIndex = sql`array_position(${sql.param(CEFR_LEVELS)}::text[], ${clips.level}) - 1`;
-  return sql`abs(${clipLevelIndex} - ${CEFR_LEVELS.indexOf(level)})`;
+export function isDubbedBy(learner: Learner): SQL {
+  return inArray(clips.id, selectDubbedClipIds(learner));
+}
+
+/** Returns the number of CEFR levels between levelColumn and level. */
+export function getLevelDistance(levelColumn: Column, level: CefrLevel): SQL<number> {
+  const levelIndex = sql`array_position(${sql.param(CEFR_LEVELS)}::text[], ${levelColumn}) - 1`;
+  return sql`abs(${levelIndex} - ${CEFR_LEVELS.indexOf(level)})`;
 }

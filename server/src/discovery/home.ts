@@ -1,7 +1,7 @@
 import type { ClipKind, ClipSummary } from '@cuebird/domain/clips/clip';
 import type { Home } from '@cuebird/domain/discovery/endpoints';
 import type { LearningLanguage } from '@cuebird/domain/languages';
-import { and, eq, gt } from 'drizzle-orm';
+import { gt, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Learner } from '../accounts/learners';
 import { convertToClipSummary, getClipSummaryColumns } from '../clips/clipSummaries';
@@ -14,20 +14,33 @@ import { listSeriesSummaries } from './seriesQueries';
 const ROW_KINDS: ClipKind[] = ['song', 'feed', 'dub', 'vocab', 'book'];
 const ROW_LENGTH = 12;
 
-/** Lists clips of one kind: those not yet dubbed first, then those within one level of the learner. */
+/** Lists ROW_LENGTH clips of each kind: those not yet dubbed first, then those near the learner's level. */
 async function listRowClips(
   context: ServerContext,
   learner: Learner,
   lang: LearningLanguage,
-  kind: ClipKind,
 ): Promise<ClipSummary[]> {
-  const isOutsideLevelRange = gt(getLevelDistance(getLearnerLevel(learner, lang)), 1);
+  const isDubbed = isDubbedBy(learner);
+  const isOutsideLevelRange = gt(getLevelDistance(clips.level, getLearnerLevel(learner, lang)), 1);
+  const isPoorFit = sql`(${isDubbed} or ${isOutsideLevelRange})`;
+  const catalogueOrder = sql`${clips.sortOrder}, ${clips.id}`;
+  const rowOrder = sql`${isDubbed}, ${isOutsideLevelRange}, ${catalogueOrder}`;
+  const selectRowIds = (condition: SQL, order: SQL): SQL => sql`(
+    select ${clips.id} from ${clips}
+    where ${isPublicIn(lang)} and ${clips.kind} = row_kind and ${condition}
+    order by ${order} limit ${ROW_LENGTH})`;
+
+  // The good fits are read in index order. The others are sorted only when those leave a row short.
+  const rowClipIds = sql`
+    select id from unnest(${sql.param(ROW_KINDS)}::text[]) as row_kind, lateral (
+      ${selectRowIds(not(isPoorFit), catalogueOrder)}
+      union all ${selectRowIds(isPoorFit, rowOrder)}
+      limit ${ROW_LENGTH}) as row_clips`;
   const rows = await context.database
     .select(getClipSummaryColumns(learner))
     .from(clips)
-    .where(and(isPublicIn(lang), eq(clips.kind, kind)))
-    .orderBy(isDubbedBy(learner), isOutsideLevelRange, clips.sortOrder, clips.id)
-    .limit(ROW_LENGTH);
+    .where(sql`${clips.id} in (${rowClipIds})`)
+    .orderBy(rowOrder);
   return rows.map((row) => convertToClipSummary(context, learner, row));
 }
 
@@ -36,13 +49,14 @@ export async function getHome(
   learner: Learner,
   lang = learner.learnLang,
 ): Promise<Home> {
-  const [series, likedPage, ...rows] = await Promise.all([
+  const [series, likedPage, rowClips] = await Promise.all([
     listSeriesSummaries(context, learner, lang, ROW_LENGTH),
     listLikedClips(context, learner, { lang, limit: ROW_LENGTH }),
-    ...ROW_KINDS.map(async (kind) => ({
-      kind,
-      clips: await listRowClips(context, learner, lang, kind),
-    })),
+    listRowClips(context, learner, lang),
   ]);
+  const rows = ROW_KINDS.map((kind) => ({
+    kind,
+    clips: rowClips.filter((clip) => clip.kind === kind),
+  }));
   return { series, rows: rows.filter((row) => row.clips.length > 0), likedClips: likedPage.items };
 }

@@ -5,7 +5,7 @@ import {
   type SeriesSummary,
 } from '@cuebird/domain/discovery/series';
 import type { LearningLanguage } from '@cuebird/domain/languages';
-import { and, desc, eq, inArray, min, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, min, sql } from 'drizzle-orm';
 
 import type { Learner } from '../accounts/learners';
 import {
@@ -42,14 +42,14 @@ export async function listSeriesSummaries(
   lang: LearningLanguage,
   limit: number,
 ): Promise<SeriesSummary[]> {
+  const { seriesTitle } = getClipSummaryColumns(learner);
   const isCompleted = sql`bool_and(${isDubbedBy(learner)})`;
   const isStarted = sql`bool_or(${isDubbedBy(learner)})`;
   const seriesRows = await context.database
-    .select({ id: series.id, title: series.title })
-    .from(series)
-    .innerJoin(clips, eq(clips.seriesId, series.id))
-    .where(and(isPublicIn(lang), eq(clips.kind, 'series')))
-    .groupBy(series.id)
+    .select({ id: sql<string>`${clips.seriesId}`, title: sql<string>`${seriesTitle}` })
+    .from(clips)
+    .where(and(isPublicIn(lang), eq(clips.kind, 'series'), isNotNull(clips.seriesId)))
+    .groupBy(clips.seriesId)
     .orderBy(isCompleted, desc(isStarted), min(clips.sortOrder))
     .limit(limit);
   const seriesIds = seriesRows.map((row) => row.id);

@@ -16,7 +16,11 @@ const learnerClipColumns = {
 export const clipLikes = pgTable(
   'clip_likes',
   { ...learnerClipColumns, sequenceNumber: bigserial({ mode: 'number' }) },
-  (table) => [primaryKey({ columns: [table.userId, table.clipId] }), index().on(table.clipId)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.clipId] }),
+    index().on(table.clipId),
+    index().on(table.userId, table.sequenceNumber),
+  ],
 );
 
 /** The feed visit in which a learner first watched a clip. */

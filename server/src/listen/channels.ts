@@ -1,10 +1,11 @@
-import { CEFR_LEVELS, getStudyLanguage, type LearningLanguage } from '@cuebird/domain/languages';
+import type { LearningLanguage } from '@cuebird/domain/languages';
 import type { ChannelList } from '@cuebird/domain/listen/endpoints';
 import { CHANNEL_THEMES, getChannelId, type EpisodeSummary } from '@cuebird/domain/listen/episode';
 import { and, count, desc, eq, gt, ne, sql } from 'drizzle-orm';
 
 import type { Learner } from '../accounts/learners';
 import type { Database } from '../database/connection';
+import { getLearnerLevel, getLevelDistance } from '../discovery/clipConditions';
 import {
   createProgressJoinCondition,
   createUnlockedCondition,
@@ -26,15 +27,13 @@ async function suggestEpisode(
   });
   if (unfinished) return unfinished.summary;
 
-  const levelNumber = CEFR_LEVELS.indexOf(learner.levels[getStudyLanguage(lang)] ?? 'A1') + 1;
-  const episodeLevelNumber = sql`array_position(${sql.param(CEFR_LEVELS)}::text[], ${episodes.level})`;
   const unheardRows = await selectEpisodeSummaries(database, learner, {
     conditions: [
       isPlayable,
       ne(episodes.theme, 'community'),
       sql`${episodeProgress.isHeard} is not true`,
     ],
-    orderBy: [sql`abs(${episodeLevelNumber} - ${levelNumber})`],
+    orderBy: [getLevelDistance(episodes.level, getLearnerLevel(learner, lang))],
     limit: 1,
   });
   return unheardRows.at(0)?.summary ?? null;
