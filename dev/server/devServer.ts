@@ -34,7 +34,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const codeInbox = await startCodeInbox(options.onCode);
   const config = createDevConfig({ SMTP_URL: codeInbox.smtpUrl, ...options.environment });
   const fakeStore = createFakeStore({ getNow: () => context.clock.getNow() });
-  const context: ServerContext = createContext(config, {
+  const context: ServerContext = await createContext(config, {
     smsSender: codeInbox.smsSender,
     purchaseVerifier: fakeStore,
     ...options.overrides,

@@ -19,12 +19,11 @@ export async function runDevServer(
     onCode: (recipient, code) => console.log(`Verification code for ${recipient}: ${code}`),
     async prepareData(context) {
       console.log('Migrating the database and loading the catalogue...');
-      await Promise.all([
-        context.scorer.start(),
-        migrateDatabase(context).then(() => importContent(context)),
-      ]);
+      await migrateDatabase(context);
+      await importContent(context);
     },
   });
+  await server.context.scorer.start();
   const worker = await startWorker(server.context);
   await seedDemoData(server.context);
 

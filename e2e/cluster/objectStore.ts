@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import { S3 } from '@aws-sdk/client-s3';
 import { findFreePort, killProcess } from '@cuebird/dev/server/testing/serverProcess';
-import { getS3Settings } from '@cuebird/server/media/s3MediaStore';
+import { getS3Settings } from '@cuebird/server/media/s3Settings';
 import { retry } from 'es-toolkit';
 
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((service) => [

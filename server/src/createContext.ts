@@ -6,25 +6,34 @@ import { connectDatabase } from './database/connection';
 import { FEATURES } from './features';
 import { createLogger } from './logger';
 import { createDirectoryMediaStore } from './media/directoryMediaStore';
-import { createS3MediaStore, getS3Settings } from './media/s3MediaStore';
+import type { MediaStore } from './media/mediaStore';
+import { getS3Settings } from './media/s3Settings';
 import { createPooledScorer } from './scoring/recordingScorer';
 import { createTextPreparer } from './scoring/textPreparer';
 
 export type ContextOverrides = Partial<Omit<ServerContext, 'config' | 'features' | 'database'>>;
 
-/** Creates the production implementation of every dependency that overrides does not supply. */
-export function createContext(config: Config, overrides: ContextOverrides = {}): ServerContext {
-  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
+async function createMediaStore(config: Config): Promise<MediaStore> {
   const s3Settings = getS3Settings(config);
+  if (!s3Settings) return createDirectoryMediaStore(config.MEDIA_DIRECTORY);
+  // The AWS SDK is slow to load.
+  const { createS3MediaStore } = await import('./media/s3MediaStore');
+  return createS3MediaStore(s3Settings);
+}
+
+/** Creates the production implementation of every dependency that overrides does not supply. */
+export async function createContext(
+  config: Config,
+  overrides: ContextOverrides = {},
+): Promise<ServerContext> {
+  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
   return {
     config,
     logger,
     features: FEATURES,
     clock: { getNow: () => new Date() },
     database: connectDatabase(config.DATABASE_URL, logger),
-    mediaStore: s3Settings
-      ? createS3MediaStore(s3Settings)
-      : createDirectoryMediaStore(config.MEDIA_DIRECTORY),
+    mediaStore: await createMediaStore(config),
     mailSender: createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
     smsSender: config.SMS_GATEWAY_URL
       ? createGatewaySmsSender(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_TOKEN)

@@ -14,7 +14,7 @@ export interface Feature {
   /** Adds routes that stream their bodies, and so have no endpoint definition. */
   registerStreamingRoutes?(server: FastifyInstance, context: ServerContext): void;
   jobs?: Job[];
-  /** getContext connects on its first call, so that `--help` needs no configuration. */
+  /** getContext works only inside an action, so that `--help` needs no configuration. */
   addAdminCommands?(program: Command, getContext: () => ServerContext): void;
   /** Loads the feature's starter content. Runs at every start, so it skips what is unchanged. */
   importContent?(context: ServerContext, catalogue: RenderedCatalogue): Promise<void>;

@@ -18,13 +18,14 @@ await runMain(async () => {
   let context: ServerContext | undefined;
 
   function getContext(): ServerContext {
-    context ??= createContext(parseConfig({ ...readEnvironment(), ...UNUSED_SETTINGS }));
+    if (!context) throw new Error('getContext was called outside the action of a command');
     return context;
   }
 
   const program = new Command('npm run admin --').hook('preAction', async () => {
-    await checkDatabase(getContext());
-    await migrateDatabase(getContext());
+    context = await createContext(parseConfig({ ...readEnvironment(), ...UNUSED_SETTINGS }));
+    await checkDatabase(context);
+    await migrateDatabase(context);
   });
   program
     .command('migrate')

@@ -7,14 +7,13 @@ import { startListening, stopListening } from '../http/listen';
 import { checkDatabase, checkFfmpeg, runMain, waitForShutdownSignal } from './process';
 
 await runMain(async () => {
-  const context = createContext(parseConfig(readEnvironment()));
+  const context = await createContext(parseConfig(readEnvironment()));
   await Promise.all([checkFfmpeg(), checkDatabase(context)]);
-  await Promise.all([
-    context.scorer.start(),
-    migrateDatabase(context).then(() => importContent(context)),
-  ]);
+  await migrateDatabase(context);
+  await importContent(context);
   const server = await buildServer(context);
   await startListening(server, context.config);
+  await context.scorer.start();
 
   await waitForShutdownSignal();
   await stopListening(server);

@@ -5,7 +5,7 @@ import { startWorker } from '../jobs/worker';
 import { checkDatabase, checkFfmpeg, runMain, waitForShutdownSignal } from './process';
 
 await runMain(async () => {
-  const context = createContext(parseConfig(readEnvironment()));
+  const context = await createContext(parseConfig(readEnvironment()));
   await Promise.all([checkFfmpeg(), checkDatabase(context)]);
   await migrateDatabase(context);
   const worker = await startWorker(context);

@@ -1,34 +1,10 @@
 import { Readable } from 'node:stream';
 
-import { NotFound, paginateListObjectsV2, S3, type S3ClientConfig } from '@aws-sdk/client-s3';
+import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 
-import type { Config } from '../config';
 import type { MediaStore } from './mediaStore';
-
-export interface S3Settings extends S3ClientConfig {
-  bucket: string;
-}
-
-/** Returns null when media is kept in MEDIA_DIRECTORY. */
-export function getS3Settings(config: Config): S3Settings | null {
-  const {
-    S3_BUCKET: bucket,
-    S3_ACCESS_KEY_ID: accessKeyId,
-    S3_SECRET_ACCESS_KEY: secretAccessKey,
-  } = config;
-  if (!bucket || !accessKeyId || !secretAccessKey) return null;
-  return {
-    bucket,
-    endpoint: config.S3_ENDPOINT,
-    region: config.S3_REGION,
-    credentials: { accessKeyId, secretAccessKey },
-    forcePathStyle: true,
-    // Not every S3-compatible server implements the SDK's default checksums.
-    requestChecksumCalculation: 'WHEN_REQUIRED',
-    responseChecksumValidation: 'WHEN_REQUIRED',
-  };
-}
+import type { S3Settings } from './s3Settings';
 
 export function createS3MediaStore({ bucket, ...clientConfig }: S3Settings): MediaStore {
   const client = new S3(clientConfig);

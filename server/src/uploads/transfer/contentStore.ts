@@ -5,7 +5,7 @@ import { memoize, noop } from 'es-toolkit';
 
 import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
-import { getS3Settings } from '../../media/s3MediaStore';
+import { getS3Settings } from '../../media/s3Settings';
 import type { UploadRow } from '../tables';
 import { getContentKey, getUploadPrefix, type UploadIdentity } from '../uploadKeys';
 import { createDatabaseLocker } from './databaseLocker';
