@@ -1,0 +1,1 @@
+CREATE INDEX "clip_likes_user_id_sequence_number_index" ON "clip_likes" USING btree ("user_id","sequence_number");
