@@ -1,10 +1,15 @@
+import type { Page } from '@cuebird/domain/api/pages';
 import type { InvitationAnswer } from '@cuebird/domain/community/invitations';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { identity } from 'es-toolkit';
+import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
 import { getUnlockedClipRow } from '../clips/clipAccess';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/apiError';
+import { createPage, decodeCursor } from '../http/cursors';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rateLimits';
 
 const INVITATION_LIMIT: RateLimit = {
@@ -13,6 +18,25 @@ const INVITATION_LIMIT: RateLimit = {
   windowSec: 24 * 60 * 60,
   errorCode: 'rateLimited',
 };
+
+const sortKeySchema = z.object({ expiresAt: z.iso.datetime(), id: z.uuid() });
+type SortKey = z.infer<typeof sortKeySchema>;
+
+/** Matches the contests or joint dubs that follow cursor, in a list with the newest first. */
+export function isAfterCursor(
+  table: Record<keyof SortKey, Column>,
+  cursor: string | undefined,
+): SQL | undefined {
+  const sortKey = decodeCursor(cursor, sortKeySchema);
+  return sortKey && sql`(${table.expiresAt}, ${table.id}) < (${sortKey.expiresAt}, ${sortKey.id})`;
+}
+
+export function createInvitationPage<Item extends SortKey>(
+  items: Item[],
+  limit: number,
+): Page<Item> {
+  return createPage(items, limit, identity, ({ expiresAt, id }) => ({ expiresAt, id }));
+}
 
 /** Throws unless learner may dub clipId together with others. */
 export async function checkClipIsShareable(

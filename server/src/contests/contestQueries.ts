@@ -8,27 +8,25 @@ import {
   type ContestSummary,
 } from '@cuebird/domain/community/contests';
 import type { LearnerSummary } from '@cuebird/domain/community/learners';
-import { and, desc, eq, gt, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, ne, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { compact, pick } from 'es-toolkit';
-import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import { convertToClipSummary, getClipSummaryColumns } from '../clips/clipSummaries';
 import { clips } from '../clips/tables';
+import { createInvitationPage, isAfterCursor } from '../community/invitations';
 import type { ServerContext } from '../context';
-import { getLearnerSummaryColumns } from '../friends/learnerSummaries';
 import { hasNoBlockWith } from '../friends/relations';
 import { createNotFoundError } from '../http/apiError';
-import { createPage, decodeCursor } from '../http/cursors';
 import { signOptionalMediaUrl } from '../media/mediaUrls';
 import { works, type WorkRow } from '../works/tables';
 import { listCurrentTakeRows } from '../works/workRows';
 import { settleOverdueContests } from './settlement';
 import { contests } from './tables';
 
-const sortKeySchema = z.object({ expiresAt: z.iso.datetime(), id: z.uuid() });
 const opponents = alias(users, 'opponents');
 const opponentWorks = alias(works, 'opponent_works');
 
@@ -108,7 +106,6 @@ export async function listContests(
   query: ContestListQuery,
 ): Promise<Page<ContestSummary>> {
   await settleOverdueContests(context, isContestOf(learner));
-  const after = decodeCursor(query.cursor, sortKeySchema);
   const isInLobby = and(
     isOpenTo(learner),
     eq(contests.state, 'invited'),
@@ -117,14 +114,12 @@ export async function listContests(
   );
   const condition = and(
     query.scope === 'lobby' ? isInLobby : isContestOf(learner),
-    after && sql`(${contests.expiresAt}, ${contests.id}) < (${after.expiresAt}, ${after.id})`,
+    isAfterCursor(contests, query.cursor),
   );
   const rows = await selectContests(context, learner, condition, query.limit + 1);
-  return createPage(
-    rows,
+  return createInvitationPage(
+    rows.map(({ summary }) => summary),
     query.limit,
-    ({ summary }) => summary,
-    ({ summary }) => pick(summary, ['expiresAt', 'id']),
   );
 }
 

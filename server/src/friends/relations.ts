@@ -2,10 +2,10 @@ import type { RelatedLearner, Relation } from '@cuebird/domain/community/learner
 import { and, eq, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/apiError';
-import { getLearnerSummaryColumns } from './learnerSummaries';
 import { blocks, friendships } from './tables';
 
 /** Matches rows whose two columns hold the two learners, in either order. */

@@ -6,8 +6,8 @@ import {
 import { and, desc, eq, lt, lte, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
-import { getLearnerSummaryColumns } from '../friends/learnerSummaries';
 import { createPage, decodeCursor } from '../http/cursors';
 import { defineRoute } from '../http/route';
 import { inboxItems } from './tables';

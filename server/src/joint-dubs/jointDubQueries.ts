@@ -1,23 +1,21 @@
 import type { Page, PageQuery } from '@cuebird/domain/api/pages';
 import type { JointDub } from '@cuebird/domain/community/jointDubs';
-import { and, desc, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import { convertToClipSummary, getClipSummaryColumns } from '../clips/clipSummaries';
 import { clips } from '../clips/tables';
+import { createInvitationPage, isAfterCursor } from '../community/invitations';
 import type { ServerContext } from '../context';
-import { getLearnerSummaryColumns } from '../friends/learnerSummaries';
 import { createNotFoundError } from '../http/apiError';
-import { createPage, decodeCursor } from '../http/cursors';
 import { signOptionalMediaUrl } from '../media/mediaUrls';
 import { works } from '../works/tables';
 import { getJointDubState, isJointDubOf } from './jointDubRows';
 import { jointDubs } from './tables';
 
-const sortKeySchema = z.object({ expiresAt: z.iso.datetime(), id: z.uuid() });
 const guests = alias(users, 'guests');
 const guestWorks = alias(works, 'guest_works');
 
@@ -71,22 +69,16 @@ export async function listJointDubs(
   learner: Learner,
   query: PageQuery,
 ): Promise<Page<JointDub>> {
-  const after = decodeCursor(query.cursor, sortKeySchema);
   const isPending = and(
     eq(jointDubs.state, 'pending'),
     gt(jointDubs.expiresAt, context.clock.getNow()),
   );
   const condition = and(
     or(isPending, eq(jointDubs.state, 'accepted')),
-    after && sql`(${jointDubs.expiresAt}, ${jointDubs.id}) < (${after.expiresAt}, ${after.id})`,
+    isAfterCursor(jointDubs, query.cursor),
   );
   const rows = await selectOwnJointDubs(context, learner, condition, query.limit + 1);
-  return createPage(
-    rows,
-    query.limit,
-    (jointDub) => jointDub,
-    ({ expiresAt, id }) => ({ expiresAt, id }),
-  );
+  return createInvitationPage(rows, query.limit);
 }
 
 export async function getJointDub(

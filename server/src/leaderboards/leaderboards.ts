@@ -8,10 +8,10 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { Learner } from '../accounts/learners';
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { getLearnerSummaryColumns } from '../friends/learnerSummaries';
 import { hasNoBlockWith } from '../friends/relations';
 import { getBoardKey } from './entries';
 import { leaderboardEntries } from './tables';

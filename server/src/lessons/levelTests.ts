@@ -1,4 +1,4 @@
-import type { Page } from '@cuebird/domain/api/pages';
+import type { Page, PageQuery } from '@cuebird/domain/api/pages';
 import type { LevelTestSubmission } from '@cuebird/domain/lessons/endpoints';
 import {
   calculateLevel,
@@ -24,7 +24,7 @@ import { levelTests, type DrawnItem, type LevelTestRow } from './tables';
 const RECENT_TEST_COUNT = 2;
 
 const START_LIMIT: RateLimit = {
-  name: 'levelTestStarts',
+  name: 'Starting level tests',
   maxCount: 100,
   windowSec: 24 * 60 * 60,
   errorCode: 'rateLimited',
@@ -137,7 +137,7 @@ export async function finishLevelTest(
 export async function listLevelTests(
   context: ServerContext,
   userId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<LevelTestSummary>> {
   const lastSequenceNumber = decodeCursor(cursor, z.int32());
   const rows = await context.database

@@ -11,7 +11,7 @@ import { purchases, subscriptions } from './tables';
 // A refund or a cancellation can happen at any time in a period.
 const MAX_VERIFICATION_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const CLAIM_LIMIT: RateLimit = {
-  name: 'purchaseClaims',
+  name: 'Claiming purchases',
   maxCount: 60,
   windowSec: 60 * 60,
   errorCode: 'rateLimited',

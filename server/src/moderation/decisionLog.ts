@@ -1,4 +1,4 @@
-import type { Page } from '@cuebird/domain/api/pages';
+import type { Page, PageQuery } from '@cuebird/domain/api/pages';
 import type { DecisionRecord } from '@cuebird/domain/moderation/decision';
 import { desc, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
@@ -7,7 +7,6 @@ import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { createPage, decodeCursor } from '../http/cursors';
-import type { PageQuery } from '../uploads/uploadQueries';
 import { moderationDecisions } from './tables';
 
 export async function recordDecision(

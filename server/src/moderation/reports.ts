@@ -1,4 +1,4 @@
-import type { Page } from '@cuebird/domain/api/pages';
+import type { Page, PageQuery } from '@cuebird/domain/api/pages';
 import type { ReportDecision } from '@cuebird/domain/moderation/endpoints';
 import type { ReportedItem, ReportReason, ReportTarget } from '@cuebird/domain/moderation/report';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
@@ -6,13 +6,13 @@ import { compact, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import { ApiError, createNotFoundError } from '../http/apiError';
 import { createPage, decodeCursor } from '../http/cursors';
 import { signOptionalMediaUrl } from '../media/mediaUrls';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rateLimits';
-import { authorColumns, type PageQuery } from '../uploads/uploadQueries';
 import { recordDecision } from './decisionLog';
 import { findReportableContent } from './reportTargets';
 import { contentReports } from './tables';
@@ -70,7 +70,10 @@ async function describeReportGroup(
     return null;
   }
   const authors = content.authorId
-    ? await database.select(authorColumns).from(users).where(eq(users.id, content.authorId))
+    ? await database
+        .select(getLearnerSummaryColumns(users))
+        .from(users)
+        .where(eq(users.id, content.authorId))
     : [];
   return {
     target,

@@ -1,9 +1,10 @@
-import type { Page } from '@cuebird/domain/api/pages';
+import type { Page, PageQuery } from '@cuebird/domain/api/pages';
 import type { QueuedUpload, UploadDecision } from '@cuebird/domain/moderation/endpoints';
 import { isProcessed } from '@cuebird/domain/uploads/upload';
 import { and, asc, eq, sql } from 'drizzle-orm';
 
 import type { Learner } from '../accounts/learners';
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
@@ -13,11 +14,9 @@ import { addInboxItem } from '../inbox/inboxItems';
 import { uploads, type UploadRow } from '../uploads/tables';
 import { changeUpload } from '../uploads/uploadChanges';
 import {
-  authorColumns,
   convertToUploadSummary,
   lockUpload,
   timeAndIdCursorSchema,
-  type PageQuery,
 } from '../uploads/uploadQueries';
 import { recordDecision } from './decisionLog';
 
@@ -27,7 +26,7 @@ export async function listQueuedUploads(
 ): Promise<Page<QueuedUpload>> {
   const after = decodeCursor(cursor, timeAndIdCursorSchema);
   const rows = await context.database
-    .select({ upload: uploads, owner: authorColumns })
+    .select({ upload: uploads, owner: getLearnerSummaryColumns(users) })
     .from(uploads)
     .innerJoin(users, eq(users.id, uploads.ownerId))
     .where(

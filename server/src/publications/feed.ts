@@ -6,12 +6,12 @@ import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import { convertToClipSummary, getClipSummaryColumns } from '../clips/clipSummaries';
 import { clips } from '../clips/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { getLearnerSummaryColumns } from '../friends/learnerSummaries';
 import { hasNoBlockWith } from '../friends/relations';
 import { createNotFoundError } from '../http/apiError';
 import { createPage, decodeCursor } from '../http/cursors';

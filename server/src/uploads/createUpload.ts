@@ -21,7 +21,7 @@ import { findUpload, getStorageUsage } from './uploadQueries';
 
 /** Counts new uploads and edits, since each one costs a transcode or a moderator's time. */
 export const SUBMISSION_LIMIT: RateLimit = {
-  name: 'Upload submission',
+  name: 'Submitting uploads',
   maxCount: 100,
   windowSec: 60 * 60,
   errorCode: 'rateLimited',

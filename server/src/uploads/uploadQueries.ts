@@ -1,4 +1,4 @@
-import type { Page } from '@cuebird/domain/api/pages';
+import type { Page, PageQuery } from '@cuebird/domain/api/pages';
 import type { StorageUsage } from '@cuebird/domain/uploads/endpoints';
 import { MEGABYTE } from '@cuebird/domain/uploads/limits';
 import type { Upload, UploadSummary } from '@cuebird/domain/uploads/upload';
@@ -7,6 +7,7 @@ import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
+import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
@@ -16,18 +17,7 @@ import { signMediaUrl, signOptionalMediaUrl } from '../media/mediaUrls';
 import { uploads, type UploadRow } from './tables';
 import { getOutputCoverKey } from './uploadKeys';
 
-export interface PageQuery {
-  cursor?: string;
-  limit: number;
-}
-
 export const timeAndIdCursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
-
-export const authorColumns = {
-  id: users.id,
-  displayName: users.displayName,
-  avatarId: users.avatarId,
-};
 
 export function convertToUploadSummary(context: ServerContext, upload: UploadRow): UploadSummary {
   return {
@@ -42,7 +32,7 @@ export function convertToUploadSummary(context: ServerContext, upload: UploadRow
 
 export async function describeUpload(context: ServerContext, upload: UploadRow): Promise<Upload> {
   const [owner] = await context.database
-    .select(authorColumns)
+    .select(getLearnerSummaryColumns(users))
     .from(users)
     .where(eq(users.id, upload.ownerId));
   const outputs = upload.outputs.map((output, index) => ({

@@ -1,4 +1,4 @@
-import type { Author } from '@cuebird/domain/uploads/upload';
+import type { LearnerSummary } from '@cuebird/domain/community/learners';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n/useFormat';
 
 interface Props {
   /** Null for the starter catalogue. */
-  author: Author | null;
+  author: LearnerSummary | null;
   isoInstant: string;
 }
 

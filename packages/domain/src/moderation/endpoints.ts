@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { defineEndpoint, uuidParamsSchema } from '../api/endpoint';
 import { createPageSchema, pageQuerySchema } from '../api/pages';
-import { authorSchema, uploadSchema, uploadSummarySchema } from '../uploads/upload';
+import { learnerSummarySchema } from '../community/learners';
+import { uploadSchema, uploadSummarySchema } from '../uploads/upload';
 import { decisionReasonSchema, decisionRecordSchema } from './decision';
 import { reportedItemSchema, reportReasonSchema, reportTargetSchema } from './report';
 
-const queuedUploadSchema = uploadSummarySchema.extend({ owner: authorSchema });
+const queuedUploadSchema = uploadSummarySchema.extend({ owner: learnerSummarySchema });
 export type QueuedUpload = z.infer<typeof queuedUploadSchema>;
 
 export const listQueuedUploadsEndpoint = defineEndpoint({

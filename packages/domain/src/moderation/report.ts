@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { slugSchema } from '../api/endpoint';
+import { learnerSummarySchema } from '../community/learners';
 import { subtitleLineSchema } from '../subtitles/subtitleLine';
-import { authorSchema } from '../uploads/upload';
 
 export const reportTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['work', 'profile']), id: z.uuid() }),
@@ -27,7 +27,7 @@ export const reportedItemSchema = z.object({
   /** The title of the clip or episode, or the display name of the profile. */
   title: z.string(),
   /** Null for the starter catalogue. */
-  author: authorSchema.nullable(),
+  author: learnerSummarySchema.nullable(),
   coverUrl: z.string().nullable(),
   mediaUrl: z.string().nullable(),
   lines: z.array(subtitleLineSchema),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { avatarIdSchema } from '../accounts/profile';
+import { learnerSummarySchema } from '../community/learners';
 import { cefrLevelSchema, learningLanguageSchema } from '../languages';
 import { createTextSchema, subtitleLineSchema, validLineSchema } from '../subtitles/subtitleLine';
 import { MAX_LINE_COUNT, MAX_TITLE_LENGTH, UPLOAD_TYPES } from './limits';
@@ -47,13 +47,6 @@ export const uploadFieldsSchema = z.object({
 });
 export type UploadFields = z.infer<typeof uploadFieldsSchema>;
 
-export const authorSchema = z.object({
-  id: z.uuid(),
-  displayName: z.string(),
-  avatarId: avatarIdSchema,
-});
-export type Author = z.infer<typeof authorSchema>;
-
 export const uploadSummarySchema = z.object({
   id: z.uuid(),
   ownerId: z.uuid(),
@@ -92,7 +85,7 @@ const uploadOutputSchema = z.object({
 export type UploadOutput = z.infer<typeof uploadOutputSchema>;
 
 export const uploadSchema = uploadSummarySchema.extend({
-  owner: authorSchema,
+  owner: learnerSummarySchema,
   /** The media of the first output. Null until the upload has been processed. */
   fileUrl: z.string().nullable(),
   lines: z.array(subtitleLineSchema),
