@@ -16,11 +16,12 @@ import {
 } from '../community/invitations';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { checkAreFriends, checkCanContact, isPairOf } from '../friends/relations';
+import { checkCanContact } from '../friends/relations';
 import { createNotFoundError } from '../http/apiError';
 import type { WorkRow } from '../works/tables';
 import { createWork } from '../works/workChanges';
 import { deleteEmptyDrafts } from '../works/workRows';
+import { checkCanChallenge } from './opponents';
 import { notifyContestant, settleOverdueContests } from './settlement';
 import { contests, type ContestRow } from './tables';
 
@@ -29,22 +30,6 @@ const STATES_BY_ANSWER: Record<InvitationAnswer, ContestState> = {
   decline: 'declined',
   cancel: 'cancelled',
 };
-
-/** A friend can be challenged, and so can a past opponent from the lobby, for a rematch. */
-async function checkCanChallenge(
-  database: Database,
-  learnerId: string,
-  opponentId: string,
-): Promise<void> {
-  await checkCanContact(database, learnerId, opponentId);
-  const isPastContest = and(
-    eq(contests.kind, 'open'),
-    eq(contests.state, 'finished'),
-    isPairOf([contests.challengerId, contests.opponentId], learnerId, opponentId),
-  );
-  if ((await database.$count(contests, isPastContest)) === 0)
-    await checkAreFriends(database, learnerId, opponentId);
-}
 
 /** The server starts each entry, so that none can be recorded before the invitation. */
 async function createEntry(

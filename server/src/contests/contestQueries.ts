@@ -19,11 +19,12 @@ import { convertToClipSummary, getClipSummaryColumns } from '../clips/clipSummar
 import { clips } from '../clips/tables';
 import { createInvitationPage, isAfterCursor } from '../community/invitations';
 import type { ServerContext } from '../context';
-import { hasNoBlockWith } from '../friends/relations';
+import { hasBlock, hasNoBlockWith } from '../friends/relations';
 import { createNotFoundError } from '../http/apiError';
 import { signOptionalMediaUrl } from '../media/mediaUrls';
 import { works, type WorkRow } from '../works/tables';
 import { listCurrentTakeRows } from '../works/workRows';
+import { canChallenge } from './opponents';
 import { settleOverdueContests } from './settlement';
 import { contests } from './tables';
 
@@ -125,11 +126,13 @@ export async function listContests(
 
 async function getContestResult(
   context: ServerContext,
+  viewer: Learner,
   contest: ContestSummary,
   work: WorkRow,
 ): Promise<ContestResult> {
   const currentTakes = await listCurrentTakeRows(context.database, work.id);
-  const canPlay = contest.clip.status === 'approved' && work.status !== 'removed';
+  const isBlocked = await hasBlock(context.database, viewer.id, work.userId);
+  const canPlay = contest.clip.status === 'approved' && work.status !== 'removed' && !isBlocked;
   return {
     ...pick(work, ['userId', 'hasCopiedTake']),
     workId: work.id,
@@ -156,11 +159,14 @@ export async function getContest(
     1,
   );
   if (!row) throw createNotFoundError('contest', contestId);
-  const revealedWorks = row.summary.state === 'finished' ? row.submittedWorks : [];
+  const { summary, submittedWorks } = row;
+  const revealedWorks = summary.state === 'finished' ? submittedWorks : [];
+  const other = summary.challenger.id === learner.id ? summary.opponent : summary.challenger;
   return {
-    ...row.summary,
+    ...summary,
     results: await Promise.all(
-      revealedWorks.map((work) => getContestResult(context, row.summary, work)),
+      revealedWorks.map((work) => getContestResult(context, learner, summary, work)),
     ),
+    canRematch: other !== null && (await canChallenge(context.database, learner.id, other.id)),
   };
 }

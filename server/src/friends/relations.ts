@@ -33,6 +33,14 @@ export function hasNoBlockWith(learnerId: string, otherColumn: Column): SQL {
   return sql`not exists (select from ${blocks} where ${isBlockBetween(learnerId, otherColumn)})`;
 }
 
+export async function hasBlock(
+  database: Database,
+  learnerId: string,
+  otherId: string,
+): Promise<boolean> {
+  return (await database.$count(blocks, isBlockBetween(learnerId, otherId))) > 0;
+}
+
 /** Throws unless learnerId may send otherId a request or an invitation. */
 export async function checkCanContact(
   database: Database,
@@ -41,9 +49,20 @@ export async function checkCanContact(
 ): Promise<void> {
   if (learnerId === otherId)
     throw new ApiError(400, 'cannotInviteSelf', 'A learner cannot invite their own account');
-  if ((await database.$count(blocks, isBlockBetween(learnerId, otherId))) > 0) {
+  const blockRows = await database.select().from(blocks).where(isBlockBetween(learnerId, otherId));
+  if (blockRows.some(({ blockerId }) => blockerId === learnerId))
+    throw new ApiError(403, 'learnerBlocked', `The caller has blocked learner ${otherId}`);
+  if (blockRows.length > 0)
     throw new ApiError(403, 'learnerUnavailable', `Learner ${otherId} cannot be contacted`);
-  }
+}
+
+export async function areFriends(
+  database: Database,
+  learnerId: string,
+  otherId: string,
+): Promise<boolean> {
+  const isAccepted = and(isFriendshipOf(learnerId, otherId), friendships.isAccepted);
+  return (await database.$count(friendships, isAccepted)) > 0;
 }
 
 export async function checkAreFriends(
@@ -51,11 +70,7 @@ export async function checkAreFriends(
   learnerId: string,
   otherId: string,
 ): Promise<void> {
-  const friendshipCount = await database.$count(
-    friendships,
-    and(isFriendshipOf(learnerId, otherId), friendships.isAccepted),
-  );
-  if (friendshipCount === 0)
+  if (!(await areFriends(database, learnerId, otherId)))
     throw new ApiError(403, 'notFriends', `Learner ${otherId} is not a friend`);
 }
 

@@ -18,7 +18,6 @@ import type { Database } from '../database/connection';
 import { checkAreFriends, checkCanContact } from '../friends/relations';
 import { ApiError, createNotFoundError } from '../http/apiError';
 import { removeVoicesFromPartnerMixes } from '../mix/jobs';
-import { workLikes } from '../publications/tables';
 import { listDubWorkIds, withdrawPublications } from '../publications/visibility';
 import { works, type WorkRow } from '../works/tables';
 import { checkSpeakerHasLines, createWork } from '../works/workChanges';
@@ -91,10 +90,9 @@ async function createGuestWork(
 
   // If the host published their part alone, that consent and its likes do not pass to the joint dub.
   await withdrawPublications(transaction, [{ id: hostWorkId, partnerWorkId: null }]);
-  await transaction.delete(workLikes).where(eq(workLikes.workId, hostWorkId));
   await transaction
     .update(works)
-    .set({ partnerWorkId: guestWorkId, likes: 0 })
+    .set({ partnerWorkId: guestWorkId })
     .where(eq(works.id, hostWorkId));
   await transaction
     .update(works)

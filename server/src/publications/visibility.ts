@@ -6,7 +6,7 @@ import { clips } from '../clips/tables';
 import type { Database } from '../database/connection';
 import { refreshLeaderboardEntries } from '../leaderboards/entries';
 import { works, type WorkRow } from '../works/tables';
-import { publications } from './tables';
+import { publications, workLikes } from './tables';
 
 /** Returns the ids of a work and of its partner's work. The first stands for both in the feed. */
 export function listDubWorkIds(work: Pick<WorkRow, 'id' | 'partnerWorkId'>): string[] {
@@ -49,7 +49,10 @@ export async function refreshVisibility(transaction: Database, isChangedWork: SQ
   await refreshLeaderboardEntries(transaction, isChangedWork);
 }
 
-/** Takes back the consent of each work's owner, and of the partner in a joint dub. */
+/**
+ * Takes back the consent of each work's owner, and of the partner in a joint dub. The likes go too,
+ * because they were given to a mix that is about to change.
+ */
 export async function withdrawPublications(
   transaction: Database,
   withdrawnWorks: Pick<WorkRow, 'id' | 'partnerWorkId'>[],
@@ -59,5 +62,7 @@ export async function withdrawPublications(
     .update(publications)
     .set({ hasConsent: false })
     .where(inArray(publications.workId, workIds));
+  await transaction.delete(workLikes).where(inArray(workLikes.workId, workIds));
+  await transaction.update(works).set({ likes: 0 }).where(inArray(works.id, workIds));
   await refreshVisibility(transaction, inArray(works.id, workIds));
 }

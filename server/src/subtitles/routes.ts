@@ -2,10 +2,20 @@ import { previewSubtitlesEndpoint } from '@cuebird/domain/subtitles/endpoints';
 
 import { ApiError } from '../http/apiError';
 import { defineRoute } from '../http/route';
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rateLimits';
 import { previewSubtitles } from './previewSubtitles';
 
+/** Parsing runs on the API's event loop. */
+const PREVIEW_LIMIT: RateLimit = {
+  name: 'Previewing subtitles',
+  maxCount: 100,
+  windowSec: 60 * 60,
+  errorCode: 'rateLimited',
+};
+
 export const subtitleRoutes = [
-  defineRoute(previewSubtitlesEndpoint, async (_context, { fields, file }) => {
+  defineRoute(previewSubtitlesEndpoint, async (context, { learner, fields, file }) => {
+    await consumeRateLimit(context, PREVIEW_LIMIT, learner.id);
     const preview = await previewSubtitles(file.bytes, fields.lang);
     if (preview.cues.length === 0) {
       const message =

@@ -3,7 +3,14 @@ import type { LocalizedText } from '@cuebird/domain/languages';
 
 export const communityErrors: Record<CommunityErrorCode, LocalizedText> = {
   cannotInviteSelf: { en: "That's you! Choose someone else.", zh: '这是你自己，换一个人吧。' },
-  learnerUnavailable: { en: "You can't contact this learner.", zh: '你无法联系这位学习者。' },
+  learnerBlocked: {
+    en: "You've blocked this learner. Unblock them in Friends first.",
+    zh: '你已屏蔽这位学习者，请先在「好友」中取消屏蔽。',
+  },
+  learnerUnavailable: {
+    en: "This learner isn't accepting your requests or invitations.",
+    zh: '这位学习者暂不接受你的申请和邀请。',
+  },
   notFriends: { en: 'Add this learner as a friend first.', zh: '请先添加对方为好友。' },
   friendCodeUnknown: {
     en: 'Nobody has that code. Check it with your friend.',

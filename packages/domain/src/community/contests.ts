@@ -79,6 +79,7 @@ export type ContestSummary = z.infer<typeof contestSummarySchema>;
 const contestResultSchema = z.object({
   userId: z.uuid(),
   workId: z.uuid(),
+  /** Null until the entry is mixed, and after a takedown or a block. */
   mixUrl: z.string().nullable(),
   hasCopiedTake: z.boolean(),
   lines: z.array(z.object({ index: z.int(), text: z.string(), score: scoreSchema })),
@@ -88,6 +89,8 @@ export type ContestResult = z.infer<typeof contestResultSchema>;
 const contestSchema = contestSummarySchema.extend({
   /** One for each submitted entry, once the contest is finished. */
   results: z.array(contestResultSchema),
+  /** Whether the viewer may challenge the other contestant again. */
+  canRematch: z.boolean(),
 });
 export type Contest = z.infer<typeof contestSchema>;
 

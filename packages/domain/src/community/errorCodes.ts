@@ -1,5 +1,6 @@
 export type CommunityErrorCode =
   | 'cannotInviteSelf'
+  | 'learnerBlocked'
   | 'learnerUnavailable'
   | 'notFriends'
   | 'friendCodeUnknown'

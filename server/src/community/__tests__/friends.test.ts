@@ -11,9 +11,10 @@ import {
   getPublicProfileEndpoint,
   removeFriendEndpoint,
   requestFriendEndpoint,
-  setBlockEndpoint,
 } from '@cuebird/domain/community/learners';
 import { beforeEach, describe, expect, it } from 'vitest';
+
+import { blockLearner } from './communitySteps';
 
 const server = await setUpTestServer();
 
@@ -24,10 +25,6 @@ beforeEach(async () => {
 
 async function listRelations(learner) {
   return (await learner.call(getFriendsEndpoint)).learners.map(({ relation }) => relation);
-}
-
-function blockLearner(blocker, blocked) {
-  return blocker.call(setBlockEndpoint, { params: { id: blocked.id }, body: { isBlocked: true } });
 }
 
 describe('friendship', () => {

@@ -16,6 +16,8 @@ import { listPublicWorksEndpoint } from '@cuebird/domain/community/publications'
 import { deleteWorkEndpoint, getWorkEndpoint } from '@cuebird/domain/works/endpoints';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { blockLearner, countInboxItems, setLike } from './communitySteps';
+
 const server = await setUpTestServer();
 
 let host, guest;
@@ -105,6 +107,35 @@ describe('a joint dub', () => {
 
     expect(await listPublicWorksOf(host)).toMatchObject([{ performers: [{}, {}] }]);
     expect(await listPublicWorksOf(guest)).toEqual(await listPublicWorksOf(host));
+  });
+
+  it('asks the partner once when it is published repeatedly', async () => {
+    const { workId } = await completeJointDub();
+
+    for (const isPublished of [true, false, true]) await setPublished(host, workId, isPublished);
+
+    expect(await countInboxItems(guest, 'jointDubPublishRequested')).toBe(1);
+  });
+
+  it('sends nothing to the inbox of a partner who has blocked the learner', async () => {
+    const { workId } = await completeJointDub();
+    await blockLearner(guest, host);
+
+    await setPublished(host, workId);
+
+    expect(await countInboxItems(guest, 'jointDubPublishRequested')).toBe(0);
+  });
+
+  it('passes no likes to the part that remains after the partner deletes theirs', async () => {
+    const { workId, partnerWorkId } = await completeJointDub();
+    await Promise.all([setPublished(host, workId), setPublished(guest, partnerWorkId)]);
+    await setLike(guest, workId);
+
+    await guest.call(deleteWorkEndpoint, { params: { id: partnerWorkId } });
+    await server.runJobs();
+    await setPublished(host, workId);
+
+    expect(await listPublicWorksOf(host)).toMatchObject([{ likes: 0 }]);
   });
 
   it.each([

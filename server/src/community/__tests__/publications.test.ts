@@ -3,11 +3,9 @@ import { setPublished } from '@cuebird/dev/server/testing/community';
 import { completeWork, startWork } from '@cuebird/dev/server/testing/dubbing';
 import { setUpTestServer } from '@cuebird/dev/server/testing/setUpTestServer';
 import { getLeaderboardEndpoint } from '@cuebird/domain/community/leaderboards';
-import { setBlockEndpoint } from '@cuebird/domain/community/learners';
 import {
   getPublicWorkEndpoint,
   listPublicWorksEndpoint,
-  setWorkLikeEndpoint,
 } from '@cuebird/domain/community/publications';
 import { deleteWorkEndpoint } from '@cuebird/domain/works/endpoints';
 import { and, eq } from 'drizzle-orm';
@@ -17,6 +15,7 @@ import { users } from '../../accounts/tables';
 import { setClipStatus } from '../../clips/clipChanges';
 import { clips } from '../../clips/tables';
 import { works } from '../../works/tables';
+import { blockLearner, setLike } from './communitySteps';
 
 const server = await setUpTestServer({ environment: { LEADERBOARD_TIME_ZONE: 'Asia/Shanghai' } });
 const { clock, context } = server;
@@ -68,10 +67,6 @@ async function listRanking(query = {}) {
   ]);
 }
 
-function setLike(learner, id, isLiked = true) {
-  return learner.call(setWorkLikeEndpoint, { params: { id }, body: { isLiked } });
-}
-
 describe('publishing', () => {
   it('keeps a work private until it is published', async () => {
     const id = await dubClip(ben, 80);
@@ -116,10 +111,7 @@ describe('publishing', () => {
     ['it is unpublished', (id) => setPublished(ben, id, false)],
     ['it is deleted', (id) => ben.call(deleteWorkEndpoint, { params: { id } })],
     ['its clip is taken down', () => setClipStatus(context, database, [firstClip.id], 'rejected')],
-    [
-      'its author is blocked',
-      () => mia.call(setBlockEndpoint, { params: { id: ben.id }, body: { isBlocked: true } }),
-    ],
+    ['its author is blocked', () => blockLearner(mia, ben)],
   ])('removes a work from the feed and the ranking when %s', async (_name, withdrawWork) => {
     await withdrawWork(await publishDub(ben, 80));
 
