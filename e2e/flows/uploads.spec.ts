@@ -52,6 +52,34 @@ test('an upload is pending, and public only after approval', async ({ openApp, s
   await expect.poll(listPublicClips).toMatchObject([{ title: 'Harbour day' }]);
 });
 
+test.describe('edited lines', () => {
+  let page;
+  test.beforeEach(async ({ openApp, server }) => {
+    page = await openApp({ learner: await server.createLearner(), path: '/uploads/new/video' });
+    await fillVideoForm(page, files);
+    await pressButton(page, /^Edit line 1:/);
+    await page.getByLabel('What is said').fill('All aboard now!');
+    await pressButton(page, 'Save line');
+    await pressButton(page, 'Back');
+  });
+
+  test('survive a change of language', async () => {
+    await page.getByRole('radio', { name: 'Mandarin' }).click();
+    await expect(page.getByRole('button', { name: /^Subtitles.*\d lines$/ })).toBeVisible();
+    await pressButton(page, 'Check the lines');
+
+    await expect(page.getByText('All aboard now!')).toBeVisible();
+  });
+
+  test('return with Undo after a subtitle file replaces them', async () => {
+    await chooseFiles(page, /^Subtitles/, files.subtitles);
+    await pressButton(page, 'Undo');
+    await pressButton(page, 'Check the lines');
+
+    await expect(page.getByText('All aboard now!')).toBeVisible();
+  });
+});
+
 test('a rejected upload shows its owner the reason', async ({ openApp, server }) => {
   const creator = await server.createLearner();
   const upload = await seedUpload(creator, [files.video.buffer], { type: 'audio' });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/ui/ErrorState';
+import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useUploadQuery } from '@/data/uploads';
@@ -13,15 +13,14 @@ import { createEditValues } from './form/uploadFormValues';
 export function EditUploadScreen({ route }: ScreenProps<'EditUpload'>): ReactElement {
   const { t } = useTranslation('uploads');
   const { uploadId, step } = route.params;
-  const { data: upload, error, refetch } = useUploadQuery(uploadId);
+  const uploadQuery = useUploadQuery(uploadId);
+  const upload = uploadQuery.data;
   if (!upload) {
     return (
       <Screen title={t('detail.edit')} headerKind="close">
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <SkeletonList heights={[64, 280, 64]} />
-        )}
+        <QueryView query={uploadQuery} skeleton={<SkeletonList heights={[64, 280, 64]} />}>
+          {() => null}
+        </QueryView>
       </Screen>
     );
   }

@@ -35,6 +35,7 @@ export const uploadForm = {
       en: 'Choose a file to replace the current lines',
       zh: '选择文件以替换现有台词',
     },
+    linesReplaced: { en: 'The file replaced your lines', zh: '已用字幕文件替换现有台词' },
     noSpeech: {
       en: 'This file has no spoken lines in {{language}}. Check the language, or choose another file.',
       zh: '这个文件里没有{{language}}台词。请检查语言，或换一个文件。',

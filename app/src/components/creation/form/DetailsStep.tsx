@@ -5,7 +5,6 @@ import {
   type LearningLanguage,
 } from '@cuebird/domain/languages';
 import { MAX_TITLE_LENGTH, UPLOAD_TYPES, type UploadType } from '@cuebird/domain/uploads/limits';
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,29 +15,25 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column } from '@/components/ui/Column';
 import { ListCard } from '@/components/ui/ListCard';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { useAccount } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
-import { pickDocument } from '@/services/uploads/pickFiles';
 
 import { ChoiceField } from './ChoiceField';
-import { FileRow } from './FileRow';
 import { FormTextField } from './FormTextField';
 import { MediaField } from './MediaField';
 import { OptionalFiles } from './OptionalFiles';
+import { SubtitlesField } from './SubtitlesField';
 import type { UploadFormValues } from './uploadFormValues';
 import { useSubtitleImport } from './useSubtitleImport';
 
 export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | null }): ReactElement {
   const { t } = useTranslation(['uploads', 'common']);
-  const { fileStore } = useAccount().services;
   const { isSplit } = useLayout();
-  const { control, setValue, clearErrors } = useFormContext<UploadFormValues>();
-  const [type, lang, level, needsFiles, subtitles, lines, hasRights] = useWatch({
+  const { control, getValues, setValue, clearErrors } = useFormContext<UploadFormValues>();
+  const [type, lang, level, needsFiles, hasRights] = useWatch({
     control,
-    name: ['type', 'lang', 'level', 'needsFiles', 'subtitles', 'lines', 'hasRights'],
+    name: ['type', 'lang', 'level', 'needsFiles', 'hasRights'],
   });
   const subtitleImport = useSubtitleImport();
-  const hasReadLines = !subtitleImport.isLoading && !subtitleImport.error;
 
   function changeType(newType: UploadType): void {
     setValue('type', newType);
@@ -47,15 +42,11 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
 
   function changeLanguage(newLang: LearningLanguage): void {
     setValue('lang', newLang, { shouldDirty: true });
+    const { subtitles, hasEditedLines } = getValues();
     // The language decides which row of a bilingual cue is spoken.
-    if (subtitles && getStudyLanguage(newLang) !== getStudyLanguage(lang)) {
+    if (subtitles && !hasEditedLines && getStudyLanguage(newLang) !== getStudyLanguage(lang)) {
       subtitleImport.importSubtitles(subtitles);
     }
-  }
-
-  async function pickSubtitles(): Promise<void> {
-    const file = await pickDocument(fileStore);
-    if (file) subtitleImport.importSubtitles(file);
   }
 
   const hasTwoColumns = isSplit && type !== 'picturebook';
@@ -74,21 +65,7 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
           <Column fill={hasTwoColumns} gap="md">
             <ListCard>
               {needsFiles && <MediaField />}
-              <FileRow
-                icon="chatbox-ellipses-outline"
-                title={t('form.subtitles')}
-                hint={t(lines.length > 0 ? 'form.replaceSubtitles' : 'form.subtitlesHint')}
-                selection={
-                  subtitles &&
-                  compact([
-                    subtitles.name,
-                    hasReadLines && t('lineCount', { count: lines.length }),
-                  ]).join(' · ')
-                }
-                error={subtitleImport.error}
-                isLoading={subtitleImport.isLoading}
-                onPick={pickSubtitles}
-              />
+              <SubtitlesField {...subtitleImport} />
             </ListCard>
             {hasTwoColumns && optionalFiles}
           </Column>

@@ -24,11 +24,15 @@ export interface UploadFormValues extends Omit<UploadFields, 'lines'> {
   needsFiles: boolean;
   media: PickedFile | null;
   subtitles: PickedFile | null;
+  /** Why subtitles gave no lines, in the creator's words. */
+  subtitlesError: string | null;
   cover: PickedFile | null;
   background: PickedFile | null;
   /** Null until the device or the server has measured the media. */
   durationMs: number | null;
   lines: SubtitleLine[];
+  /** True when reading subtitles again would not give these lines. */
+  hasEditedLines: boolean;
   droppedCues: DroppedCue[];
   pages: BookPage[];
   hasRights: boolean;
@@ -48,10 +52,12 @@ export function createNewValues(
     needsFiles: true,
     media: null,
     subtitles: null,
+    subtitlesError: null,
     cover: null,
     background: null,
     durationMs: null,
     lines: [],
+    hasEditedLines: false,
     droppedCues: [],
     pages: [],
     hasRights: false,
@@ -63,7 +69,7 @@ export function createEditValues(upload: Upload, needsFiles: boolean): UploadFor
   const pages = upload.lines.map(({ text, translation }) => ({ image: null, text, translation }));
   return {
     ...createNewValues(upload.type, { learnLang: upload.lang, cefrLevel: upload.level }),
-    ...(upload.type === 'picturebook' ? { pages } : { lines: upload.lines }),
+    ...(upload.type === 'picturebook' ? { pages } : { lines: upload.lines, hasEditedLines: true }),
     title: upload.title,
     needsFiles,
     durationMs: needsFiles ? null : upload.durationMs,

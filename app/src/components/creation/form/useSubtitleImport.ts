@@ -9,14 +9,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/useAccount';
 import { describeError } from '@/i18n/describeError';
+import { showToast } from '@/services/toasts';
 import type { PickedFile } from '@/services/uploads/pickFiles';
 
 import type { UploadFormValues } from './uploadFormValues';
 import { useFileTexts } from './useFileTexts';
 
-interface SubtitleImport {
+type LineValues = Pick<UploadFormValues, 'lines' | 'droppedCues' | 'hasEditedLines'>;
+
+export interface SubtitleImport {
   isLoading: boolean;
-  error: string | undefined;
   /** Reads file in the form's language. A file that gives no lines leaves the current ones. */
   importSubtitles(file: PickedFile): void;
 }
@@ -27,9 +29,27 @@ export function useSubtitleImport(): SubtitleImport {
   const { describeExcess } = useFileTexts();
   const { getValues, setValue } = useFormContext<UploadFormValues>();
 
+  function setLines({ lines, droppedCues, hasEditedLines }: LineValues): void {
+    setValue('droppedCues', droppedCues);
+    setValue('hasEditedLines', hasEditedLines);
+    setValue('lines', lines, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function offerUndo(previousValues: LineValues): void {
+    function restoreLines(): void {
+      setValue('subtitles', null);
+      setLines(previousValues);
+    }
+    showToast({
+      message: t('form.linesReplaced'),
+      action: { label: t('common:undo'), onPress: restoreLines },
+    });
+  }
+
   /** Resolves to the reason that file gave no lines, if it gave none. */
-  async function readSubtitles(file: PickedFile): Promise<string | undefined> {
+  async function readSubtitles(file: PickedFile): Promise<string | null> {
     setValue('subtitles', file, { shouldDirty: true });
+    setValue('subtitlesError', null);
     const sizeMessage = describeExcess(file, MAX_SUBTITLE_FILE_BYTES);
     if (sizeMessage) return sizeMessage;
 
@@ -40,15 +60,14 @@ export function useSubtitleImport(): SubtitleImport {
     });
     if (lines.length === 0) return t('form.noSpeech', { language: t(`common:languages.${lang}`) });
     if (lines.length > MAX_LINE_COUNT) return t('errors.tooManyLines');
-    setValue('droppedCues', droppedCues);
-    setValue('lines', lines, { shouldDirty: true, shouldValidate: true });
-    return undefined;
+    if (getValues('hasEditedLines')) offerUndo(getValues());
+    setLines({ lines, droppedCues, hasEditedLines: false });
+    return null;
   }
 
-  const mutation = useMutation({ mutationFn: readSubtitles });
-  return {
-    isLoading: mutation.isPending,
-    error: mutation.error ? describeError(mutation.error) : mutation.data,
-    importSubtitles: mutation.mutate,
-  };
+  const mutation = useMutation({
+    mutationFn: async (file: PickedFile) =>
+      setValue('subtitlesError', await readSubtitles(file).catch(describeError)),
+  });
+  return { isLoading: mutation.isPending, importSubtitles: mutation.mutate };
 }

@@ -40,7 +40,7 @@ export function LineSheet({
   onRemove,
   onClose,
 }: Props): ReactElement {
-  const { t } = useTranslation('uploads');
+  const { t } = useTranslation(['uploads', 'common']);
   const [lineToSplit, setLineToSplit] = useState<SubtitleLine | null>(null);
   const { control, handleSubmit, setValue, setError, formState } = useForm({
     resolver: zodResolver(lineFormSchema),
@@ -125,7 +125,10 @@ export function LineSheet({
           onPress={onRemove}
         />
       </Row>
-      <Button label={t('lineSheet.save')} onPress={saveLine} />
+      <Row gap="sm">
+        <Button fill variant="quiet" label={t('common:cancel')} onPress={onClose} />
+        <Button fill label={t('lineSheet.save')} onPress={saveLine} />
+      </Row>
     </Sheet>
   );
 }

@@ -45,6 +45,7 @@ export function LinesEditor({ segments }: { segments: MediaSegment[] }): ReactEl
   }, [durationMs, playedDurationMs, setValue]);
 
   function setLines(newLines: SubtitleLine[]): void {
+    setValue('hasEditedLines', true);
     setValue('lines', sortLines(newLines), { shouldDirty: true, shouldValidate: true });
   }
 

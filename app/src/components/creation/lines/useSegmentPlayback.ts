@@ -1,7 +1,7 @@
 import type { TimeRange } from '@cuebird/domain/scoring/assessment';
 import type { Upload } from '@cuebird/domain/uploads/upload';
-import { useEventListener } from 'expo';
-import { useEffect, useState } from 'react';
+import type { VideoPlayer } from 'expo-video';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { ApiClient } from '@/data/apiClient';
 import { useClipPlayer, useClipPlayerState } from '@/hooks/useClipPlayer';
@@ -37,18 +37,26 @@ export function listOutputSegments(api: ApiClient, upload: Upload): MediaSegment
   return upload.outputs.map((output) => ({ ...output, uri: api.resolveUrl(output.mediaUrl) }));
 }
 
+/** Reads the duration from the player, since a local file can load before a listener is added. */
+function useDurationMs(player: VideoPlayer): number | null {
+  const subscribeToStatus = useCallback(
+    (onChange: () => void) => {
+      const subscription = player.addListener('statusChange', onChange);
+      return () => subscription.remove();
+    },
+    [player],
+  );
+  const durationSec = useSyncExternalStore(subscribeToStatus, () => player.duration);
+  return Number.isFinite(durationSec) && durationSec > 0 ? Math.round(durationSec * 1000) : null;
+}
+
 /** Plays lines from whichever segment holds them, as the scenes of a long video do. */
 export function useSegmentPlayback(segments: MediaSegment[]): SegmentPlayback {
   const [selection, setSelection] = useState<{ index: number; range?: TimeRange }>({ index: 0 });
   const segment = segments.at(selection.index);
   const playback = useClipPlayer(segment?.uri ?? null);
   const hasFailed = useClipPlayerState(playback, (state) => state.hasFailed);
-  const [durationMs, setDurationMs] = useState<number | null>(null);
-
-  useEventListener(playback.videoPlayer, 'statusChange', () => {
-    const { duration } = playback.videoPlayer;
-    if (Number.isFinite(duration) && duration > 0) setDurationMs(Math.round(duration * 1000));
-  });
+  const durationMs = useDurationMs(playback.videoPlayer);
   // Each segment has its own player, which exists only after the render that selects it.
   useEffect(() => {
     if (selection.range) void playback.playRange(selection.range);
