@@ -6,7 +6,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
-import { use, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,6 @@ import { DiscardGuard } from '@/components/creation/form/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { DetailPaneContext } from '@/components/ui/SplitView';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useProfile, useUpdateProfileMutation } from '@/data/profile';
@@ -27,7 +26,6 @@ import { showToast } from '@/services/toasts';
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['me', 'common', 'account']);
   const navigation = useNavigation();
-  const isInDetailPane = use(DetailPaneContext);
   const profile = useProfile();
   const updateProfile = useUpdateProfileMutation();
   const { control, formState, handleSubmit, reset } = useForm<ProfileFields>({
@@ -35,10 +33,12 @@ export function EditProfileScreen(): ReactElement {
     values: pick(profile, profileFieldsSchema.keyof().options),
   });
 
-  const shouldClose = updateProfile.isSuccess && !isInDetailPane;
+  const isSaved = updateProfile.isSuccess;
+
+  // Leaving waits for the render that has switched the discard guard off.
   useEffect(() => {
-    if (shouldClose) navigation.goBack();
-  }, [navigation, shouldClose]);
+    if (isSaved) navigation.goBack();
+  }, [navigation, isSaved]);
 
   const saveProfile = handleSubmit((body) =>
     updateProfile.mutate(
@@ -105,7 +105,7 @@ export function EditProfileScreen(): ReactElement {
         name="goal"
         render={({ field }) => <GoalPicker value={field.value} onChange={field.onChange} />}
       />
-      <DiscardGuard isActive={formState.isDirty && !isInDetailPane && !shouldClose} />
+      <DiscardGuard isActive={formState.isDirty && !isSaved} />
     </Screen>
   );
 }

@@ -20,15 +20,13 @@ import { useLayout } from '@/hooks/useLayout';
 import type { TintName } from '@/theme/theme';
 
 import { AccountActions } from './AccountActions';
-import { EditProfileScreen } from './EditProfileScreen';
 import { LevelCard } from './LevelCard';
 import { ProfileCard } from './ProfileCard';
 import { SettingsScreen } from './SettingsScreen';
 import { UnsentChangesCard } from './UnsentChangesCard';
 
-/** The destinations that open beside the list when the layout is split. */
+/** These open beside the list when the layout is split. A form would lose its input there. */
 const DETAIL_PANES = {
-  EditProfile: EditProfileScreen,
   Paywall: MembershipView,
   ReportCenter: ReportCenterScreen,
   StudyPlan: StudyPlanScreen,
@@ -49,7 +47,7 @@ function hasDetailPane(routeName: string): routeName is PaneName {
 }
 
 export function MeScreen(): ReactElement {
-  const { t } = useTranslation(['me', 'common']);
+  const { t } = useTranslation(['me', 'common', 'lessons']);
   const navigation = useNavigation();
   const { queryClient } = useAccount();
   const { isSplit } = useLayout();
@@ -83,10 +81,7 @@ export function MeScreen(): ReactElement {
         invalidateEndpoints(queryClient, [getProfileEndpoint, getMembershipEndpoint])
       }
     >
-      <ProfileCard
-        isSelected={selectedName === 'EditProfile'}
-        onPress={() => openDestination('EditProfile')}
-      />
+      <ProfileCard />
       <UnsentChangesCard />
       <LevelCard />
       <MembershipCard
@@ -96,6 +91,12 @@ export function MeScreen(): ReactElement {
       <ListCard>
         {renderRow('ReportCenter', 'stats-chart', 'indigo')}
         {renderRow('StudyPlan', 'calendar', 'green')}
+        <ListRow
+          title={t('lessons:title')}
+          icon="school"
+          tint="blue"
+          onPress={() => navigation.navigate('LessonList', { module: 'pronunciation' })}
+        />
         {renderRow('MyWorks', 'mic', 'rose')}
         {renderRow('Notebook', 'bookmark', 'amber')}
         {renderRow('CreationCenter', 'videocam', 'purple')}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,11 +10,15 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/data/profile';
 
-export function ProfileCard(props: { isSelected: boolean; onPress(): void }): ReactElement {
+export function ProfileCard(): ReactElement {
   const { t } = useTranslation(['me', 'common', 'account']);
+  const navigation = useNavigation();
   const { avatarId, displayName, learnLang, goal } = useProfile();
   return (
-    <Card {...props} label={`${displayName}, ${t('editProfile')}`}>
+    <Card
+      label={`${displayName}, ${t('editProfile')}`}
+      onPress={() => navigation.navigate('EditProfile')}
+    >
       <Row gap="lg">
         <Avatar avatarId={avatarId} size={72} />
         <Column fill>

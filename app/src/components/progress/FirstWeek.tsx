@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 
-import { LevelCard } from './LevelCard';
+import { LevelHistoryCard } from './LevelHistoryCard';
 
 /** The report of a learner who has nothing to chart yet. */
 export function FirstWeek({ report }: { report: WeeklyReport }): ReactElement {
@@ -37,7 +37,7 @@ export function FirstWeek({ report }: { report: WeeklyReport }): ReactElement {
           onPress={() => openTab('Words')}
         />
       </ListCard>
-      <LevelCard history={report.levelHistory} />
+      <LevelHistoryCard history={report.levelHistory} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
 
-import { LevelCard } from './LevelCard';
+import { LevelHistoryCard } from './LevelHistoryCard';
 import { SoundsCard } from './SoundsCard';
 import { TotalTile } from './TotalTile';
 
@@ -94,7 +94,7 @@ export function WeekCharts({ report }: { report: WeeklyReport }): ReactElement {
           </Card>
         </Column>
         <Column gap="md">
-          <LevelCard history={report.levelHistory} />
+          <LevelHistoryCard history={report.levelHistory} />
           <SoundsCard improvedSounds={report.improvedSounds} weakSounds={report.weakSounds} />
         </Column>
       </ColumnPair>

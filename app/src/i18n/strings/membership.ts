@@ -70,6 +70,7 @@ export const membership = {
     en: 'Renews every month until you cancel in the App Store or Google Play, at least 24 hours before it renews.',
     zh: '按月自动续费。如需取消，请至少在续费前 24 小时到 App Store 或 Google Play 操作。',
   },
+  manage: { en: 'Manage subscription', zh: '管理订阅' },
   restore: { en: 'Restore purchase', zh: '恢复购买' },
   terms: { en: 'Terms', zh: '用户协议' },
   privacy: { en: 'Privacy', zh: '隐私政策' },

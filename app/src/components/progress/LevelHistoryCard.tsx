@@ -12,7 +12,11 @@ import { usePlanDateFormat } from '@/components/word-plan/usePlanDateFormat';
 
 const MAX_LISTED_CHANGE_COUNT = 4;
 
-export function LevelCard({ history }: { history: WeeklyReport['levelHistory'] }): ReactElement {
+export function LevelHistoryCard({
+  history,
+}: {
+  history: WeeklyReport['levelHistory'];
+}): ReactElement {
   const { t } = useTranslation('progress');
   const formatPlanDate = usePlanDateFormat();
   const navigation = useNavigation();
