@@ -23,12 +23,21 @@ export function useUnreadInboxCount(): number {
 
 /** Loads the inbox and marks what it shows as read. Items keep their unread mark until a refetch. */
 export function useInboxPages(): UseInfiniteQueryResult<InboxItem[]> {
-  const query = useEndpointPages(listInboxEndpoint, { query: {} }, useRefetchOnFocusOptions());
+  const focusOptions = useRefetchOnFocusOptions();
+  const query = useEndpointPages(listInboxEndpoint, { query: {} }, focusOptions);
   const { mutate: markRead } = useEndpointMutation(markInboxReadEndpoint, {
     invalidates: [getUnreadCountEndpoint],
     showsErrorToast: false,
   });
+  const { refetch } = query;
+  const hasUnreadItems = useUnreadInboxCount() > 0;
   const lastSeenId = query.data?.find((item) => !item.isRead)?.id;
+
+  // The unread count is polled, and reveals an item that arrives while the inbox is open.
+  useEffect(() => {
+    if (hasUnreadItems && focusOptions.enabled) void refetch({ cancelRefetch: false });
+  }, [focusOptions.enabled, hasUnreadItems, refetch]);
+
   useEffect(() => {
     if (lastSeenId !== undefined) markRead({ body: { lastSeenId } });
   }, [lastSeenId, markRead]);

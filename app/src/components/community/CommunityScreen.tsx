@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SplitView } from '@/components/ui/SplitView';
 import { useUnreadInboxCount } from '@/data/inbox';
+import { useProfile } from '@/data/profile';
 import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/theme/tokens';
 
@@ -31,6 +32,7 @@ export function CommunityScreen(): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const navigation = useNavigation();
   const { isSplit } = useLayout();
+  const { learnLang } = useProfile();
   const unreadCount = useUnreadInboxCount();
   const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('rankings');
   const [selectedItem, setSelectedItem] = useState<CommunityItem>();
@@ -49,12 +51,13 @@ export function CommunityScreen(): ReactElement {
         list={
           <Screen
             headerKind="large"
+            eyebrow={t(`common:languages.${learnLang}`)}
             title={t('common:tabs.Community')}
             headerRight={
               <IconButton
                 label={t('friends.title')}
                 icon="person-add"
-                variant="card"
+                variant={isSplit && !selectedItem ? 'primary' : 'card'}
                 onPress={() =>
                   isSplit ? setSelectedItem(undefined) : navigation.navigate('Friends')
                 }

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';
 
-import { useOpenCommunityItem } from './useOpenCommunityItem';
+import { useOpenCommunityItem, useOpenFriends } from './useOpenCommunityItem';
 
 export function InboxRow({
   item: { event, sender, isRead, createdAt },
@@ -24,6 +24,7 @@ export function InboxRow({
   const { formatTimeAgo } = useFormat();
   const navigation = useNavigation();
   const openItem = useOpenCommunityItem();
+  const openFriends = useOpenFriends();
   const message = t(`inbox.events.${event.kind}`, {
     name: sender?.displayName,
     title: 'title' in event ? event.title : '',
@@ -34,8 +35,8 @@ export function InboxRow({
     else if ('jointDubId' in event) openItem({ kind: 'joint-dub', id: event.jointDubId });
     else if ('uploadId' in event) navigation.navigate('Upload', { uploadId: event.uploadId });
     else if ('workId' in event) navigation.navigate('Report', { workId: event.workId });
-    else if (event.kind === 'profileReset') navigation.navigate('Tabs', { screen: 'Me' });
-    else navigation.navigate('Friends');
+    else if (event.kind === 'profileReset') navigation.navigate('EditProfile');
+    else openFriends();
   }
 
   return (

@@ -9,7 +9,8 @@ export interface CommunityItem {
 /** Present while Community shows its items in a detail pane. */
 export const CommunityPaneContext = createContext<{
   selectedId?: string;
-  selectItem(item: CommunityItem): void;
+  /** Without an item, the pane shows Friends. */
+  selectItem(item: CommunityItem | undefined): void;
 } | null>(null);
 
 /** Returns a function that opens an item in the detail pane, or else on a screen of its own. */
@@ -19,6 +20,12 @@ export function useOpenCommunityItem(): (item: CommunityItem) => void {
     use(CommunityPaneContext)?.selectItem ??
     ((item) => navigation.dispatch(StackActions.push('CommunityItem', item)))
   );
+}
+
+export function useOpenFriends(): () => void {
+  const navigation = useNavigation();
+  const pane = use(CommunityPaneContext);
+  return () => (pane ? pane.selectItem(undefined) : navigation.navigate('Friends'));
 }
 
 export function useIsItemSelected(id: string): boolean {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InvitationAnswerButtons } from '@/components/community/InvitationAnswerButtons';
+import { useFindSceneAction } from '@/components/community/useFindSceneAction';
 import { WithdrawButton } from '@/components/community/WithdrawButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -19,6 +20,7 @@ export function ContestActions({ contest }: { contest: Contest }): ReactElement 
   const navigation = useNavigation();
   const viewerId = useProfile().id;
   const answering = useAnswerContestMutation();
+  const findSceneAction = useFindSceneAction();
   const { isStarting, startContest } = useStartContest(contest.clip.id);
   const status = getContestStatus(contest, viewerId);
   const { own, other } = getContestSides(contest, viewerId);
@@ -38,7 +40,12 @@ export function ContestActions({ contest }: { contest: Contest }): ReactElement 
       />
     );
   }
+  // The viewer has deleted their entry.
+  if (contest.state === 'active' && workId === null) return <Button {...findSceneAction} />;
+
   const isDecided = status !== 'yourTurn' && status !== 'waiting';
+  const rematchOpponentId = other && contest.canRematch ? other.id : null;
+  const rematchLabel = t(contest.state === 'finished' ? 'contests.rematch' : 'contests.tryAgain');
   return (
     <Row gap="sm" align="stretch">
       {contest.state === 'invited' && (
@@ -63,10 +70,10 @@ export function ContestActions({ contest }: { contest: Contest }): ReactElement 
       {isDecided && (
         <Button
           fill
-          label={t(contest.state === 'finished' ? 'contests.rematch' : 'contests.tryAgain')}
-          icon="flash"
+          label={rematchOpponentId ? rematchLabel : t('contests.challengeAnyone')}
+          icon={rematchOpponentId ? 'flash' : undefined}
           isLoading={isStarting}
-          onPress={() => startContest(other?.id ?? null)}
+          onPress={() => startContest(rematchOpponentId)}
         />
       )}
     </Row>

@@ -13,6 +13,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { MixPlayer } from '@/components/works/MixPlayer';
 import { useJointDubQuery } from '@/data/invitations';
 import { useProfile } from '@/data/profile';
+import { usePublicationQuery } from '@/data/publications';
 
 import { JointDubActions } from './JointDubActions';
 import { getJointDubSides, getJointDubStatus } from './jointDubStatus';
@@ -22,6 +23,7 @@ function JointDubDetail({ jointDub }: { jointDub: JointDub }): ReactElement {
   const viewerId = useProfile().id;
   const timeLeft = useTimeLeft(jointDub.expiresAt);
   const { own, other } = getJointDubSides(jointDub, viewerId);
+  const publication = usePublicationQuery(jointDub.workId ?? '', jointDub.mixUrl !== null).data;
 
   function createSide(member: CastMember): PairSide {
     return {
@@ -34,6 +36,9 @@ function JointDubDetail({ jointDub }: { jointDub: JointDub }): ReactElement {
   return (
     <>
       {jointDub.mixUrl !== null && <MixPlayer mixUrl={jointDub.mixUrl} clip={jointDub.clip} />}
+      {publication?.state === 'awaitingPartner' && (
+        <Notice tint="amber" icon="hourglass" message={t('publishing.awaitingPartner')} />
+      )}
       <PairCard
         title={t(`jointDubs.statuses.${getJointDubStatus(jointDub, viewerId)}`)}
         subtitle={

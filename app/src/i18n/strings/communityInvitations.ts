@@ -28,6 +28,7 @@ export const contests = {
   record: { en: 'Record entry', zh: '录制参赛' },
   rematch: { en: 'Rematch', zh: '再比一场' },
   tryAgain: { en: 'Challenge again', zh: '重新挑战' },
+  challengeAnyone: { en: 'Challenge anyone', zh: '发起公开挑战' },
   entryIn: { en: 'Entry is in', zh: '已提交' },
   noEntry: { en: 'No entry', zh: '未提交' },
   yourEntry: { en: 'Your entry', zh: '我的作品' },
