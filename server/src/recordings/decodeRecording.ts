@@ -1,8 +1,6 @@
-import decodeWav from '@audio/decode-wav';
 import { MAX_TAKE_DURATION_MS } from '@cuebird/domain/works/work';
-import { BufferSource, EncodedPacketSink, Input, MP4, OGG, WAVE, WEBM } from 'mediabunny';
 
-import { createPacketDecoder, type DecodedAudio } from './packetDecoders';
+import { decodeChunks, type AudioChunk } from './decodeChunks';
 
 const SAMPLE_RATES_HZ = [
   8000, 11_025, 12_000, 16_000, 22_050, 24_000, 32_000, 44_100, 48_000, 64_000, 88_200, 96_000,
@@ -11,34 +9,16 @@ const SAMPLE_RATES_HZ = [
 // Encoders pad a recording by a few frames.
 const CODEC_PADDING_MS = 200;
 
-export interface DecodedRecording {
+interface DecodedRecording {
   status: 'decoded';
   /** Mono PCM from -1 to 1. */
   samples: Float32Array;
   sampleRateHz: number;
 }
 
-export type DecodingResult = DecodedRecording | { status: 'unreadable' | 'tooLong' };
+type DecodingResult = DecodedRecording | { status: 'unreadable' | 'tooLong' };
 
-async function* decodeChunks(audio: Uint8Array): AsyncGenerator<DecodedAudio> {
-  const input = new Input({ source: new BufferSource(audio), formats: [MP4, WEBM, OGG, WAVE] });
-  if ((await input.getFormat()) === WAVE) {
-    yield decodeWav(audio);
-    return;
-  }
-  const track = await input.getPrimaryAudioTrack();
-  if (!track) return;
-  const decoder = await createPacketDecoder(track);
-  try {
-    for await (const packet of new EncodedPacketSink(track).packets()) {
-      yield decoder.decode(packet.data);
-    }
-  } finally {
-    decoder.free();
-  }
-}
-
-function joinToMono(chunks: DecodedAudio[], sampleCount: number): Float32Array {
+function joinToMono(chunks: AudioChunk[], sampleCount: number): Float32Array {
   const samples = new Float32Array(sampleCount);
   let offset = 0;
   for (const { channelData } of chunks) {
@@ -57,7 +37,7 @@ function joinToMono(chunks: DecodedAudio[], sampleCount: number): Float32Array {
  * use ffmpeg, because starting that process costs more CPU time than decoding and scoring together.
  */
 export async function decodeRecording(audio: Uint8Array): Promise<DecodingResult> {
-  const chunks: DecodedAudio[] = [];
+  const chunks: AudioChunk[] = [];
   let sampleCount = 0;
   try {
     for await (const chunk of decodeChunks(audio)) {
