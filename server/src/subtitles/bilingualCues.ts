@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit';
 import { detect } from 'tinyld';
 
 import { joinRows, type CueRow } from './parsedCue';
+import { HAN_PATTERN, KANA_PATTERN, matchesScript } from './writingScripts';
 
 /** How a bilingual file arranges the rows of its cues. */
 interface BilingualLayout {
@@ -20,33 +21,6 @@ const SAMPLE_CUE_COUNT = 40;
 const MAX_SAMPLE_LENGTH = 2000;
 /** Below this length, detection cannot tell apart two languages that share a script. */
 const MIN_SAME_SCRIPT_SAMPLE_LENGTH = 40;
-
-const KANA_PATTERN = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
-const HAN_PATTERN = /\p{Script=Han}/u;
-const LATIN_PATTERN = /\p{Script=Latin}/u;
-
-/** Returns true when text uses the script of language. Han-only text fits both ja and zh. */
-export function matchesScript(text: string, language: string): boolean {
-  const hasKana = KANA_PATTERN.test(text);
-  const hasHan = HAN_PATTERN.test(text);
-  switch (language) {
-    case 'ja':
-      return hasKana || hasHan;
-    case 'zh':
-      return hasHan && !hasKana;
-    case 'en':
-      return !hasKana && !hasHan && LATIN_PATTERN.test(text);
-    default:
-      return !hasKana && !hasHan;
-  }
-}
-
-/** Returns false when text has letters and none of them belongs to the script of language. */
-export function isReadableIn(text: string, language: StudyLanguage): boolean {
-  const hasOwnLetters =
-    language === 'en' ? LATIN_PATTERN.test(text) : matchesScript(text, language);
-  return hasOwnLetters || !/\p{L}/u.test(text);
-}
 
 /** Returns the language of most of texts: by script for ja and zh, otherwise by statistics. */
 function detectLanguage(texts: string[]): string {

@@ -3,10 +3,11 @@ import { joinTexts, sortLines } from '@cuebird/domain/subtitles/lineEditing';
 import type { DroppedCue, SubtitleLine } from '@cuebird/domain/subtitles/subtitleLine';
 import { groupBy, partition, sumBy, uniqBy } from 'es-toolkit';
 
-import { detectBilingualLayout, isReadableIn, separateTranslation } from './bilingualCues';
+import { detectBilingualLayout, separateTranslation } from './bilingualCues';
 import { fitLines } from './fitLines';
 import { joinRows, type CueRow, type ParsedCue } from './parsedCue';
 import { readSpeakerTurns, selectLabelPatterns, type SpeakerTurn } from './speakerTurns';
+import { isReadableIn } from './writingScripts';
 
 /** Rolling captions follow each other within this time, and their transition cues are as short. */
 const ROLLING_TRANSITION_MS = 50;

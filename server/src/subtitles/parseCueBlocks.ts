@@ -28,6 +28,9 @@ const KNOWN_TAG_PATTERNS = [
   /\{\\[^{}]{0,200}\}/g,
 ];
 
+/** parseText queues every row in a stream, which takes quadratic time to drain. */
+const BATCH_CUE_COUNT = 200;
+
 /** A timing row with the text rows that follow it. */
 interface CueBlock {
   timingRow: string;
@@ -95,10 +98,10 @@ function readRows(markup: string): CueRow[] {
 /** Parses SRT or WebVTT. text has "\n" line endings and trimmed rows. */
 export async function parseCueBlocks(text: string): Promise<ParsedSubtitles> {
   const blocks = splitBlocks(text);
-  const { cues } = await parseText(blocks.map(formatSrtBlock).join('\n\n'), {
-    type: 'srt',
-    errors: false,
-  });
+  const cues = [];
+  for (const batch of chunk(blocks.map(formatSrtBlock), BATCH_CUE_COUNT)) {
+    cues.push(...(await parseText(batch.join('\n\n'), { type: 'srt', errors: false })).cues);
+  }
   const parsedIndexes = new Set(cues.map((cue) => Number(cue.id)));
   return {
     cues: cues.map((cue) => ({

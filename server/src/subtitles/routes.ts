@@ -3,7 +3,6 @@ import { previewSubtitlesEndpoint } from '@cuebird/domain/subtitles/endpoints';
 import { ApiError } from '../http/apiError';
 import { defineRoute } from '../http/route';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rateLimits';
-import { previewSubtitles } from './previewSubtitles';
 
 /** Parsing runs on the API's event loop. */
 const PREVIEW_LIMIT: RateLimit = {
@@ -16,6 +15,8 @@ const PREVIEW_LIMIT: RateLimit = {
 export const subtitleRoutes = [
   defineRoute(previewSubtitlesEndpoint, async (context, { learner, fields, file }) => {
     await consumeRateLimit(context, PREVIEW_LIMIT, learner.id);
+    // The parsers and their encoding and language models are slow to load.
+    const { previewSubtitles } = await import('./previewSubtitles');
     const preview = await previewSubtitles(file.bytes, fields.lang);
     if (preview.cues.length === 0) {
       const message =

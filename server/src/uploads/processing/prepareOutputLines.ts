@@ -7,7 +7,7 @@ import { SCORER_SAMPLE_RATE_HZ } from '@cuebird/scorer/scorerTypes';
 
 import type { ServerContext } from '../../context';
 import { prepareLines, type PreparedLine } from '../../scoring/prepareLines';
-import { matchesScript } from '../../subtitles/bilingualCues';
+import { matchesScript } from '../../subtitles/writingScripts';
 import type { UploadRow } from '../tables';
 import type { RenderedOutput } from './renderOutputs';
 

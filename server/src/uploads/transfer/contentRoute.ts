@@ -59,10 +59,10 @@ async function confirmCompletion(context: ServerContext, transfer: Transfer): Pr
 }
 
 /** Returns a tus server that can reach only the content of transfer. */
-function createTusServer(context: ServerContext, transfer: Transfer): TusServer {
+async function createTusServer(context: ServerContext, transfer: Transfer): Promise<TusServer> {
   return new TusServer({
     path: '/uploads',
-    datastore: getContentStore(context.config),
+    datastore: await getContentStore(context.config),
     locker: createDatabaseLocker(context),
     lockDrainTimeout: LOCK_DRAIN_TIMEOUT_MS,
     getFileIdFromRequest: () => getContentKey(transfer),
@@ -105,8 +105,9 @@ export function registerContentRoute(server: FastifyInstance, context: ServerCon
           .headers({ ...headers, 'tus-resumable': TUS_RESUMABLE, 'cache-control': 'no-store' })
           .send();
       }
+      const tusServer = await createTusServer(context, transfer);
       reply.hijack();
-      return createTusServer(context, transfer).handle(request.raw, reply.raw);
+      return tusServer.handle(request.raw, reply.raw);
     },
   });
 }

@@ -1,5 +1,4 @@
 import { FileStore } from '@tus/file-store';
-import { S3Store } from '@tus/s3-store';
 import { ERRORS, Upload, type DataStore } from '@tus/server';
 import { memoize, noop } from 'es-toolkit';
 
@@ -11,11 +10,12 @@ import { getContentKey, getUploadPrefix, type UploadIdentity } from '../uploadKe
 import { createDatabaseLocker } from './databaseLocker';
 
 /** Returns the tus store. It shares the MediaStore's directory or bucket, and so its keys. */
-export const getContentStore = memoize((config: Config): DataStore => {
+export const getContentStore = memoize(async (config: Config): Promise<DataStore> => {
   const s3ClientConfig = getS3Settings(config);
-  return s3ClientConfig
-    ? new S3Store({ s3ClientConfig })
-    : new FileStore({ directory: config.MEDIA_DIRECTORY });
+  if (!s3ClientConfig) return new FileStore({ directory: config.MEDIA_DIRECTORY });
+  // The AWS SDK is slow to load.
+  const { S3Store } = await import('@tus/s3-store');
+  return new S3Store({ s3ClientConfig });
 });
 
 export async function createContentResource(
@@ -23,7 +23,8 @@ export async function createContentResource(
   upload: UploadRow,
 ): Promise<void> {
   const resource = new Upload({ id: getContentKey(upload), size: upload.sizeBytes, offset: 0 });
-  await getContentStore(context.config).create(resource);
+  const contentStore = await getContentStore(context.config);
+  await contentStore.create(resource);
 }
 
 /** Ends a running transfer and deletes every file of the upload, unfinished S3 parts included. */
@@ -31,16 +32,15 @@ export async function deleteUploadFiles(
   context: ServerContext,
   upload: UploadIdentity,
 ): Promise<void> {
+  const contentStore = await getContentStore(context.config);
   const contentKey = getContentKey(upload);
   const lock = createDatabaseLocker(context).newLock(contentKey);
   await lock.lock(new AbortController().signal, noop);
   try {
-    await getContentStore(context.config)
-      .remove(contentKey)
-      .catch((error: unknown) => {
-        // The S3 store also reports a completed upload as not found.
-        if (error !== ERRORS.FILE_NOT_FOUND) throw error;
-      });
+    await contentStore.remove(contentKey).catch((error: unknown) => {
+      // The S3 store also reports a completed upload as not found.
+      if (error !== ERRORS.FILE_NOT_FOUND) throw error;
+    });
     await context.mediaStore.deleteRecursively(getUploadPrefix(upload));
   } finally {
     await lock.unlock();
