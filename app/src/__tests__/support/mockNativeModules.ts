@@ -1,3 +1,5 @@
+// Named imports are lazy in tests, and this library must register its hooks before any test runs.
+import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
