@@ -126,6 +126,22 @@ test('rotation keeps the page of the feed', async ({ openApp, server }) => {
   await expectOnlyPlaying(page, String(clips[3].mediaUrl));
 });
 
+for (const [name, path] of [
+  ['Clip Detail', `/clips/${HARBOUR_CLIP_ID}`],
+  ['the detail pane of a series', '/series/en-gb-last-ferry'],
+]) {
+  test(`rotation keeps a sheet open on ${name}`, async ({ openApp, server }) => {
+    const learner = await server.createLearner({ learnLang: 'en-GB' });
+    const page = await openApp({ learner, path, viewport: 'tablet-landscape' });
+    await getButton(page, 'Invite friend').click();
+
+    await page.setViewportSize(VIEWPORTS['tablet-portrait']);
+    await getButton(page, 'Dismiss').click({ position: { x: 20, y: 200 } });
+
+    await expect(getButton(page, 'Invite friend')).toBeVisible();
+  });
+}
+
 test('the feed adds a word and opens the Studio', async ({ openPath }) => {
   const page = await openPath('/feed');
 

@@ -34,8 +34,10 @@ function serializeCache(client: PersistedClient): string {
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
     }))
     .filter((query) => {
-      totalLength += JSON.stringify(query).length;
-      return totalLength <= MAX_CACHE_LENGTH;
+      const { length } = JSON.stringify(query);
+      if (totalLength + length > MAX_CACHE_LENGTH) return false;
+      totalLength += length;
+      return true;
     });
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }

@@ -6,9 +6,9 @@ import {
   rescoreTakeEndpoint,
 } from '@cuebird/domain/works/endpoints';
 import type { Report } from '@cuebird/domain/works/report';
-import type { Work, WorkSummary } from '@cuebird/domain/works/work';
+import { selectCurrentTakes, type Work, type WorkSummary } from '@cuebird/domain/works/work';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
+import { union, unionBy } from 'es-toolkit';
 
 import { useAccount } from '@/hooks/useAccount';
 import { usePendingEvents } from '@/hooks/usePendingEvents';
@@ -26,9 +26,8 @@ import {
   useEndpointQuery,
   type EndpointMutation,
 } from './endpointHooks';
-import { cacheTake } from './workCache';
+import { cacheTake, DRAFTS_REQUEST, getCachedWork } from './workCache';
 
-const MAX_DRAFT_COUNT = 100;
 const SCORING_POLL_INTERVAL_MS = 3_000;
 const MIX_POLL_INTERVAL_MS = 700;
 
@@ -39,32 +38,31 @@ export type Draft = Pick<
 
 /** Returns the unfinished works, newest first, including those that only this device knows. */
 export function useDrafts(): { drafts: Draft[]; isLoading: boolean } {
-  const query = useEndpointQuery(
-    listWorksEndpoint,
-    { query: { stage: 'unfinished', limit: MAX_DRAFT_COUNT } },
-    { isPersisted: true },
-  );
+  const account = useAccount();
+  const query = useEndpointQuery(listWorksEndpoint, DRAFTS_REQUEST, { isPersisted: true });
   const unsentTakes = usePendingEvents(takeRecordedEvent).map((event) => event.payload);
   const finishedIds = usePendingEvents(workFinishedEvent).map((event) => event.payload.workId);
   const unsentDrafts = usePendingEvents(workStartedEvent).map(
-    ({ payload: { workId, ...draft } }) => {
-      const lineIndexes = unsentTakes
-        .filter((take) => take.workId === workId)
-        .map((take) => take.lineIndex);
-      return {
-        ...draft,
-        id: workId,
-        partnerId: null,
-        recordedLineCount: new Set(lineIndexes).size,
-      };
-    },
+    ({ payload: { workId, ...draft } }): Draft => ({
+      ...draft,
+      id: workId,
+      partnerId: null,
+      recordedLineCount: 0,
+    }),
   );
-  const drafts = uniqBy(
-    [...unsentDrafts.reverse(), ...(query.data?.items ?? [])],
-    (draft) => draft.id,
-  );
+
+  function includeUnsentTakes(draft: Draft): Draft {
+    const sentTakes = selectCurrentTakes(getCachedWork(account, draft.id)?.takes ?? []);
+    const lineIndexes = union(
+      [...sentTakes.keys()],
+      unsentTakes.filter((take) => take.workId === draft.id).map((take) => take.lineIndex),
+    );
+    return { ...draft, recordedLineCount: Math.max(draft.recordedLineCount, lineIndexes.length) };
+  }
+
+  const drafts = unionBy(unsentDrafts.toReversed(), query.data?.items ?? [], (draft) => draft.id);
   return {
-    drafts: drafts.filter((draft) => !finishedIds.includes(draft.id)),
+    drafts: drafts.filter((draft) => !finishedIds.includes(draft.id)).map(includeUnsentTakes),
     isLoading: !query.isFetched,
   };
 }

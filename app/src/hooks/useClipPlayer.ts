@@ -1,5 +1,5 @@
 import { useVideoPlayer } from 'expo-video';
-import { useEffect, useLayoutEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -12,7 +12,7 @@ import {
 import { useIsScreenActive } from './useIsScreenActive';
 
 /** Returns a player for the video at uri. It pauses when its screen loses focus. */
-export function useClipPlayer(uri: string | null): ClipPlayback {
+export function useClipPlayer(uri: string | null, { startsPlaying = false } = {}): ClipPlayback {
   const videoPlayer = useVideoPlayer(uri, configureVideoPlayer);
   const playback = useMemo(() => createClipPlayback(videoPlayer, uri), [videoPlayer, uri]);
   const isScreenActive = useIsScreenActive();
@@ -21,6 +21,14 @@ export function useClipPlayer(uri: string | null): ClipPlayback {
   useEffect(() => {
     if (!isScreenActive) playback.pause();
   }, [isScreenActive, playback]);
+
+  // A refetch can replace uri, and so the player, while another screen covers this one.
+  const startPlayback = useEffectEvent(() => {
+    if (isScreenActive && uri !== null) void playback.playRange();
+  });
+  useEffect(() => {
+    if (startsPlaying) startPlayback();
+  }, [playback, startsPlaying]);
   return playback;
 }
 

@@ -7,7 +7,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore, type StoreApi } from 'zustand';
 
-import { setAudioMode } from '@/services/audio/audioModes';
+import { restorePlaybackMode } from '@/services/audio/audioModes';
 import type { RecordingPlan, RecordingState } from '@/services/recording/recordingState';
 import {
   createTakeRecorder,
@@ -59,7 +59,7 @@ export function useTakeRecorder(): Recorder {
     return () => {
       takeRecorder.dispatch({ type: 'interrupted' });
       // The recording mode keeps Bluetooth headphones at call quality.
-      if (usesRecordingModeRef.current) void setAudioMode('playback');
+      if (usesRecordingModeRef.current) restorePlaybackMode();
       usesRecordingModeRef.current = false;
     };
   }, [isScreenActive, takeRecorder]);

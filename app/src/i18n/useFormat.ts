@@ -46,7 +46,9 @@ function createFormat(language: InterfaceLanguage): Format {
       if (minuteCount < 1) return t('time.justNow');
       if (minuteCount < 60) return t('time.minutesAgo', { count: minuteCount });
       if (minuteCount < 24 * 60) return t('time.hoursAgo', { count: Math.floor(minuteCount / 60) });
-      return formatDate(getLocalDate(new Date(isoInstant)));
+      const date = new Date(isoInstant);
+      const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+      return formatDate(getLocalDate(date), { ...SHORT_DATE, year });
     },
     selectText: (text) => text[language],
     selectTranslation: (translations) => translations[language],

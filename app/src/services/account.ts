@@ -7,6 +7,7 @@ import { getAccountPrefix, loadAccountStores, type AccountStores } from '@/stora
 
 import type { AppServices } from './appServices';
 import { subscribeToReconnect } from './connectivity';
+import { createDownloadManager } from './listen/downloadManager';
 import { EVENT_TYPES } from './sync/eventTypes';
 import { Outbox } from './sync/outbox';
 import { readEvents } from './sync/outboxStorage';
@@ -71,7 +72,8 @@ export async function openAccount(
     },
   };
   outbox.startDelivery(account);
-  // Resumes the uploads that a restart interrupted.
+  // These resume the uploads and downloads that a restart interrupted.
   account.getService(createTransferQueue);
+  account.getService(createDownloadManager);
   return account;
 }

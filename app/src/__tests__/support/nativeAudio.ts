@@ -8,7 +8,9 @@ const INITIAL_STATE = {
   isPermissionGranted: true,
   allowsRecording: false,
   meteringDb: -60,
+  failsOnStart: false,
   failsOnStop: false,
+  isInterrupted: false,
 };
 
 /** The state of the mocked expo-audio module, which follows its Swift and Kotlin sources. */
@@ -42,6 +44,7 @@ class MockAudioRecorder {
     nativeAudio.calls.push('record');
     if (Platform.OS === 'ios' && !nativeAudio.allowsRecording)
       throw new Error('allowsRecording is false');
+    if (nativeAudio.failsOnStart) throw new Error('The microphone is in use');
     this.isRecording = true;
     const file = new File(this.uri);
     file.create({ overwrite: true, intermediates: true });
@@ -65,7 +68,10 @@ class MockAudioRecorder {
   }
 
   getStatus() {
-    return { isRecording: this.isRecording, metering: nativeAudio.meteringDb };
+    return {
+      isRecording: this.isRecording && !nativeAudio.isInterrupted,
+      metering: nativeAudio.meteringDb,
+    };
   }
 }
 

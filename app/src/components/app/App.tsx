@@ -5,19 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components/ui/ToastHost';
 import { useInterfaceLanguageSync } from '@/i18n/useInterfaceLanguageSync';
 import { SignedInNavigator } from '@/navigation/SignedInNavigator';
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
 import { markInteraction } from '@/services/activityTimer';
 import type { AppServices } from '@/services/appServices';
-import { setAudioMode } from '@/services/audio/audioModes';
+import { restorePlaybackMode } from '@/services/audio/audioModes';
 import { observeDeviceState } from '@/services/connectivity';
 import { restoreSession, suspendSession, useSessionStore } from '@/services/session';
 import { persistDeviceStores } from '@/storage/deviceStores';
 import { FONT_SOURCES } from '@/theme/fonts';
 
 import { AccountProvider } from './AccountProvider';
+import { AppToastHost } from './AppToastHost';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -28,7 +28,7 @@ async function startApp(services: AppServices): Promise<() => void> {
   const stopObserving = observeDeviceState();
   const stopPersisting = await persistDeviceStores();
   await restoreSession(services);
-  setAudioMode('playback').catch((error) => console.warn('setAudioMode failed', error));
+  restorePlaybackMode();
   return () => {
     suspendSession();
     stopPersisting();
@@ -73,7 +73,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
                 )
               }
             </ErrorBoundary>
-            <ToastHost />
+            <AppToastHost />
           </View>
         </ThemeProvider>
       </SafeAreaProvider>

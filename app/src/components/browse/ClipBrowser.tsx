@@ -59,7 +59,7 @@ export function ClipBrowser({ title, query, emptyState, filters }: Props): React
         </Screen>
       }
       detail={
-        isSplit && selectedClipId ? (
+        selectedClipId ? (
           <ClipDetail clipId={selectedClipId} startsPlaying={chosenClipId !== undefined} />
         ) : (
           <EmptyState pose="listening" title={t('browse.noSelection')} />

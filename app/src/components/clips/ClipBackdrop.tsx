@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAccount } from '@/hooks/useAccount';
+import { useCoverSource } from '@/hooks/useCoverSource';
 import { createStylesHook } from '@/theme/theme';
 
 const BLUR_RADIUS = 32;
@@ -10,12 +10,12 @@ const BLUR_RADIUS = 32;
 /** Fills its parent with a blurred, dimmed cover, behind a video that does not fill it. */
 export function ClipBackdrop({ coverUrl }: { coverUrl: string | null }): ReactElement {
   const styles = useStyles();
-  const { api } = useAccount();
+  const coverSource = useCoverSource(coverUrl);
   return (
     <View style={styles.backdrop}>
-      {coverUrl !== null && (
+      {coverSource && (
         <Image
-          source={api.resolveUrl(coverUrl)}
+          source={coverSource}
           accessibilityLabel=""
           blurRadius={BLUR_RADIUS}
           style={styles.image}

@@ -7,7 +7,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/hooks/useAccount';
+import { useCoverSource } from '@/hooks/useCoverSource';
 import { useFormat } from '@/i18n/useFormat';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -39,7 +39,7 @@ export function ClipCover({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDurationMs } = useFormat();
-  const { api } = useAccount();
+  const coverSource = useCoverSource(clip.coverUrl);
   const isCard = variant === 'card';
   return (
     <View
@@ -53,10 +53,9 @@ export function ClipCover({
       <View style={styles.placeholder}>
         <Icon name="film-outline" color="accent" size={24} />
       </View>
-      {clip.coverUrl !== null && (
+      {coverSource && (
         <Image
-          // The signature in the query string changes daily; the picture does not.
-          source={{ uri: api.resolveUrl(clip.coverUrl), cacheKey: clip.coverUrl.split('?')[0] }}
+          source={coverSource}
           recyclingKey={clip.id}
           accessibilityLabel=""
           contentPosition={CROP_POSITION}

@@ -1,16 +1,16 @@
 import type { Clip } from '@cuebird/domain/clips/clip';
-import { use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ClipCommunityButtons } from '@/components/community/ClipCommunityButtons';
 import { ClipLeaderboard } from '@/components/rankings/ClipLeaderboard';
+import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
 import { DetailPaneContext } from '@/components/ui/SplitView';
 import { useAccount } from '@/hooks/useAccount';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
-import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLayout } from '@/hooks/useLayout';
-import { SPACING } from '@/theme/tokens';
+import { CONTENT_WIDTHS, SPACING } from '@/theme/tokens';
 
 import { ClipBadges } from './ClipBadges';
 import { ClipHeaderButtons } from './ClipHeaderButtons';
@@ -27,7 +27,7 @@ export interface ClipOverviewProps {
   speaker?: string;
   startsPlaying?: boolean;
   headerTitle?: string;
-  /** Shown between the clip's facts and its lines. */
+  /** Shown between the clip's badges and its lines. */
   banner?: ReactNode;
 }
 
@@ -41,29 +41,26 @@ export function ClipOverview({
   const { api } = useAccount();
   const { isTablet, isSplit } = useLayout();
   const isInDetailPane = use(DetailPaneContext);
-  const isScreenActive = useIsScreenActive();
   const eyebrow = useClipEyebrow(clip);
   const addWord = useAddClipWord(clip);
-  const playback = useClipPlayer(clip.mediaUrl && api.resolveUrl(clip.mediaUrl));
+  const playback = useClipPlayer(clip.mediaUrl && api.resolveUrl(clip.mediaUrl), { startsPlaying });
   const hasTwoColumns = isSplit && !isInDetailPane;
-
-  // A refetch can replace the media URL, and so the player, while another screen covers this one.
-  const autoplay = useEffectEvent(() => {
-    if (isScreenActive && clip.mediaUrl !== null) void playback.playRange();
-  });
-  useEffect(() => {
-    if (startsPlaying) autoplay();
-  }, [playback, startsPlaying]);
+  const isOpenToCommunity = clip.status === 'approved' && !clip.isLocked;
 
   const actions = (
-    <>
-      <DubButton clip={clip} speaker={speaker} />
-      <ClipCommunityButtons clip={clip} />
-    </>
+    <View style={[styles.actions, isTablet && styles.actionRow]}>
+      <Column fill={isTablet}>
+        <DubButton clip={clip} speaker={speaker} />
+      </Column>
+      {isOpenToCommunity && (
+        <Column fill={isTablet} justify="center">
+          <ClipCommunityButtons clip={clip} />
+        </Column>
+      )}
+    </View>
   );
-  const showsLeaderboard = clip.status === 'approved' && !clip.isLocked;
-  const leaderboard = showsLeaderboard && <ClipLeaderboard clipId={clip.id} />;
-  const facts = (
+  const leaderboard = isOpenToCommunity && <ClipLeaderboard clipId={clip.id} />;
+  const summary = (
     <>
       {!isInDetailPane && <ClipHeading clip={clip} />}
       <ClipBadges clip={clip} />
@@ -77,7 +74,7 @@ export function ClipOverview({
       title={isInDetailPane ? clip.title : headerTitle}
       eyebrow={eyebrow}
       headerRight={<ClipHeaderButtons clip={clip} />}
-      footer={!hasTwoColumns && actions}
+      footer={actions}
     >
       <View style={[styles.fill, hasTwoColumns && styles.columns]}>
         <View style={hasTwoColumns && styles.playerColumn}>
@@ -86,7 +83,7 @@ export function ClipOverview({
           </View>
           {hasTwoColumns && (
             <ScrollView contentContainerStyle={styles.content}>
-              {facts}
+              {summary}
               {leaderboard}
             </ScrollView>
           )}
@@ -95,11 +92,10 @@ export function ClipOverview({
           <ScrollView
             contentContainerStyle={[styles.content, hasTwoColumns && styles.lineColumnContent]}
           >
-            {!hasTwoColumns && facts}
+            {!hasTwoColumns && summary}
             <ClipLineList clip={clip} playback={playback} onWordPress={addWord} />
             {!hasTwoColumns && leaderboard}
           </ScrollView>
-          {hasTwoColumns && <View style={styles.columnActions}>{actions}</View>}
         </View>
       </View>
     </Screen>
@@ -112,6 +108,12 @@ const styles = StyleSheet.create({
   playerColumn: { flex: 1.6 },
   insetPlayer: { paddingHorizontal: SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  columnActions: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm, paddingLeft: 0 },
+  actions: { gap: SPACING.sm },
+  actionRow: {
+    flexDirection: 'row-reverse',
+    alignSelf: 'flex-end',
+    width: '100%',
+    maxWidth: CONTENT_WIDTHS.regular,
+  },
   lineColumnContent: { paddingTop: 0, paddingLeft: 0 },
 });

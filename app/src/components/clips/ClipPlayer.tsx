@@ -58,7 +58,7 @@ export function ClipPlayer({ clip, playback, onWordPress }: Props): ReactElement
           playback={playback}
           isPaused={!isPlaying}
           isInCorner={line !== undefined}
-          onToggle={() => (isPlaying ? playback.pause() : void playback.playRange())}
+          onToggle={playback.togglePlayback}
         />
         {line && (
           <View testID="subtitle" style={styles.subtitle}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Column';
+import { Scrim } from '@/components/ui/Scrim';
 import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/theme/tokens';
 
@@ -11,7 +12,6 @@ import { FeedActions } from './FeedActions';
 import { FeedLine } from './FeedLine';
 import { FeedTitle } from './FeedTitle';
 import type { SpokenPosition } from './FeedVideo';
-import { Scrim } from './Scrim';
 
 const SCRIM_OPACITIES = [0, 0.72, 0.92, 0.98, 1];
 

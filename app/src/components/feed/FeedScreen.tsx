@@ -7,6 +7,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Scrim } from '@/components/ui/Scrim';
 import { useProfile } from '@/data/profile';
 import { useActivityTimer } from '@/hooks/useActivityTimer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,7 +16,6 @@ import { SPACING } from '@/theme/tokens';
 
 import type { PageSize } from './FeedPage';
 import { FeedPager } from './FeedPager';
-import { Scrim } from './Scrim';
 import { useFeed } from './useFeed';
 import { WordPickerSheet } from './WordPickerSheet';
 

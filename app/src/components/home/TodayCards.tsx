@@ -2,11 +2,12 @@ import type { SeriesSummary } from '@cuebird/domain/discovery/series';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TodayPlanCard } from '@/components/study-plan/TodayPlanCard';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
-import { Row } from '@/components/ui/Row';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { WordPlanTodayCard } from '@/components/word-plan/WordPlanTodayCard';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -21,22 +22,21 @@ export function TodayCards({ nextSeries }: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
   const { isTablet } = useLayout();
-  const Stack = isTablet ? Row : Column;
   return (
-    <Stack gap="md" align="stretch">
-      <Column fill={isTablet}>
-        <TodayPlanCard>
-          <Button
-            label={t('recommendation.request')}
-            icon="sparkles"
-            onPress={() => navigation.navigate('Recommendation')}
-          />
-        </TodayPlanCard>
-      </Column>
-      <Column fill={isTablet} gap="md">
+    <ColumnPair isSideBySide={isTablet}>
+      <TodayPlanCard>
+        <Button
+          label={t('recommendation.request')}
+          icon="sparkles"
+          onPress={() => navigation.navigate('Recommendation')}
+        />
+      </TodayPlanCard>
+      <Column gap="md" style={styles.secondaryCards}>
         <ContinueCard fallbackSeries={isTablet ? nextSeries : undefined} />
         <WordPlanTodayCard />
       </Column>
-    </Stack>
+    </ColumnPair>
   );
 }
+
+const styles = StyleSheet.create({ secondaryCards: { flexGrow: 1 } });

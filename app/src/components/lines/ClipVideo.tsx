@@ -4,11 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { ClipBackdrop } from '@/components/clips/ClipBackdrop';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/hooks/useAccount';
 import { useClipPlayerState } from '@/hooks/useClipPlayer';
+import { useCoverSource } from '@/hooks/useCoverSource';
 import type { ClipPlayback } from '@/services/audio/clipPlayback';
 import { showErrorToast } from '@/services/toasts';
 import { createStylesHook } from '@/theme/theme';
@@ -35,20 +36,12 @@ export function ClipVideo({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { api } = useAccount();
+  const coverSource = useCoverSource(coverUrl);
   const hasStarted = useClipPlayerState(playback, (state) => state.hasStarted);
   const hasFailed = useClipPlayerState(playback, (state) => state.hasFailed);
   return (
     <View style={[styles.frame, hasAspectRatio && styles.widescreen, style]}>
-      {/* The blurred cover fills the bars beside a video of another shape. */}
-      {coverUrl && contentFit === 'contain' ? (
-        <Image
-          source={api.resolveUrl(coverUrl)}
-          accessibilityLabel=""
-          blurRadius={24}
-          style={[styles.layer, styles.backdrop]}
-        />
-      ) : null}
+      {coverUrl && contentFit === 'contain' ? <ClipBackdrop coverUrl={coverUrl} /> : null}
       {/* Android's default SurfaceView ignores rounded corners and stacking order. */}
       <VideoView
         player={playback.videoPlayer}
@@ -58,9 +51,9 @@ export function ClipVideo({
         allowsVideoFrameAnalysis={false}
         style={styles.layer}
       />
-      {coverUrl && (!hasStarted || hasFailed) ? (
+      {coverSource && (!hasStarted || hasFailed) ? (
         <Image
-          source={api.resolveUrl(coverUrl)}
+          source={coverSource}
           accessibilityLabel=""
           contentFit={contentFit}
           style={styles.layer}
@@ -90,6 +83,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: { width: '100%', overflow: 'hidden', backgroundColor: colors.media },
   widescreen: { aspectRatio: 16 / 9 },
   layer: { position: 'absolute', width: '100%', height: '100%' },
-  backdrop: { opacity: 0.6 },
   failure: { backgroundColor: colors.mediaScrim },
 }));

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
-import { splitIntoTokens, type PlacedWord } from './lineTokens';
+import { splitIntoTokens, type WordSpan } from './lineTokens';
 
 // An ordinary space at the end of a Text takes no width on Android.
 const NO_BREAK_SPACE = '\u00A0';
@@ -28,12 +28,12 @@ export interface LineTextProps<Word> extends Omit<WordTextProps, 'style'> {
   onWordPress?(word: Word): void;
 }
 
-export function hasVisibleReading({ text, reading }: PlacedWord): boolean {
+export function hasVisibleReading({ text, reading }: WordSpan): boolean {
   return reading !== null && reading !== text;
 }
 
 /** A subtitle line, word by word, with kana or pinyin above the words that need it. */
-export function LineText<Word extends PlacedWord>({
+export function LineText<Word extends WordSpan>({
   line,
   variant = 'body',
   weight,

@@ -1,6 +1,6 @@
 import type { LineWord } from '@cuebird/domain/clips/clip';
 
-export type PlacedWord = Pick<LineWord, 'text' | 'startOffset' | 'endOffset' | 'reading'>;
+export type WordSpan = Pick<LineWord, 'text' | 'startOffset' | 'endOffset' | 'reading'>;
 
 /** A word with the punctuation that must stay beside it when the line wraps. */
 export interface LineToken<Word> {
@@ -12,7 +12,7 @@ export interface LineToken<Word> {
 // What follows the last space, or an opening bracket or quote, belongs to the next word.
 const NEXT_WORD_PREFIX_PATTERN = /(?<=\s)\S+$|[\p{Ps}\p{Pi}]+$/u;
 
-export function splitIntoTokens<Word extends PlacedWord>(
+export function splitIntoTokens<Word extends WordSpan>(
   text: string,
   words: Word[],
 ): LineToken<Word>[] {

@@ -33,6 +33,7 @@ export function ChannelView({ theme }: { theme: ChannelTheme }): ReactElement {
     <Screen
       title={t(`channels.${theme}.name`)}
       isScrollable={false}
+      toolbar={!isAboveTabBar && <MiniPlayer />}
       footer={canDownloadAll && <ChannelDownloadSummary episodes={playableEpisodes} />}
     >
       <PagedList
@@ -61,7 +62,6 @@ export function ChannelView({ theme }: { theme: ChannelTheme }): ReactElement {
           />
         }
       />
-      {!isAboveTabBar && <MiniPlayer />}
     </Screen>
   );
 }

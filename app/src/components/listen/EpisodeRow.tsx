@@ -50,7 +50,7 @@ export function EpisodeRow({ episode, isInDownloads }: Props): ReactElement {
   const { title, durationMs, status } = episode;
   const translation = selectTranslation(episode.titleTranslations);
   const statusLabel = status !== 'approved' && t(`episode.${status}`);
-  const facts = compact([
+  const metadata = compact([
     isPlaying && t('episode.playing'),
     episode.level,
     positionMs > 0
@@ -76,7 +76,7 @@ export function EpisodeRow({ episode, isInDownloads }: Props): ReactElement {
       <Touchable
         label={compact([
           title,
-          facts,
+          metadata,
           statusLabel,
           isLocked && t('common:member'),
           failureMessage,
@@ -96,7 +96,7 @@ export function EpisodeRow({ episode, isInDownloads }: Props): ReactElement {
         </Column>
         <Row wrap gap="sm">
           <Text variant="caption" color="muted" isTabular>
-            {facts}
+            {metadata}
           </Text>
           {statusLabel && <Badge label={statusLabel} tint="neutral" icon="eye-off" />}
         </Row>

@@ -15,7 +15,7 @@ import { createStylesHook } from '@/theme/theme';
 import { CONTENT_WIDTHS, SPACING } from '@/theme/tokens';
 
 import { ChannelThumbnail } from './ChannelThumbnail';
-import { useDownloadManager, useEpisodePlayer, usePlayerState } from './listenHooks';
+import { useEpisodePlayer, usePlayerState } from './listenHooks';
 import { PlayButton } from './player/PlayButton';
 
 export function MiniPlayer(): ReactElement | null {
@@ -28,8 +28,6 @@ export function MiniPlayer(): ReactElement | null {
     pick(state, ['episode', 'failure', 'isDismissed']),
   );
   const positionMs = usePlayerState((state) => Math.floor(state.positionMs / 1000) * 1000);
-  // The mini player is mounted with the tabs, so unfinished downloads resume when the app opens.
-  useDownloadManager();
 
   if (!episode || isDismissed) return null;
   const times = `${formatDurationMs(positionMs)} / ${formatDurationMs(episode.durationMs)}`;

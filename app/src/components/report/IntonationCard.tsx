@@ -20,8 +20,8 @@ export function IntonationCard({
 }): ReactElement | null {
   const { t } = useTranslation('report');
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const measuredLines = lines.flatMap(({ line, intonation }, position) =>
-    intonation ? { line, intonation, number: position + 1 } : [],
+  const measuredLines = lines.flatMap(({ line, intonation }, index) =>
+    intonation ? { line, intonation, number: index + 1 } : [],
   );
   const selected = measuredLines.at(selectedIndex);
   if (!selected) return null;

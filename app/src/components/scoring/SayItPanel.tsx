@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { LineText } from '@/components/lines/LineText';
-import type { PlacedWord } from '@/components/lines/lineTokens';
+import type { WordSpan } from '@/components/lines/lineTokens';
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -35,7 +35,7 @@ interface Props {
 }
 
 /** Finds each scored word in text, in order. */
-function placeWords(text: string, wordScores: WordScore[]): PlacedWord[] {
+function findWordSpans(text: string, wordScores: WordScore[]): WordSpan[] {
   let endOffset = 0;
   return wordScores.map((word) => {
     const startOffset = text.indexOf(word.text, endOffset);
@@ -83,7 +83,7 @@ export function SayItPanel({ lang, text, reading = null, onScored }: Props): Rea
         <ScoredLineText
           variant="headline"
           justify="center"
-          line={{ text, words: placeWords(text, wordScores) }}
+          line={{ text, words: findWordSpans(text, wordScores) }}
           wordScores={wordScores}
         />
       )}

@@ -8,7 +8,7 @@ import {
   type LineTextProps,
   type WordTextProps,
 } from '@/components/lines/LineText';
-import type { PlacedWord } from '@/components/lines/lineTokens';
+import type { WordSpan } from '@/components/lines/lineTokens';
 import { Text } from '@/components/ui/Text';
 
 import { ScoredSpelling } from './ScoredSpelling';
@@ -21,7 +21,7 @@ interface Props<Word> extends Pick<
 }
 
 /** A line as it was said: good sounds green, weak ones marked, omitted words struck through. */
-export function ScoredLineText<Word extends PlacedWord>({
+export function ScoredLineText<Word extends WordSpan>({
   wordScores,
   ...lineProps
 }: Props<Word>): ReactElement {

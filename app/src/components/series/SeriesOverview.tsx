@@ -79,13 +79,11 @@ export function SeriesOverview({ series, onRefresh }: Props): ReactElement {
         </Screen>
       }
       detail={
-        isSplit && (
-          <ClipDetail
-            clipId={selectedEpisodeId}
-            speaker={speaker}
-            startsPlaying={chosenEpisodeId !== undefined}
-          />
-        )
+        <ClipDetail
+          clipId={selectedEpisodeId}
+          speaker={speaker}
+          startsPlaying={chosenEpisodeId !== undefined}
+        />
       }
     />
   );

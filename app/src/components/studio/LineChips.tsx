@@ -1,5 +1,5 @@
 import { getScoreGrade } from '@cuebird/domain/scoring/scoreRules';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -21,13 +21,14 @@ export function LineChips({ studio }: { studio: StudioController }): ReactElemen
   const { roleLines, currentTakes } = studio.draft;
   const getLineLabel = useLineLabel(studio.draft);
   const scrollRef = useRef<ScrollView>(null);
-  const selectedPosition = roleLines.indexOf(studio.line);
+  const selectedIndex = roleLines.indexOf(studio.line);
 
-  useEffect(() => {
+  const scrollToSelection = useCallback(() => {
     scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedPosition - LEADING_CHIP_COUNT) * (MIN_TOUCH_SIZE + CHIP_GAP),
+      x: Math.max(0, selectedIndex - LEADING_CHIP_COUNT) * (MIN_TOUCH_SIZE + CHIP_GAP),
     });
-  }, [selectedPosition]);
+  }, [selectedIndex]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <ScrollView
@@ -37,10 +38,11 @@ export function LineChips({ studio }: { studio: StudioController }): ReactElemen
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.content}
+      onContentSizeChange={scrollToSelection}
     >
-      {roleLines.map((line, position) => {
+      {roleLines.map((line, chipIndex) => {
         const take = currentTakes.get(line.index);
-        const isSelected = position === selectedPosition;
+        const isSelected = chipIndex === selectedIndex;
         const tint = tints[typeof take?.score === 'number' ? getScoreGrade(take.score) : 'primary'];
         return (
           <Touchable
@@ -62,7 +64,7 @@ export function LineChips({ studio }: { studio: StudioController }): ReactElemen
                 <TakeStatusMark take={take} />
               ) : (
                 <Text weight="semibold" color="muted" isTabular>
-                  {position + 1}
+                  {chipIndex + 1}
                 </Text>
               )}
             </View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -32,12 +32,16 @@ export function LineList({ studio, style }: Props): ReactElement {
   const { clip, draft, playback } = studio;
   const getLineLabel = useLineLabel(draft);
   const scrollRef = useRef<ScrollView>(null);
-  const lineOffsetsRef = useRef(new Map<number, number>());
+  const [lineOffsets, setLineOffsets] = useState<Record<number, number>>({});
+  const selectedOffset = lineOffsets[studio.line.index] ?? 0;
 
   useEffect(() => {
-    const offset = lineOffsetsRef.current.get(studio.line.index) ?? 0;
-    scrollRef.current?.scrollTo({ y: Math.max(0, offset - SCROLL_MARGIN) });
-  }, [studio.line.index]);
+    scrollRef.current?.scrollTo({ y: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
+
+  function storeLineOffset(lineIndex: number, offset: number): void {
+    setLineOffsets((offsets) => ({ ...offsets, [lineIndex]: offset }));
+  }
 
   return (
     <ScrollView ref={scrollRef} style={style} contentContainerStyle={styles.content}>
@@ -47,7 +51,7 @@ export function LineList({ studio, style }: Props): ReactElement {
         return (
           <View
             key={line.index}
-            onLayout={(event) => lineOffsetsRef.current.set(line.index, event.nativeEvent.layout.y)}
+            onLayout={(event) => storeLineOffset(line.index, event.nativeEvent.layout.y)}
           >
             <Card isSelected={line === studio.line}>
               <Touchable

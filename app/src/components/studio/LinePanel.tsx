@@ -2,12 +2,12 @@ import type { LineWord } from '@cuebird/domain/clips/clip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAddClipWord } from '@/components/clips/useAddClipWord';
 import { ScoredLineText } from '@/components/scoring/ScoredLineText';
 import { ScoreRing } from '@/components/scoring/ScoreRing';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useAddToNotebook } from '@/hooks/useAddToNotebook';
 import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
 import { createStylesHook } from '@/theme/theme';
@@ -26,8 +26,8 @@ export function LinePanel({ studio }: { studio: StudioController }): ReactElemen
   const { t } = useTranslation('studio');
   const { selectTranslation } = useFormat();
   const { isShort, isTablet } = useLayout();
-  const addToNotebook = useAddToNotebook();
   const { clip, line, promptLine, draft, isRecording } = studio;
+  const addWord = useAddClipWord(clip);
   const take = isRecording ? undefined : studio.take;
   const { score = null, wordScores = [], waveform = [] } = take ?? {};
   const translation = selectTranslation(line.translations);
@@ -37,8 +37,7 @@ export function LinePanel({ studio }: { studio: StudioController }): ReactElemen
   });
   const textProps = {
     variant: isShort ? 'section' : 'headline',
-    onWordPress: (word: LineWord) =>
-      addToNotebook(word, { lang: clip.lang, line, clipId: clip.id }),
+    onWordPress: (word: LineWord) => addWord(line, word),
   } as const;
 
   return (

@@ -27,17 +27,16 @@ const VIDEO_HEIGHT_SHARES = { phone: 0.26, tablet: 0.36 };
 
 interface Props {
   source: DraftSource;
-  videoUri: string;
   initialLineIndex?: number;
 }
 
-export function Studio({ source, videoUri, initialLineIndex }: Props): ReactElement {
+export function Studio({ source, initialLineIndex }: Props): ReactElement {
   const { t } = useTranslation('studio');
   const navigation = useNavigation();
   const { isSplit, isTablet } = useLayout();
   const videoHeight =
     useWindowDimensions().height * VIDEO_HEIGHT_SHARES[isTablet ? 'tablet' : 'phone'];
-  const studio = useStudio(source, videoUri, initialLineIndex);
+  const studio = useStudio(source, initialLineIndex);
   const remainingCount = studio.unrecordedLines.length;
   useActivityTimer('pronunciation');
 

@@ -1,6 +1,5 @@
 import type { Clip } from '@cuebird/domain/clips/clip';
 import { isUnfinished } from '@cuebird/domain/works/work';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,19 +8,16 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useClipQuery } from '@/data/clips';
 import { useDrafts, useWorkQuery, type Draft } from '@/data/works';
-import { useAccount } from '@/hooks/useAccount';
 import { usePendingEvents } from '@/hooks/usePendingEvents';
 import type { RootParams, ScreenProps } from '@/navigation/routes';
 import { createId } from '@/services/ids';
 import { workStartedEvent } from '@/services/sync/events/workEvents';
-import { getClipMediaUri } from '@/services/works/workFiles';
 
 import { Studio } from './Studio';
 import { StudioPlaceholder } from './StudioPlaceholder';
 
 interface LoaderProps {
   clip: Clip;
-  mediaUrl: string;
   params: RootParams['Studio'];
   drafts: Draft[];
 }
@@ -48,31 +44,22 @@ function chooseWork({ params, drafts }: LoaderProps): {
   return { workId: draft?.id ?? createId(), speaker, isNew: !draft };
 }
 
-/** Loads the work and the video, neither of which is chosen again while the Studio is open. */
+/** Loads the work, which is not chosen again while the Studio is open. */
 function WorkLoader(props: LoaderProps): ReactElement {
-  const { clip, mediaUrl, params } = props;
-  const account = useAccount();
+  const { clip, params } = props;
   const [{ workId, speaker, isNew }] = useState(() => chooseWork(props));
   const isStartUnsent = usePendingEvents(workStartedEvent).some(
     (event) => event.payload.workId === workId,
   );
   const isOnServer = !isNew && !isStartUnsent;
   const workQuery = useWorkQuery(workId, isOnServer);
-  const videoQuery = useQuery({
-    queryKey: ['clipVideo', clip.id],
-    queryFn: () => getClipMediaUri(account, clip.id, mediaUrl),
-    staleTime: 'static',
-    gcTime: 0,
-  });
 
   const work = workQuery.data;
   if (isOnServer && !work) return <StudioPlaceholder query={workQuery} />;
   if (work && !isUnfinished(work)) return <ReportView workId={workId} />;
-  if (!videoQuery.data) return <StudioPlaceholder query={videoQuery} />;
   return (
     <Studio
       source={{ clip, workId, work, speaker: work ? work.speaker : speaker }}
-      videoUri={videoQuery.data}
       initialLineIndex={params.lineIndex}
     />
   );
@@ -101,9 +88,8 @@ export function StudioScreen({
   }
   return (
     <WorkLoader
-      key={`${clip.id}/${params.workId}`}
+      key={`${clip.id}/${params.speaker}/${params.workId}`}
       clip={clip}
-      mediaUrl={clip.mediaUrl}
       params={params}
       drafts={drafts}
     />

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useAudioClipPlayer } from '@/hooks/useAudioClipPlayer';
-import { useClipPlayer } from '@/hooks/useClipPlayer';
+import { useClipPlayer, useClipPlayerState } from '@/hooks/useClipPlayer';
 import { useDraft, type DraftEditor, type DraftSource } from '@/hooks/useDraft';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useIsRecording, useTakeRecorder, type Recorder } from '@/hooks/useTakeRecorder';
 import { pauseAllAudio } from '@/services/audio/audioFocus';
 import type { ClipPlayback } from '@/services/audio/clipPlayback';
 import { showToast } from '@/services/toasts';
 import type { DraftTake } from '@/services/works/draftTakes';
-import { getClipMediaUri, getTakeUri } from '@/services/works/workFiles';
+import { getTakeUri } from '@/services/works/workFiles';
 
-import { addReplayMargin, getLineCue } from './lineTiming';
+import { addReplayMargin, findPromptLine, getLineCue } from './lineTiming';
+import { useClipMediaQuery } from './useClipMediaQuery';
 
 const SLOW_RATE = 0.7;
 
@@ -39,16 +41,19 @@ export interface StudioController {
   recordLine(): Promise<void>;
 }
 
-export function useStudio(
-  source: DraftSource,
-  videoUri: string,
-  initialLineIndex?: number,
-): StudioController {
+export function useStudio(source: DraftSource, initialLineIndex?: number): StudioController {
   const { clip } = source;
   const { t } = useTranslation('studio');
   const account = useAccount();
   const draft = useDraft(source);
+  const { data: videoUri = null, refetch: refetchVideoUri } = useClipMediaQuery(
+    clip.id,
+    clip.mediaUrl,
+  );
+  const backingUri = useClipMediaQuery(clip.id, clip.tempo ? clip.backgroundUrl : null).data;
   const playback = useClipPlayer(videoUri);
+  const hasVideoFailed = useClipPlayerState(playback, (state) => state.hasFailed);
+  const isScreenActive = useIsScreenActive();
   const recorder = useTakeRecorder();
   const isRecording = useIsRecording(recorder);
   const takePlayer = useAudioClipPlayer();
@@ -59,9 +64,7 @@ export function useStudio(
   const unrecordedLines = draft.roleLines.filter(({ index }) => !draft.currentTakes.has(index));
   const [lineIndex, setLineIndex] = useState(initialLineIndex ?? unrecordedLines.at(0)?.index);
   const line = draft.roleLines.find(({ index }) => index === lineIndex) ?? draft.roleLines[0];
-  const previousLine = line.index > 0 ? clip.lines[line.index - 1] : undefined;
-  const promptLine =
-    source.speaker !== null && previousLine?.speaker !== source.speaker ? previousLine : undefined;
+  const promptLine = findPromptLine(clip, line, source.speaker);
   const take = draft.currentTakes.get(line.index);
   const hasOriginalVoice = line.waveform.length > 0;
 
@@ -73,23 +76,25 @@ export function useStudio(
   }
 
   // The learner hears a line before recording it; in a role, together with the line that it answers.
-  const introduceLine = useEffectEvent(() => {
-    if (take) playback.seekTo(line.startMs);
+  const cueLine = useEffectEvent(() => {
+    if (isRecording) return;
+    if (take || !isScreenActive) playback.seekTo(line.startMs);
     else playLine((promptLine ?? line).startMs, rate);
   });
-  useEffect(() => introduceLine(), [line.index]);
+  const canPlayLine = videoUri !== null && (hasOriginalVoice || speech.voiceStatus !== 'loading');
+  useEffect(() => {
+    if (canPlayLine) cueLine();
+  }, [canPlayLine, line.index, playback]);
 
   const { requestPermission } = recorder;
   useEffect(() => void requestPermission(), [requestPermission]);
 
-  const backingUrl = clip.tempo ? clip.backgroundUrl : null;
   useEffect(() => {
-    // Caches the backing track, which must start with the count-in.
-    if (backingUrl) void getClipMediaUri(account, clip.id, backingUrl);
-  }, [account, clip.id, backingUrl]);
+    // A stream that fails offline is replaced by the file that has been cached since it started.
+    if (hasVideoFailed) void refetchVideoUri();
+  }, [hasVideoFailed, refetchVideoUri]);
 
   async function recordLine(): Promise<void> {
-    const backingUri = backingUrl && (await getClipMediaUri(account, clip.id, backingUrl));
     const cue = getLineCue(clip, line);
     const recordedUri = await recorder.recordTake(cue, {
       onCountdownStart() {

@@ -15,7 +15,7 @@ interface Props {
   tint?: TintName;
 }
 
-/** A pill that states a fact. It is not a control. */
+/** A read-only label in a pill. */
 export function Badge({ label, icon, tint }: Props): ReactElement {
   const { colors, tints } = useTheme();
   const { soft, text } = tint ? tints[tint] : { soft: colors.card, text: colors.text };

@@ -1,10 +1,12 @@
-import { chunk, range } from 'es-toolkit';
 import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import type { SpacingName } from '@/theme/tokens';
+import { SPACING, type SpacingName } from '@/theme/tokens';
 
-import { Column } from './Column';
 import { Row } from './Row';
+
+// At exactly 100, a floating-point error could wrap the last cell of a row.
+const ROW_WIDTH_PERCENT = 99.99;
 
 interface Props {
   columnCount: number;
@@ -12,19 +14,21 @@ interface Props {
   children: ReactNode;
 }
 
-/** Lays a few children out in equal columns. A long grid belongs in a PagedList. */
+/**
+ * Lays a few children out in equal columns. They keep their state when columnCount changes.
+ * A long grid belongs in a PagedList.
+ */
 export function Grid({ columnCount, gap = 'md', children }: Props): ReactElement {
+  const cellPadding = SPACING[gap] / 2;
   return (
-    <Column gap={gap}>
-      {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
-        <Row key={rowIndex} gap={gap} align="stretch">
-          {range(columnCount).map((columnIndex) => (
-            <Column key={columnIndex} fill>
-              {cells[columnIndex]}
-            </Column>
-          ))}
-        </Row>
+    <Row wrap align="stretch" style={{ rowGap: SPACING[gap], marginHorizontal: -cellPadding }}>
+      {Children.map(Children.toArray(children), (cell) => (
+        <View
+          style={{ width: `${ROW_WIDTH_PERCENT / columnCount}%`, paddingHorizontal: cellPadding }}
+        >
+          {cell}
+        </View>
       ))}
-    </Column>
+    </Row>
   );
 }

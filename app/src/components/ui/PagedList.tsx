@@ -71,6 +71,7 @@ export function PagedList<Item>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

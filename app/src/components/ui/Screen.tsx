@@ -3,16 +3,20 @@ import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenVisible } from '@/hooks/useIsScreenActive';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createStylesHook } from '@/theme/theme';
 import { CONTENT_WIDTHS, SPACING } from '@/theme/tokens';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ToastHost } from './ToastHost';
 
 interface Props extends ScreenHeaderProps {
   children: ReactNode;
   /** Fixed below the content: a summary and the primary action. */
   footer?: ReactNode;
+  /** Fixed between the content and the footer, from edge to edge, such as the mini player. */
+  toolbar?: ReactNode;
   /** Set to false when the content is a list or fills the screen. It then has no padding. */
   isScrollable?: boolean;
   contentWidth?: keyof typeof CONTENT_WIDTHS;
@@ -24,6 +28,7 @@ interface Props extends ScreenHeaderProps {
 export function Screen({
   children,
   footer,
+  toolbar,
   isScrollable = true,
   contentWidth = 'regular',
   onRefresh,
@@ -33,9 +38,10 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const isVisible = useIsScreenVisible();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const contentInset = footer ? 0 : bottomInset;
+  const contentInset = footer || toolbar ? 0 : bottomInset;
   // Android's three-button bar fills its whole inset, so the footer adds a margin to it.
   const footerPadding = Math.max(bottomInset + SPACING.sm, SPACING.md);
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[contentWidth] }];
@@ -53,24 +59,26 @@ export function Screen({
       <View style={column}>
         <ScreenHeader {...headerProps} />
       </View>
-      {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            column,
-            styles.scrollContent,
-            { paddingBottom: contentInset + SPACING.lg },
-          ]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[column, styles.fixedContent, { paddingBottom: contentInset }]}>
-          {children}
-        </View>
-      )}
+      <View style={styles.fill}>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              column,
+              styles.scrollContent,
+              { paddingBottom: contentInset + SPACING.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill, { paddingBottom: contentInset }]}>{children}</View>
+        )}
+        {isVisible && <ToastHost layer="screen" offset={{ bottom: contentInset + SPACING.md }} />}
+      </View>
+      {toolbar ? <View style={{ paddingBottom: footer ? 0 : bottomInset }}>{toolbar}</View> : null}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: footerPadding }]}>
           <View style={[column, styles.footerContent]}>{footer}</View>
@@ -84,7 +92,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  fixedContent: { flex: 1 },
+  fill: { flex: 1 },
   footer: {
     paddingTop: SPACING.md,
     borderTopWidth: 1,

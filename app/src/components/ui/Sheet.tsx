@@ -81,7 +81,7 @@ function VisibleSheet({ onClose, title, children }: SheetProps): ReactElement {
             </ScrollView>
           </Animated.View>
         </KeyboardAvoidingView>
-        <ToastHost />
+        <ToastHost layer="sheet" offset={{ top: insets.top + SPACING.sm }} />
       </GestureHandlerRootView>
     </Modal>
   );

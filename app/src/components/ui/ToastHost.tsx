@@ -1,77 +1,53 @@
-import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sortBy } from 'es-toolkit';
+import { useEffect, useId, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
-import { hideToast, useToastStore } from '@/services/toasts';
-import { createStylesHook } from '@/theme/theme';
-import { CONTENT_WIDTHS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+import { useToastStore } from '@/services/toasts';
+import { SPACING } from '@/theme/tokens';
 
 import { Row } from './Row';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { ToastView } from './ToastView';
 
-const TOAST_DURATION_MS = 5_000;
-// Below the header and far from the footer, so that a toast covers no primary control.
-const HEADER_CLEARANCE = 60;
+const LAYER_PRIORITIES = { app: 0, screen: 1, content: 2, sheet: 3 };
 
-export function ToastHost(): ReactElement | null {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+/** The mounted hosts, by priority and then by mount order. */
+const useHostStore = create<{ hosts: { id: string; priority: number }[] }>(() => ({ hosts: [] }));
+
+function registerHost(id: string, priority: number): () => void {
+  useHostStore.setState(({ hosts }) => ({
+    hosts: sortBy([...hosts, { id, priority }], ['priority']),
+  }));
+  return () =>
+    useHostStore.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host.id !== id) }));
+}
+
+interface Props {
+  layer: keyof typeof LAYER_PRIORITIES;
+  /** The distance from an edge of the parent. */
+  offset: { top: number } | { bottom: number };
+}
+
+/** A position for the toast. Only the latest host of the highest mounted layer shows it. */
+export function ToastHost({ layer, offset }: Props): ReactElement | null {
+  const id = useId();
   const toast = useToastStore((state) => state.toast);
+  const isCurrentHost = useHostStore(({ hosts }) => hosts.at(-1)?.id === id);
+  useEffect(() => registerHost(id, LAYER_PRIORITIES[layer]), [id, layer]);
 
-  useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  if (!toast) return null;
-  const { message, action } = toast;
+  if (!toast || !isCurrentHost) return null;
   return (
-    <View style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
-      <Row role="status" gap="lg" style={styles.toast}>
-        <Text color="page" weight="medium" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          >
-            <Text color="soft" weight="bold">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Row>
-    </View>
+    <Row justify="center" style={[styles.container, offset]}>
+      <ToastView toast={toast} />
+    </Row>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: {
-    maxWidth: CONTENT_WIDTHS.narrow,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.text,
-    pointerEvents: 'box-none',
-  },
-  message: { paddingVertical: SPACING.md },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-}));
+});

@@ -19,3 +19,8 @@ const AUDIO_MODES = {
 export function setAudioMode(modeName: keyof typeof AUDIO_MODES): Promise<void> {
   return setAudioModeAsync(AUDIO_MODES[modeName]);
 }
+
+/** For a caller that has nothing to play yet, and so can ignore a failure. */
+export function restorePlaybackMode(): void {
+  setAudioMode('playback').catch((error) => console.warn('setAudioMode failed', error));
+}

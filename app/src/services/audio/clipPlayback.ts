@@ -33,6 +33,7 @@ export interface ClipPlayback {
   /** Resolves to true at the end of the range, and to false if playback is interrupted. */
   playRange(range?: PlaybackRange): Promise<boolean>;
   pause(): void;
+  togglePlayback(): void;
   seekTo(positionMs: number): void;
   reload(): Promise<void>;
 }
@@ -143,6 +144,7 @@ export function createClipPlayback(videoPlayer: VideoPlayer, uri: string | null)
     attach,
     playRange,
     pause,
+    togglePlayback: () => (activeRange ? pause() : void playRange()),
     seekTo,
     reload: () => videoPlayer.replaceAsync(uri),
   };

@@ -62,7 +62,7 @@ export class AudioOutput {
     if (this.phase === 'empty' || this.phase === 'loading') return;
     this.pendingSeekCount += 1;
     try {
-      // Without the two tolerances, iOS may land anywhere.
+      // Without the two tolerances of 0, iOS may seek to any nearby position.
       await this.player.seekTo(positionMs / 1000, 0, 0);
     } finally {
       this.pendingSeekCount -= 1;

@@ -7,7 +7,7 @@ import { createStore } from 'zustand';
 import { i18n } from '@/i18n/i18n';
 import type { Account, AccountService } from '@/services/account';
 import { abandonAudioFocus, requestAudioFocus } from '@/services/audio/audioFocus';
-import { setAudioMode } from '@/services/audio/audioModes';
+import { restorePlaybackMode, setAudioMode } from '@/services/audio/audioModes';
 import { showToast } from '@/services/toasts';
 import { listenSettingsStore } from '@/storage/listenStores';
 
@@ -37,8 +37,7 @@ export class EpisodePlayer implements AccountService {
   private loadId = 0;
   // Creating a video player makes the iOS audio session mixable, which hides the lock-screen controls.
   private readonly appStateSubscription = AppState.addEventListener('change', () => {
-    if (this.store.getState().status !== 'playing') return;
-    setAudioMode('playback').catch((error) => console.warn('setAudioMode failed', error));
+    if (this.store.getState().status === 'playing') restorePlaybackMode();
   });
 
   constructor(private readonly account: Account) {}

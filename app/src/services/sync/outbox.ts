@@ -83,7 +83,7 @@ export class Outbox {
     return event;
   }
 
-  /** Removes events for good. One that is in flight may still reach the server. */
+  /** Deletes removedEvents from storage. One that is in flight may still reach the server. */
   removeEvents(removedEvents: OutboxEvent[]): void {
     if (removedEvents.length === 0) return;
     const ids = removedEvents.map((event) => event.id);
@@ -150,7 +150,7 @@ export class Outbox {
     } catch (error) {
       if (!isPermanentRefusal(error)) throw error;
       if (batch.length === 1) return this.setRefusalCode(batch[0], error.errorCode);
-      // One bad event must not take the rest of its batch with it.
+      // Sending the events singly isolates the refused one.
       for (const event of batch) await this.sendBatch(account, [event]);
     }
   }

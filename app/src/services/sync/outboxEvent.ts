@@ -12,7 +12,7 @@ export interface OutboxEvent<Payload = unknown> {
   localDate: LocalDate;
   createdAt: string;
   payload: Payload;
-  /** Set when the server refused the event for good. It is then kept and shown, but not sent. */
+  /** Set when the server refused the event permanently. It is then kept and shown, but not sent. */
   refusalCode: string | null;
 }
 

@@ -1,6 +1,6 @@
 import type { EventType, OutboxEvent } from './outboxEvent';
 
-/** Returns the batches of events that no earlier event holds back. */
+/** Returns the batches of events that no earlier event blocks. */
 export function selectBatches(
   events: OutboxEvent[],
   getEventType: (event: OutboxEvent) => EventType,

@@ -40,8 +40,9 @@ export function mergeDraftTakes(
     const payload = event.payload as TakePayload;
     const knownTake = takesById.get(payload.id);
     if (event.kind === takeRecordedEvent.kind && !knownTake) {
-      const isLate = hasDeliveryFailed || nowMs - Date.parse(event.createdAt) > SCORING_TIMEOUT_MS;
-      takesById.set(payload.id, { ...payload, status: isLate ? 'unscored' : 'scoring' });
+      const isOverdue =
+        hasDeliveryFailed || nowMs - Date.parse(event.createdAt) > SCORING_TIMEOUT_MS;
+      takesById.set(payload.id, { ...payload, status: isOverdue ? 'unscored' : 'scoring' });
     } else if (event.kind === takeRestoredEvent.kind && knownTake) {
       // Reinserting moves the take to the end, where it counts.
       takesById.delete(payload.id);

@@ -22,7 +22,7 @@ export function EpisodeHeading({ episode }: { episode: Episode }): ReactElement 
   const failureMessage = useDownloadFailureMessage(episode.id);
   const translation = useFormat().selectTranslation(episode.titleTranslations);
   const level = t('player.level', { level: episode.level });
-  const facts = compact([translation, episode.ownerName, level, isHeard && t('episode.heard')]);
+  const metadata = compact([translation, episode.ownerName, level, isHeard && t('episode.heard')]);
   return (
     <Column gap="lg" style={[styles.container, isShort && styles.short]}>
       {isTablet && !isShort && (
@@ -41,7 +41,7 @@ export function EpisodeHeading({ episode }: { episode: Episode }): ReactElement 
           {episode.title}
         </Text>
         <Text color="onMedia" align="center" numberOfLines={2}>
-          {facts.join(' · ')}
+          {metadata.join(' · ')}
         </Text>
       </Column>
       {failureMessage && <Notice tint="weak" message={failureMessage} />}

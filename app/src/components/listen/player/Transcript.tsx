@@ -9,6 +9,7 @@ import { LineText } from '@/components/lines/LineText';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Mascot } from '@/components/ui/Mascot';
+import { Scrim } from '@/components/ui/Scrim';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAddToNotebook } from '@/hooks/useAddToNotebook';
@@ -18,19 +19,27 @@ import { CONTENT_WIDTHS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { useEpisodePlayer, usePlayerState } from '../listenHooks';
 import { CurrentLine } from './CurrentLine';
-import { FADE_HEIGHT, FadedEdge } from './FadedEdge';
 import { useFollowedList } from './useFollowedList';
+import { usePlayerColor } from './usePlayerColor';
+
+const FADE_HEIGHT = 20;
 
 export function Transcript({ episode }: { episode: Episode }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('listen');
   const variant = useLayout().isTablet ? 'headline' : 'section';
+  const playerColor = usePlayerColor();
   const player = useEpisodePlayer();
   const addToNotebook = useAddToNotebook();
   const { lang, lines, nextEpisodeId } = episode;
   const currentIndex = usePlayerState((state) => findLineIndex(lines, state.positionMs));
   const listProps = useFollowedList<Line>(currentIndex);
   const isDialogue = lines.some((line) => line.speaker !== lines[0].speaker);
+
+  function playLine(line: Line): void {
+    player.seekTo(line.startMs);
+    void player.play();
+  }
 
   function renderLine({ item: line, index }: { item: Line; index: number }): ReactElement {
     if (index === currentIndex) {
@@ -47,7 +56,7 @@ export function Transcript({ episode }: { episode: Episode }): ReactElement {
       <Touchable
         label={line.text}
         accessibilityHint={t('player.seekHint')}
-        onPress={() => player.seekTo(line.startMs)}
+        onPress={() => playLine(line)}
         style={styles.line}
       >
         <LineText
@@ -97,8 +106,8 @@ export function Transcript({ episode }: { episode: Episode }): ReactElement {
         indicatorStyle="white"
         contentContainerStyle={styles.content}
       />
-      <FadedEdge edge="top" />
-      <FadedEdge edge="bottom" />
+      <Scrim color={playerColor} opacities={[1, 0]} style={styles.topFade} />
+      <Scrim color={playerColor} opacities={[0, 1]} style={styles.bottomFade} />
     </Column>
   );
 }
@@ -114,4 +123,6 @@ const useStyles = createStylesHook(({ scheme }) => ({
     opacity: scheme === 'dark' ? 0.65 : 0.92,
   },
   footer: { padding: SPACING.lg },
+  topFade: { top: 0, height: FADE_HEIGHT },
+  bottomFade: { bottom: 0, height: FADE_HEIGHT },
 }));

@@ -19,7 +19,7 @@ import { StorageSummary } from './StorageSummary';
 export function StorageScreen(): ReactElement {
   const { t } = useTranslation('listen');
   const navigation = useNavigation();
-  const isBesideChannels = use(DetailPaneContext);
+  const isInDetailPane = use(DetailPaneContext);
   const { byteCount } = useAccountStore(downloadsStore, summarizeDownloads);
   const episodes = useAccountStore(downloadsStore, ({ downloads }) =>
     downloads.map((download) => download.episode),
@@ -32,6 +32,7 @@ export function StorageScreen(): ReactElement {
     <Screen
       title={t('storage.title')}
       isScrollable={false}
+      toolbar={!isInDetailPane && <MiniPlayer />}
       footer={episodes.length > 0 && <RemoveDownloadsButtons episodes={episodes} />}
     >
       <FlashList
@@ -48,13 +49,12 @@ export function StorageScreen(): ReactElement {
             pose="listening"
             title={t('storage.emptyTitle')}
             message={t('storage.emptyMessage')}
-            action={isBesideChannels ? undefined : browseAction}
+            action={isInDetailPane ? undefined : browseAction}
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
-      {!isBesideChannels && <MiniPlayer />}
     </Screen>
   );
 }

@@ -15,10 +15,11 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/i18n/useFormat';
 import { showErrorToast } from '@/services/toasts';
+import { getClipCacheDirectory } from '@/services/works/clipCache';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
-import { getClipCacheDirectory, useStorageUsage } from './useStorageUsage';
+import { useStorageUsage } from './useStorageUsage';
 
 export function StorageSummary({ episodeByteCount }: { episodeByteCount: number }): ReactElement {
   const styles = useStyles();

@@ -2,15 +2,11 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { useAccount } from '@/hooks/useAccount';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
-import type { Account } from '@/services/account';
+import { getClipCacheDirectory } from '@/services/works/clipCache';
 
 interface StorageUsage {
   clipByteCount: number;
   freeByteCount: number;
-}
-
-export function getClipCacheDirectory(account: Account): string {
-  return `${account.directory}/clips`;
 }
 
 /** Measures again when episodeByteCount changes and when the screen regains focus. */

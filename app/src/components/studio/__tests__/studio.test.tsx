@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 
@@ -7,11 +7,13 @@ import { nativeAudio } from '@/__tests__/support/nativeAudio';
 import { nativeVideo } from '@/__tests__/support/nativeVideo';
 import { advanceTime, flushUpdates, renderApp, setAppState } from '@/__tests__/support/renderApp';
 import { createTestServices, TEST_PROFILE } from '@/__tests__/support/testAccount';
+import { nativeFileStore } from '@/services/fileStore';
 
 import { CLIP, createStudioServer } from './studioServer';
 
 const COUNTDOWN_MS = 1300;
-const takesDirectory = new Directory(Paths.document, `accounts/${TEST_PROFILE.id}/takes`);
+const accountDirectory = new Directory(Paths.document, `accounts/${TEST_PROFILE.id}`);
+const takesDirectory = new Directory(accountDirectory, 'takes');
 
 let server;
 
@@ -51,7 +53,7 @@ function listStoredTakeFiles() {
 beforeEach(async () => {
   jest.useFakeTimers();
   await AsyncStorage.clear();
-  if (takesDirectory.exists) takesDirectory.delete();
+  if (accountDirectory.exists) accountDirectory.delete();
   nativeAudio.reset();
   server = createStudioServer();
 });
@@ -168,6 +170,28 @@ describe('interruptions', () => {
     expect(listStoredTakeFiles()).toEqual([]);
   });
 
+  it('records again after the microphone failed to start', async () => {
+    await openStudio();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    nativeAudio.failsOnStart = true;
+    await startRecording();
+
+    nativeAudio.failsOnStart = false;
+    await recordTake();
+
+    expect(screen.getByLabelText('Line 1, score 88')).toBeOnTheScreen();
+  });
+
+  it('discards the take when a call pauses the recorder', async () => {
+    await openStudio();
+    await startRecording();
+
+    nativeAudio.isInterrupted = true;
+    await advanceTime(10_000);
+
+    expect(screen.getByLabelText('Line 1, not recorded')).toBeOnTheScreen();
+  });
+
   it('offers Settings when the microphone is denied', async () => {
     nativeAudio.isPermissionGranted = false;
     await openStudio();
@@ -219,6 +243,42 @@ describe('without a score from the server', () => {
     expect(screen.getByLabelText('Line 1, score 88')).toBeOnTheScreen();
     expect(server.work.takes).toHaveLength(1);
   });
+});
+
+it('replaces the media URL of a stored clip whose signature has expired', async () => {
+  const fileStore = { ...nativeFileStore, downloadFile: async () => undefined };
+  await openStudio({ fileStore });
+  await advanceTime(30_000);
+  await closeApp();
+
+  server.clip = { ...CLIP, mediaUrl: `${CLIP.mediaUrl}?signature=renewed` };
+  await openStudio({ fileStore });
+
+  expect(nativeVideo.players.at(-1)).toMatchObject({
+    source: expect.stringContaining('signature=renewed'),
+    playing: true,
+  });
+});
+
+it('plays the cached clip when its stream fails', async () => {
+  await openStudio();
+
+  await act(async () => nativeVideo.players.at(-1).emit('statusChange', { status: 'error' }));
+  await flushUpdates();
+
+  expect(nativeVideo.players.at(-1).source).toMatch(/^file:/);
+});
+
+it('counts sent and unsent takes in the draft on Home', async () => {
+  await openStudio();
+  await recordTake();
+  server.isReachable = false;
+  await pressButton('Next line');
+  await recordTake();
+
+  await pressButton('Close');
+
+  expect(screen.getByText('2 of 2 recorded')).toBeOnTheScreen();
 });
 
 it('shows the recovery screen when a screen throws', async () => {

@@ -73,13 +73,13 @@ function createTake(form) {
 
 /** Answers the calls of one dub, scoring every take 88. */
 export function createStudioServer() {
-  const server = { isReachable: true, work: undefined, receivedAudio: [], respond };
+  const server = { isReachable: true, clip: CLIP, work: undefined, receivedAudio: [], respond };
 
   function respond({ route, body }) {
     if (!server.isReachable) throw new Error('Network request failed');
     switch (route.replace(server.work?.id, ':id')) {
       case `GET /clips/${CLIP.id}`:
-        return CLIP;
+        return server.clip;
       case 'GET /works':
         return { items: server.work ? [server.work] : [], nextCursor: null };
       case 'POST /works':

@@ -10,7 +10,7 @@ import {
 } from '@cuebird/domain/works/endpoints';
 import { z } from 'zod';
 
-import { invalidateEndpoints } from '@/data/endpointHooks';
+import { getQueryKey, invalidateEndpoints } from '@/data/endpointHooks';
 import { cacheTake, cacheWork } from '@/data/workCache';
 import { deleteWorkFiles, getTakePath } from '@/services/works/workFiles';
 
@@ -91,10 +91,12 @@ export const workFinishedEvent: EventType<WorkPayload> = {
       await cacheWork(account, work);
       await deleteWorkFiles(account, work);
     } catch (error) {
-      // A take that was recorded offline proved silent. The work is simply a draft again.
+      // A take that was recorded offline proved silent. The work stays a draft.
       if (!(error instanceof ApiRefusal && error.errorCode === 'linesUnrecorded')) throw error;
     }
-    await invalidateEndpoints(account.queryClient, [getReportEndpoint]);
+    // A report from before this Finish would say that a line is still unrecorded.
+    const queryKey = getQueryKey(getReportEndpoint, { params: { id: payload.workId } });
+    await account.queryClient.resetQueries({ queryKey });
   },
 };
 

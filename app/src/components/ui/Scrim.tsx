@@ -1,15 +1,23 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '@/theme/theme';
+import { useTheme, type ColorName } from '@/theme/theme';
 
-/** Fills its parent with a dark gradient through evenly spaced opacities, from top to bottom. */
-export function Scrim({ opacities }: { opacities: number[] }): ReactElement {
+interface Props {
+  /** Evenly spaced, from top to bottom. */
+  opacities: number[];
+  color?: ColorName;
+  /** Defaults to filling the parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A vertical gradient of one colour over its parent. It ignores touches. */
+export function Scrim({ opacities, color = 'media', style = styles.fill }: Props): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
-    <View style={styles.scrim}>
+    <View aria-hidden style={[styles.scrim, style]}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
@@ -17,7 +25,7 @@ export function Scrim({ opacities }: { opacities: number[] }): ReactElement {
               <Stop
                 key={index}
                 offset={index / (opacities.length - 1)}
-                stopColor={colors.media}
+                stopColor={colors[color]}
                 stopOpacity={opacity}
               />
             ))}
@@ -30,5 +38,6 @@ export function Scrim({ opacities }: { opacities: number[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  fill: { top: 0, bottom: 0 },
 });
