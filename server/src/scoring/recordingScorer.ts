@@ -1,5 +1,4 @@
 import type { Assessment } from '@cuebird/domain/scoring/assessment';
-import { SCORING_TIMEOUT_MS } from '@cuebird/domain/works/work';
 import type { LineReference } from '@cuebird/scorer/lineReference';
 import type { ScoringRequest, SpokenText } from '@cuebird/scorer/scorerTypes';
 import { Piscina } from 'piscina';
@@ -33,7 +32,10 @@ export interface RecordingScorer {
   close(): Promise<void>;
 }
 
-/** Decodes and scores in worker threads, off the event loop. */
+/**
+ * Decodes and scores in worker threads, off the event loop. A task is never aborted, because
+ * ending a thread during an onnxruntime call crashes the process.
+ */
 export function createPooledScorer(threadCount: number): RecordingScorer {
   let pool: Piscina | undefined;
 
@@ -50,12 +52,7 @@ export function createPooledScorer(threadCount: number): RecordingScorer {
 
   return {
     start: () => getPool().run(null, { name: 'confirmReady' }),
-    scoreRecording: (request) =>
-      getPool().run(request, {
-        name: 'scoreRecording',
-        // Aborting replaces a thread that is stuck.
-        signal: AbortSignal.timeout(SCORING_TIMEOUT_MS),
-      }),
+    scoreRecording: (request) => getPool().run(request, { name: 'scoreRecording' }),
     analyzeReference: (original) => getPool().run(original, { name: 'analyzeReference' }),
     close: async () => pool?.close(),
   };
