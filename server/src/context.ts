@@ -9,6 +9,7 @@ import type { MediaStore } from './media/mediaStore';
 import type { PurchaseVerifier } from './membership/purchaseVerifier';
 import type { RecordingScorer } from './scoring/recordingScorer';
 import type { TextPreparer } from './scoring/textPreparer';
+import type { TakeQueue } from './works/takeQueue';
 
 export interface Clock {
   getNow(): Date;
@@ -29,4 +30,5 @@ export interface ServerContext {
   purchaseVerifier: PurchaseVerifier | null;
   scorer: RecordingScorer;
   textPreparer: TextPreparer;
+  takeQueue: TakeQueue;
 }

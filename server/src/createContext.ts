@@ -10,6 +10,10 @@ import type { MediaStore } from './media/mediaStore';
 import { getS3Settings } from './media/s3Settings';
 import { createPooledScorer } from './scoring/recordingScorer';
 import { createTextPreparer } from './scoring/textPreparer';
+import { createTakeQueue } from './works/takeQueue';
+
+// These takes use the database or the media store while the others are being scored.
+const TAKES_IN_IO_COUNT = 6;
 
 export type ContextOverrides = Partial<Omit<ServerContext, 'config' | 'features' | 'database'>>;
 
@@ -41,6 +45,7 @@ export async function createContext(
     purchaseVerifier: null,
     scorer: createPooledScorer(config.SCORER_THREAD_COUNT),
     textPreparer: createTextPreparer(),
+    takeQueue: createTakeQueue(config.SCORER_THREAD_COUNT + TAKES_IN_IO_COUNT),
     ...overrides,
   };
 }

@@ -12,7 +12,12 @@ import type { Database } from '../database/connection';
 import { ApiError, createNotFoundError } from '../http/apiError';
 import { enqueueJob } from '../jobs/job';
 import { takes, works, type TakeRow, type WorkRow } from './tables';
-import { convertToTake, createUnreadableAudioError, scoreNewRecording } from './takeResults';
+import {
+  convertToTake,
+  createUnreadableAudioError,
+  scoreNewRecording,
+  UNSCORED_RESULT,
+} from './takeResults';
 import {
   findScoringTarget,
   findTakeWithWork,
@@ -57,18 +62,24 @@ async function getRecordableTarget(
   return target;
 }
 
+async function findTake(database: Database, takeId: string): Promise<TakeRow | undefined> {
+  const [take] = await database.select().from(takes).where(eq(takes.id, takeId));
+  return take;
+}
+
+/** Returns the stored row, which is that of a concurrent request if it used the same id first. */
 async function insertTake(
   context: ServerContext,
   columns: typeof takes.$inferInsert,
-): Promise<void> {
-  await context.database.transaction(async (transaction) => {
+): Promise<TakeRow | undefined> {
+  return context.database.transaction(async (transaction) => {
     const work = await lockWorkRow(transaction, columns.workId);
     const [take] = await transaction
       .insert(takes)
       .values(columns)
       .onConflictDoNothing()
       .returning();
-    if (!take) return;
+    if (!take) return findTake(transaction, columns.id);
     checkWorkIsUnfinished(work);
     if (work.status === 'draft' && take.status !== 'noSpeech') {
       await transaction.update(works).set({ status: 'recording' }).where(eq(works.id, work.id));
@@ -76,16 +87,23 @@ async function insertTake(
     await recordTakeSounds(transaction, work, take);
     if (take.status === 'unscored')
       await enqueueJob(transaction, scoreTakeJob, { takeId: take.id });
+    return take;
   });
+}
+
+interface ReceivedTake {
+  fields: TakeFields;
+  audio: Buffer;
+  /** An overloaded API leaves scoring to the worker. */
+  isOverloaded: boolean;
 }
 
 async function storeNewTake(
   context: ServerContext,
   learner: Learner,
   work: WorkRow,
-  fields: TakeFields,
-  audio: Buffer,
-): Promise<void> {
+  { fields, audio, isOverloaded }: ReceivedTake,
+): Promise<TakeRow | undefined> {
   checkWorkIsUnfinished(work);
   const { line, mode } = await getRecordableTarget(
     context.database,
@@ -95,19 +113,17 @@ async function storeNewTake(
   );
   const extension = AUDIO_EXTENSIONS[(await fileTypeFromBuffer(audio))?.ext ?? ''];
   if (!extension) throw createUnreadableAudioError();
-  const result = await scoreNewRecording(context, {
-    audio,
-    preparedText: line.preparedText,
-    reference: line.reference,
-    mode,
-  });
+  const { preparedText, reference } = line;
+  const result = isOverloaded
+    ? UNSCORED_RESULT
+    : await scoreNewRecording(context, { audio, preparedText, reference, mode });
 
   const audioKey = `${getWorkMediaPrefix(work)}/${fields.id}.${extension}`;
   const createdAt = context.clock.getNow();
   const localDate = fields.localDate ?? getLocalDate(createdAt, 'utc');
   await context.mediaStore.writeFile(audioKey, audio);
   try {
-    await insertTake(context, {
+    return await insertTake(context, {
       ...fields,
       ...result,
       line: lineSchema.parse(line),
@@ -123,21 +139,22 @@ async function storeNewTake(
 }
 
 /** Stores and scores a take. A take that was sent before is returned as it is stored. */
-export async function submitTake(
+export function submitTake(
   context: ServerContext,
   learner: Learner,
   fields: TakeFields,
   audio: Buffer,
 ): Promise<Take> {
-  const work = await getOwnWorkRow(context.database, learner, fields.workId);
-  const isTake = eq(takes.id, fields.id);
-  if ((await context.database.$count(takes, isTake)) === 0)
-    await storeNewTake(context, learner, work, fields, audio);
-  const [take] = await context.database.select().from(takes).where(isTake);
-  if (take?.workId !== work.id || take.lineIndex !== fields.lineIndex) {
-    throw new ApiError(409, 'idConflict', `id ${fields.id} belongs to another take`);
-  }
-  return convertToTake(context, take);
+  return context.takeQueue.enqueue(audio.length, async (isOverloaded) => {
+    const work = await getOwnWorkRow(context.database, learner, fields.workId);
+    const take =
+      (await findTake(context.database, fields.id)) ??
+      (await storeNewTake(context, learner, work, { fields, audio, isOverloaded }));
+    if (take?.workId !== work.id || take.lineIndex !== fields.lineIndex) {
+      throw new ApiError(409, 'idConflict', `id ${fields.id} belongs to another take`);
+    }
+    return convertToTake(context, take);
+  });
 }
 
 async function getOwnTake(
