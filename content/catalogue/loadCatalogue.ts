@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import {
   renderedClipSchema,
@@ -10,6 +10,19 @@ import {
 } from './renderedCatalogue';
 
 export const STARTER_CATALOGUE_DIRECTORY = path.resolve(import.meta.dirname, '../rendered');
+
+async function readManifest<Manifest>(
+  filePath: string,
+  schema: z.ZodType<Manifest>,
+): Promise<Manifest> {
+  const text = new TextDecoder().decode(await readFile(filePath));
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch (error) {
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    throw new Error(`${filePath} is not a valid manifest:\n${reason}`, { cause: error });
+  }
+}
 
 /** Reads every `clip.json` and `episode.json` below directory. */
 export async function loadCatalogue(
@@ -23,9 +36,7 @@ export async function loadCatalogue(
   ): Promise<Manifest[]> {
     const manifestPaths = filePaths.filter((filePath) => path.basename(filePath) === fileName);
     return Promise.all(
-      manifestPaths.map(async (manifestPath) =>
-        schema.parse(JSON.parse(await readFile(path.join(directory, manifestPath), 'utf8'))),
-      ),
+      manifestPaths.map((manifestPath) => readManifest(path.join(directory, manifestPath), schema)),
     );
   }
 
