@@ -30,6 +30,13 @@ describe('listing clips', () => {
     },
   );
 
+  it.each([
+    ['ja', 'ぶちょう', 'ja-after-you'],
+    ['zh', 'chi fan', 'zh-have-you-eaten'],
+  ])('finds a %s clip by the reading %j', async (lang, search, expectedId) => {
+    expect(await listClipIds({ lang, search })).toContain(expectedId);
+  });
+
   it.each(['%', '_', "' or 1=1 --"])('treats %j in a search as text', async (search) => {
     expect(await listClipIds({ search })).toEqual([]);
   });

@@ -11,6 +11,7 @@ import {
   setClipLikeEndpoint,
   type FeedQuery,
 } from '@cuebird/domain/discovery/endpoints';
+import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { setClipStatus } from '../../clips/clipChanges';
@@ -48,6 +49,13 @@ describe('Home', () => {
     await dubClip('dubbed', 70);
 
     expect(listIds((await getHome()).rows[0].clips)).toEqual(['near', 'far', 'dubbed']);
+  });
+
+  it('leaves a poor fit out of a row that better clips fill', async () => {
+    const nearClips = range(12).map((index) => ({ id: `near-${index}` }));
+    await createClips({ id: 'far', level: 'C1' }, ...nearClips);
+
+    expect((await getHome()).rows[0].clips).toMatchObject(nearClips);
   });
 
   it('lists series in progress first and completed series last', async () => {
