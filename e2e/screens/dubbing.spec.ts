@@ -85,6 +85,53 @@ test('Sing Mode with the microphone denied', async ({ openApp, server }) => {
   await captureScreen(page, 'sing-mode');
 });
 
+test('Sing Mode while recording', async ({ openApp, server }) => {
+  const learner = await server.createLearner({ learnLang: 'en-GB' });
+  const page = await openApp({ learner, path: '/studio/en-gb-twinkle-twinkle' });
+  const startMs = Date.now();
+  await page.clock.setFixedTime(startMs);
+  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await expect(page.getByText('Get ready…')).toBeVisible();
+  await captureScreen(page, 'sing-mode-count-in');
+
+  await page.clock.setFixedTime(startMs + 4000);
+  await expect(page.getByText('Sing now')).toBeVisible();
+  await captureScreen(page, 'sing-mode-recording');
+});
+
+test('a role, an added word and a locked clip', async ({ openApp, server }) => {
+  const learner = await server.createLearner({ learnLang: 'en-GB' });
+  const page = await openApp({ learner, path: '/studio/en-gb-my-bonnie' });
+  await expect(page.getByText('This scene is for members')).toBeVisible();
+  await captureScreen(page, 'studio-locked');
+
+  await page.clock.install();
+  await page.goto(`/studio/${HARBOUR_CLIP_ID}?speaker=Ben`);
+  await expect(page.getByText('Ben · Line 1 of 3')).toBeVisible();
+  await captureScreen(page, 'studio-role');
+
+  // A paused clock keeps the toast on the screen.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.getByRole('button', { name: 'hurry', exact: true }).click();
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureScreen(page, 'studio-word-added');
+});
+
+test('a dub that is finished offline', async ({ openApp, server }) => {
+  const learner = await server.createLearner({ learnLang: 'en-GB' });
+  const { id, clipId } = await startWork(learner, 'en-gb-lovely-weather');
+  for (const lineIndex of [0, 1])
+    await submitTake(learner, id, lineIndex, await createLineAudio(clipId, lineIndex));
+  const page = await openApp({ learner, path: `/studio/${clipId}` });
+  await expect(page.getByRole('button', { name: 'Finish' })).toBeEnabled();
+  await captureScreen(page, 'studio-complete');
+
+  await disconnectFromApi(page);
+  await page.getByRole('button', { name: 'Finish' }).click();
+  await expect(page.getByText('Your dub is saved')).toBeVisible();
+  await captureScreen(page, 'report-unsent');
+});
+
 for (const isMember of [true, false]) {
   const name = isMember ? 'report-member' : 'report-free';
   test(name, async ({ openApp, server }) => {
@@ -104,6 +151,9 @@ for (const isMember of [true, false]) {
       .first()
       .click();
     await captureScreen(page, 'report-weak-sound');
+    await page.keyboard.press('Escape');
+    await page.getByText('Go on with the series').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'report-member-scrolled');
     await page.goto('/my-works');
     await expect(page.getByText('Finished')).toBeVisible();
     await captureScreen(page, 'my-works');

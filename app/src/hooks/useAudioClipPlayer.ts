@@ -15,6 +15,8 @@ export interface AudioClipPlayer {
   isPlaying: boolean;
   /** A failure is also shown as a toast. */
   playAudio(uri: string, range?: TimeRange): Promise<PlaybackOutcome>;
+  /** Like playAudio, but resolves as soon as the sound starts. */
+  startAudio(uri: string, range?: TimeRange): Promise<void>;
   stopAudio(): void;
 }
 
@@ -25,8 +27,8 @@ export function useAudioClipPlayer(): AudioClipPlayer {
   const isScreenActive = useIsScreenActive();
 
   const stopAudio = useCallback(() => playbackRef.current?.stop(), []);
-  const playAudio = useCallback(async (uri: string, range?: TimeRange) => {
-    const playback = playAudioClip(uri, range);
+  const playAudio = useCallback(async (uri: string, range?: TimeRange, onStart?: () => void) => {
+    const playback = playAudioClip(uri, range, onStart);
     playbackRef.current = playback;
     setIsPlaying(true);
     const outcome = await playback.outcome;
@@ -36,5 +38,9 @@ export function useAudioClipPlayer(): AudioClipPlayer {
   }, []);
   useEffect(() => (isScreenActive ? stopAudio : undefined), [isScreenActive, stopAudio]);
 
-  return { isPlaying, playAudio, stopAudio };
+  function startAudio(uri: string, range?: TimeRange): Promise<void> {
+    return new Promise((resolve) => void playAudio(uri, range, resolve).finally(resolve));
+  }
+
+  return { isPlaying, playAudio, startAudio, stopAudio };
 }

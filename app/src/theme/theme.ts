@@ -18,6 +18,7 @@ export type ColorName =
   | keyof typeof FIXED_COLORS
   | 'primary'
   | 'soft'
+  | 'avatar'
   | 'accent'
   | ScoreGrade;
 export type TintName = Hue | ScoreGrade | 'primary' | 'neutral';
@@ -39,6 +40,8 @@ export function createTheme(scheme: ColorScheme, lang: LearningLanguage): Theme 
       ...FIXED_COLORS,
       primary: primary.solid,
       soft: primary.soft,
+      // Light in both schemes, because dark hair vanishes on a dark background.
+      avatar: HUE_TINTS.light[LANGUAGE_HUES[lang]].soft,
       accent: primary.text,
       good: hues.green.text,
       fair: hues.amber.text,

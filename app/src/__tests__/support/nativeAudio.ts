@@ -11,6 +11,7 @@ const INITIAL_STATE = {
   failsOnStart: false,
   failsOnStop: false,
   isInterrupted: false,
+  isSourceLoaded: true,
 };
 
 /** The state of the mocked expo-audio module, which follows its Swift and Kotlin sources. */
@@ -76,7 +77,6 @@ class MockAudioRecorder {
 }
 
 class MockAudioPlayer extends NativeEmitter {
-  isLoaded = true;
   playing = false;
   currentTime = 0;
   play = jest.fn(() => (this.playing = true));
@@ -96,6 +96,10 @@ class MockAudioPlayer extends NativeEmitter {
   ) {
     super();
     nativeAudio.players.push(this);
+  }
+
+  get isLoaded() {
+    return nativeAudio.isSourceLoaded;
   }
 }
 

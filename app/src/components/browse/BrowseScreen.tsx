@@ -24,7 +24,8 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): ReactElement {
   const [kind, setKind] = useState(initialKind);
   const [level, setLevel] = useState<CefrLevel>();
   const [searchText, setSearchText] = useState('');
-  const query = useClipPages({ kind, level, search: useDebouncedValue(searchText.trim()) });
+  const filters = { kind, level, search: useDebouncedValue(searchText.trim()) };
+  const query = useClipPages(filters);
   // The initial kind leads, so that its chip is visible without scrolling.
   const orderedKinds = initialKind ? union([initialKind], KINDS) : KINDS;
 
@@ -38,6 +39,7 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): ReactElement {
     <ClipBrowser
       title={t('browse.title')}
       query={query}
+      filterKey={JSON.stringify(filters)}
       filters={
         <Column gap="xs" style={styles.filters}>
           <SearchField

@@ -8,8 +8,8 @@ import { Keyboard } from 'react-native';
 import { ClipCard } from '@/components/clips/ClipCard';
 import { ClipDetail } from '@/components/clips/ClipDetail';
 import { ClipGridSkeleton } from '@/components/clips/ClipGridSkeleton';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { PanePlaceholder } from '@/components/ui/PanePlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { SplitView } from '@/components/ui/SplitView';
 import { useLayout } from '@/hooks/useLayout';
@@ -20,10 +20,12 @@ interface Props {
   emptyState: ReactElement;
   /** Fixed above the grid. */
   filters?: ReactNode;
+  /** A change returns the grid to its top. */
+  filterKey?: string;
 }
 
 /** A grid of clips, with the selected clip beside it on a wide screen. */
-export function ClipBrowser({ title, query, emptyState, filters }: Props): ReactElement {
+export function ClipBrowser({ title, query, emptyState, filters, filterKey }: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
   const { isTablet, isSplit } = useLayout();
@@ -43,6 +45,7 @@ export function ClipBrowser({ title, query, emptyState, filters }: Props): React
         <Screen title={title} isScrollable={false} contentWidth="wide">
           {filters}
           <PagedList
+            key={filterKey}
             query={query}
             columnCount={columnCount}
             getKey={(clip) => clip.id}
@@ -62,7 +65,7 @@ export function ClipBrowser({ title, query, emptyState, filters }: Props): React
         selectedClipId ? (
           <ClipDetail clipId={selectedClipId} startsPlaying={chosenClipId !== undefined} />
         ) : (
-          <EmptyState pose="listening" title={t('browse.noSelection')} />
+          <PanePlaceholder icon="film-outline" message={t('browse.noSelection')} />
         )
       }
     />

@@ -33,7 +33,8 @@ export function ClipCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('discovery');
-  const translatedTitle = useFormat().selectTranslation(clip.titleTranslations);
+  const { selectTranslation } = useFormat();
+  const translatedTitle = title === clip.title && selectTranslation(clip.titleTranslations);
   const defaultDetail = clip.series
     ? t('episode', { number: clip.series.episodeNumber })
     : t('lineCount', { count: clip.lineCount });

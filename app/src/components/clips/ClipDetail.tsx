@@ -4,12 +4,11 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { useClipQuery } from '@/data/clips';
 
-import { ClipDetailSkeleton } from './ClipDetailSkeleton';
 import { ClipOverview, type ClipOverviewProps } from './ClipOverview';
+import { ClipPlaceholder } from './ClipPlaceholder';
 
 type Props = Omit<ClipOverviewProps, 'clip'> & { clipId: string };
 
@@ -35,9 +34,5 @@ export function ClipDetail({ clipId, ...overviewProps }: Props): ReactElement {
     );
   }
   if (clip) return <ClipOverview key={clip.id} clip={clip} {...overviewProps} />;
-  return (
-    <Screen title={overviewProps.headerTitle}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <ClipDetailSkeleton />}
-    </Screen>
-  );
+  return <ClipPlaceholder title={overviewProps.headerTitle} query={{ error, refetch }} />;
 }

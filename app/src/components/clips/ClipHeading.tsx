@@ -1,22 +1,20 @@
 import type { ClipSummary } from '@cuebird/domain/clips/clip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';
 
+import { TranslatedTitle } from './TranslatedTitle';
 import { useClipEyebrow } from './useClipEyebrow';
 
 export function ClipHeading({ clip }: { clip: ClipSummary }): ReactElement {
   const navigation = useNavigation();
   const eyebrow = useClipEyebrow(clip);
-  const translatedTitle = useFormat().selectTranslation(clip.titleTranslations);
   const { series } = clip;
   const eyebrowText = (
     <Text variant="label" color="accent" numberOfLines={1}>
@@ -40,14 +38,7 @@ export function ClipHeading({ clip }: { clip: ClipSummary }): ReactElement {
       ) : (
         eyebrowText
       )}
-      <Row wrap align="baseline" style={styles.titles}>
-        <Text role="heading" variant="headline" weight="extrabold">
-          {clip.title}
-        </Text>
-        {translatedTitle ? <Text color="muted">{translatedTitle}</Text> : null}
-      </Row>
+      <TranslatedTitle title={clip.title} translations={clip.titleTranslations} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ titles: { columnGap: SPACING.sm } });

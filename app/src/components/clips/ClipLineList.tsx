@@ -1,4 +1,4 @@
-import type { Clip, Line, LineWord } from '@cuebird/domain/clips/clip';
+import type { Clip, Line } from '@cuebird/domain/clips/clip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +10,18 @@ import { useClipPlayerState } from '@/hooks/useClipPlayer';
 import type { ClipPlayback } from '@/services/audio/clipPlayback';
 
 import { ClipLineRow } from './ClipLineRow';
+import { useAddClipWord } from './useAddClipWord';
 import { useCurrentLine } from './useCurrentLine';
 
 interface Props {
   clip: Clip;
   playback: ClipPlayback;
-  onWordPress(line: Line, word: LineWord): void;
 }
 
-export function ClipLineList({ clip, playback, onWordPress }: Props): ReactElement {
+export function ClipLineList({ clip, playback }: Props): ReactElement {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
+  const addWord = useAddClipWord(clip);
   const currentLine = useCurrentLine(playback, clip.lines);
   const isPlaying = useClipPlayerState(playback, (state) => state.isPlaying);
   const isLocked = clip.mediaUrl === null;
@@ -42,7 +43,7 @@ export function ClipLineList({ clip, playback, onWordPress }: Props): ReactEleme
             speaker={shownSpeakers.find(({ name }) => name === line.speaker)}
             isPlaying={isPlaying && line === currentLine}
             onPlay={() => playLine(line)}
-            onWordPress={(word) => onWordPress(line, word)}
+            onWordPress={(word) => addWord(line, word)}
           />
         ))}
       </ListCard>

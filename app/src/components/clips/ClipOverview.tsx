@@ -2,23 +2,21 @@ import type { Clip } from '@cuebird/domain/clips/clip';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ClipCommunityButtons } from '@/components/community/ClipCommunityButtons';
 import { ClipLeaderboard } from '@/components/rankings/ClipLeaderboard';
-import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
 import { DetailPaneContext } from '@/components/ui/SplitView';
 import { useAccount } from '@/hooks/useAccount';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
 import { useLayout } from '@/hooks/useLayout';
-import { CONTENT_WIDTHS, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
+import { ClipActions } from './ClipActions';
 import { ClipBadges } from './ClipBadges';
 import { ClipHeaderButtons } from './ClipHeaderButtons';
 import { ClipHeading } from './ClipHeading';
 import { ClipLineList } from './ClipLineList';
 import { ClipPlayer } from './ClipPlayer';
-import { DubButton } from './DubButton';
-import { useAddClipWord } from './useAddClipWord';
+import { RelatedClips } from './RelatedClips';
 import { useClipEyebrow } from './useClipEyebrow';
 
 export interface ClipOverviewProps {
@@ -42,24 +40,11 @@ export function ClipOverview({
   const { isTablet, isSplit } = useLayout();
   const isInDetailPane = use(DetailPaneContext);
   const eyebrow = useClipEyebrow(clip);
-  const addWord = useAddClipWord(clip);
   const playback = useClipPlayer(clip.mediaUrl && api.resolveUrl(clip.mediaUrl), { startsPlaying });
   const hasTwoColumns = isSplit && !isInDetailPane;
   const isOpenToCommunity = clip.status === 'approved' && !clip.isLocked;
 
-  const actions = (
-    <View style={[styles.actions, isTablet && styles.actionRow]}>
-      <Column fill={isTablet}>
-        <DubButton clip={clip} speaker={speaker} />
-      </Column>
-      {isOpenToCommunity && (
-        <Column fill={isTablet} justify="center">
-          <ClipCommunityButtons clip={clip} />
-        </Column>
-      )}
-    </View>
-  );
-  const leaderboard = isOpenToCommunity && <ClipLeaderboard clipId={clip.id} />;
+  const relatedClips = !isInDetailPane && <RelatedClips clip={clip} />;
   const summary = (
     <>
       {!isInDetailPane && <ClipHeading clip={clip} />}
@@ -74,17 +59,17 @@ export function ClipOverview({
       title={isInDetailPane ? clip.title : headerTitle}
       eyebrow={eyebrow}
       headerRight={<ClipHeaderButtons clip={clip} />}
-      footer={actions}
+      footer={<ClipActions clip={clip} speaker={speaker} hasCommunityButtons={isOpenToCommunity} />}
     >
       <View style={[styles.fill, hasTwoColumns && styles.columns]}>
         <View style={hasTwoColumns && styles.playerColumn}>
           <View style={isTablet && styles.insetPlayer}>
-            <ClipPlayer clip={clip} playback={playback} onWordPress={addWord} />
+            <ClipPlayer clip={clip} playback={playback} />
           </View>
           {hasTwoColumns && (
             <ScrollView contentContainerStyle={styles.content}>
               {summary}
-              {leaderboard}
+              {relatedClips}
             </ScrollView>
           )}
         </View>
@@ -93,8 +78,9 @@ export function ClipOverview({
             contentContainerStyle={[styles.content, hasTwoColumns && styles.lineColumnContent]}
           >
             {!hasTwoColumns && summary}
-            <ClipLineList clip={clip} playback={playback} onWordPress={addWord} />
-            {!hasTwoColumns && leaderboard}
+            <ClipLineList clip={clip} playback={playback} />
+            {isOpenToCommunity && <ClipLeaderboard clipId={clip.id} />}
+            {!hasTwoColumns && relatedClips}
           </ScrollView>
         </View>
       </View>
@@ -108,12 +94,5 @@ const styles = StyleSheet.create({
   playerColumn: { flex: 1.6 },
   insetPlayer: { paddingHorizontal: SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  actions: { gap: SPACING.sm },
-  actionRow: {
-    flexDirection: 'row-reverse',
-    alignSelf: 'flex-end',
-    width: '100%',
-    maxWidth: CONTENT_WIDTHS.regular,
-  },
   lineColumnContent: { paddingTop: 0, paddingLeft: 0 },
 });

@@ -30,17 +30,24 @@ export function FeedCaption({
   onAddWord,
 }: FeedCaptionProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
+  const phoneVariant = isShort ? 'section' : 'headline';
   const line = clip.lines.at(position.lineIndex);
   return (
-    <View style={[styles.caption, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+    <View
+      style={[
+        styles.caption,
+        isShort && styles.shortCaption,
+        { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+      ]}
+    >
       <Scrim opacities={SCRIM_OPACITIES} />
       <Column gap="lg" style={styles.content}>
         <FeedTitle clip={clip} />
         {line && (
           <FeedLine
             line={line}
-            variant={isTablet ? 'title' : 'headline'}
+            variant={isTablet ? 'title' : phoneVariant}
             spokenWordIndex={position.wordIndex}
             onWordPress={onWordPress}
           />
@@ -61,5 +68,7 @@ const styles = StyleSheet.create({
     paddingTop: 64,
     pointerEvents: 'box-none',
   },
+  // The scrim would otherwise darken the speaker's mouth.
+  shortCaption: { paddingTop: SPACING.xl },
   content: { width: '100%', maxWidth: 640, paddingHorizontal: SPACING.lg },
 });

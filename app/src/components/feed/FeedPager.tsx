@@ -45,6 +45,8 @@ export function FeedPager({ feed, pageSize, isCovered, onAddWord }: Props): Reac
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // A rotation moves the offset before pageSize follows, which is not a swipe.
+    if (Math.abs(nativeEvent.layoutMeasurement.height - pageSize.height) > 1) return;
     const pageIndex = Math.round(nativeEvent.contentOffset.y / pageSize.height);
     feed.setActiveIndex(clamp(pageIndex, 0, clips.length));
   }

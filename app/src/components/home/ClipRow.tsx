@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardCarousel } from '@/components/clips/CardCarousel';
 import { ClipCard } from '@/components/clips/ClipCard';
-
-import { HomeRow } from './HomeRow';
 
 interface Props {
   kind: ClipKind | 'liked';
@@ -22,7 +21,10 @@ export function ClipRow({ kind, clips }: Props): ReactElement {
   }
 
   return (
-    <HomeRow title={t(kind === 'liked' ? 'liked.title' : `kinds.${kind}`)} onSeeAll={openFullList}>
+    <CardCarousel
+      title={t(kind === 'liked' ? 'liked.title' : `kinds.${kind}`)}
+      onSeeAll={openFullList}
+    >
       {clips.map((clip) => (
         <ClipCard
           key={clip.id}
@@ -30,6 +32,6 @@ export function ClipRow({ kind, clips }: Props): ReactElement {
           onPress={() => navigation.navigate('ClipDetail', { clipId: clip.id })}
         />
       ))}
-    </HomeRow>
+    </CardCarousel>
   );
 }

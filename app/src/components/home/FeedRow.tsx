@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardCarousel } from '@/components/clips/CardCarousel';
 import { ClipCard } from '@/components/clips/ClipCard';
-
-import { HomeRow } from './HomeRow';
 
 const COVER_ASPECT_RATIO = 4 / 5;
 
@@ -13,7 +12,7 @@ export function FeedRow({ clips }: { clips: ClipSummary[] }): ReactElement {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
   return (
-    <HomeRow
+    <CardCarousel
       title={t('kinds.feed')}
       cardShape="portrait"
       onSeeAll={() => navigation.navigate('Feed')}
@@ -26,6 +25,6 @@ export function FeedRow({ clips }: { clips: ClipSummary[] }): ReactElement {
           onPress={() => navigation.navigate('Feed', { clipId: clip.id })}
         />
       ))}
-    </HomeRow>
+    </CardCarousel>
   );
 }

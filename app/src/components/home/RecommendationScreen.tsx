@@ -2,9 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClipDetail } from '@/components/clips/ClipDetail';
-import { ClipDetailSkeleton } from '@/components/clips/ClipDetailSkeleton';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
+import { ClipPlaceholder } from '@/components/clips/ClipPlaceholder';
 import { useRecommendationQuery } from '@/data/discovery';
 import { createId } from '@/services/ids';
 
@@ -13,15 +11,11 @@ import { ReasonCard } from './ReasonCard';
 export function RecommendationScreen(): ReactElement {
   const { t } = useTranslation('discovery');
   const [requestId, setRequestId] = useState(createId);
-  const { data: recommendation, error } = useRecommendationQuery(requestId);
+  const { data: recommendation, error, refetch } = useRecommendationQuery(requestId);
   const requestAnother = (): void => setRequestId(createId());
 
   if (!recommendation) {
-    return (
-      <Screen title={t('recommendation.title')}>
-        {error ? <ErrorState error={error} onRetry={requestAnother} /> : <ClipDetailSkeleton />}
-      </Screen>
-    );
+    return <ClipPlaceholder title={t('recommendation.title')} query={{ error, refetch }} />;
   }
   return (
     <ClipDetail

@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardCarousel } from '@/components/clips/CardCarousel';
 import { ClipCard } from '@/components/clips/ClipCard';
-
-import { HomeRow } from './HomeRow';
 
 export function SeriesRow({ seriesList }: { seriesList: SeriesSummary[] }): ReactElement {
   const { t } = useTranslation('discovery');
@@ -19,7 +18,7 @@ export function SeriesRow({ seriesList }: { seriesList: SeriesSummary[] }): Reac
   }
 
   return (
-    <HomeRow
+    <CardCarousel
       title={t('kinds.series')}
       onSeeAll={() => navigation.navigate('Browse', { kind: 'series' })}
     >
@@ -32,6 +31,6 @@ export function SeriesRow({ seriesList }: { seriesList: SeriesSummary[] }): Reac
           onPress={() => navigation.navigate('Series', { seriesId: series.id })}
         />
       ))}
-    </HomeRow>
+    </CardCarousel>
   );
 }

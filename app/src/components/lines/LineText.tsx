@@ -106,6 +106,6 @@ export function LineText<Word extends WordSpan>({
 }
 
 const styles = StyleSheet.create({
-  withReadings: { columnGap: SPACING.xs, rowGap: SPACING.xs },
+  withReadings: { columnGap: SPACING.xs + 2, rowGap: SPACING.xs },
   token: { flexShrink: 1 },
 });

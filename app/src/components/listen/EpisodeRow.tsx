@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -59,85 +59,83 @@ export function EpisodeRow({ episode, isInDownloads }: Props): ReactElement {
     episode.ownerName,
   ]).join(' · ');
   return (
-    <Row style={styles.row}>
-      <Touchable
-        role="checkbox"
-        aria-checked={isHeard}
-        label={t('episode.heardLabel', { title })}
-        onPress={() => syncProgress(account, episode, { isHeard: !isHeard })}
-        style={styles.heardMark}
-      >
-        <Icon
-          name={isHeard ? 'checkmark-circle' : 'ellipse-outline'}
-          color={isHeard ? 'good' : 'faint'}
-          size={26}
-        />
-      </Touchable>
-      <Touchable
-        label={compact([
-          title,
-          metadata,
-          statusLabel,
-          isLocked && t('common:member'),
-          failureMessage,
-        ]).join(', ')}
-        onPress={() => openEpisode(episode)}
-        style={styles.body}
-      >
-        <Column>
-          <Text variant="row" color={isPlaying ? 'primary' : 'text'} numberOfLines={2}>
-            {title}
-          </Text>
-          {translation ? (
-            <Text variant="caption" numberOfLines={1}>
-              {translation}
-            </Text>
-          ) : null}
-        </Column>
-        <Row wrap gap="sm">
-          <Text variant="caption" color="muted" isTabular>
-            {metadata}
-          </Text>
-          {statusLabel && <Badge label={statusLabel} tint="neutral" icon="eye-off" />}
-        </Row>
-        {positionMs > 0 && (
-          <ProgressBar
-            label={t('episode.progress')}
-            progress={positionMs / durationMs}
-            height={4}
-          />
-        )}
-        {failureMessage && (
-          <Text variant="caption" color="weak">
-            {failureMessage}
-          </Text>
-        )}
-      </Touchable>
-      {isLocked && !isInDownloads ? (
+    <Column style={styles.card}>
+      <Row style={styles.row}>
         <Touchable
-          label={t('failures.locked.action')}
-          onPress={() => openEpisode(episode)}
-          style={styles.lock}
+          role="checkbox"
+          aria-checked={isHeard}
+          label={t('episode.heardLabel', { title })}
+          onPress={() => syncProgress(account, episode, { isHeard: !isHeard })}
+          style={styles.heardMark}
         >
-          <Badge label={t('common:member')} icon="lock-closed" tint="amber" />
+          <Icon
+            name={isHeard ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isHeard ? 'good' : 'faint'}
+            size={26}
+          />
         </Touchable>
-      ) : (
-        <DownloadButton episode={episode} />
-      )}
+        <Touchable
+          label={compact([title, metadata, statusLabel, isLocked && t('common:member')]).join(', ')}
+          onPress={() => openEpisode(episode)}
+          style={styles.body}
+        >
+          <Column>
+            <Text variant="row" color={isPlaying ? 'primary' : 'text'} numberOfLines={2}>
+              {title}
+            </Text>
+            {translation ? (
+              <Text variant="caption" numberOfLines={1}>
+                {translation}
+              </Text>
+            ) : null}
+          </Column>
+          <Row wrap gap="sm">
+            <Text variant="caption" color="muted" isTabular>
+              {metadata}
+            </Text>
+            {statusLabel && <Badge label={statusLabel} tint="neutral" icon="eye-off" />}
+          </Row>
+          {positionMs > 0 && (
+            <ProgressBar
+              label={t('episode.progress')}
+              progress={positionMs / durationMs}
+              height={4}
+            />
+          )}
+        </Touchable>
+        {isLocked && !isInDownloads ? (
+          <Touchable
+            label={t('failures.locked.action')}
+            onPress={() => openEpisode(episode)}
+            style={styles.lock}
+          >
+            <Badge label={t('common:member')} icon="lock-closed" tint="amber" />
+          </Touchable>
+        ) : (
+          <DownloadButton episode={episode} />
+        )}
+      </Row>
       {failureMessage && (
-        <IconButton
-          label={t('download.cancel', { title })}
-          icon="close"
-          color="muted"
-          onPress={() => void downloadManager.removeDownloads([episode.id])}
-        />
+        <Column style={styles.failure}>
+          <Notice
+            tint="weak"
+            icon="alert-circle"
+            message={failureMessage}
+            action={{
+              label: t('common:cancel'),
+              onPress: () => downloadManager.removeDownloads([episode.id]),
+            }}
+          />
+        </Column>
       )}
-    </Row>
+    </Column>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { paddingRight: SPACING.sm, borderRadius: RADIUS.card, backgroundColor: colors.card },
+  card: { borderRadius: RADIUS.card, backgroundColor: colors.card },
+  row: { paddingRight: SPACING.sm },
+  failure: { padding: SPACING.sm, paddingTop: 0 },
   heardMark: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.lg, paddingRight: SPACING.sm },
   lock: { height: 56, justifyContent: 'center', paddingRight: SPACING.xs },

@@ -73,7 +73,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: CONTENT_WIDTHS.narrow,
+    maxWidth: CONTENT_WIDTHS.regular,
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },

@@ -2,14 +2,10 @@ import type { TimeRange } from '@cuebird/domain/scoring/assessment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addReplayMargin } from '@/components/studio/lineTiming';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useAccount } from '@/hooks/useAccount';
-import { useAudioClipPlayer } from '@/hooks/useAudioClipPlayer';
 
-// Small enough to leave out the neighbouring words.
-const MARGIN_MS = 60;
+import { useExcerptPlayer } from './useExcerptPlayer';
 
 interface Props {
   originalUrl: string | null;
@@ -26,13 +22,7 @@ export function CompareButtons({
   takeRange,
 }: Props): ReactElement {
   const { t } = useTranslation('report');
-  const { api } = useAccount();
-  const { playAudio } = useAudioClipPlayer();
-
-  function playExcerpt(url: string, range: TimeRange): void {
-    void playAudio(api.resolveUrl(url), addReplayMargin(range, MARGIN_MS));
-  }
-
+  const playExcerpt = useExcerptPlayer();
   return (
     <Row gap="sm">
       {originalUrl ? (

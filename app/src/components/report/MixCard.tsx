@@ -1,56 +1,60 @@
 import type { Report } from '@cuebird/domain/works/report';
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { ClipCover } from '@/components/clips/ClipCover';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
-import { IconTile } from '@/components/ui/IconTile';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { DetailPaneContext } from '@/components/ui/SplitView';
 import { Text } from '@/components/ui/Text';
 import { MixPlayer } from '@/components/works/MixPlayer';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
-/** A row that opens into the player of the learner's mix. */
+const COVER_SIZES = { row: { width: 96, aspectRatio: 16 / 10 }, poster: { aspectRatio: 2 } };
+
+/** Opens into the player of the learner's mix. It is a poster where there is room, else a row. */
 export function MixCard({ report: { work, previousOverall } }: { report: Report }): ReactElement {
   const { t } = useTranslation('report');
   const { colors } = useTheme();
+  const isInDetailPane = use(DetailPaneContext);
+  const isPoster = useLayout().isTablet && !isInDetailPane;
   const [isPlayerOpen, setIsPlayerOpen] = useState(false);
-  const cover = <ClipCover clip={work.clip} variant="plain" width={96} aspectRatio={16 / 10} />;
+  if (work.mixUrl && isPlayerOpen) return <MixPlayer mixUrl={work.mixUrl} clip={work.clip} />;
 
-  if (!work.mixUrl) {
-    const isMixing = work.status === 'scoring';
-    return (
-      <Card style={styles.card}>
-        {cover}
+  const isMixing = !work.mixUrl && work.status === 'scoring';
+  const missingMixTitle = t(isMixing ? 'mix.mixing' : 'mix.unavailable');
+  const scoreIncrease = previousOverall === null ? 0 : (work.overall ?? 0) - previousOverall;
+  const cardStyle = [styles.card, !isPoster && styles.row];
+  const content = (
+    <>
+      <ClipCover clip={work.clip} variant="plain" {...COVER_SIZES[isPoster ? 'poster' : 'row']} />
+      <Row gap="md" fill={!isPoster} style={isPoster && styles.caption}>
         <Column fill>
-          <Text variant="row">{t(isMixing ? 'mix.mixing' : 'mix.unavailable')}</Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {work.clip.title}
+          <Text variant="row">{work.mixUrl ? t('mix.watch') : missingMixTitle}</Text>
+          <Text variant="caption" color={scoreIncrease > 0 ? 'good' : 'muted'} numberOfLines={2}>
+            {scoreIncrease > 0 ? t('mix.gain', { count: scoreIncrease }) : work.clip.title}
           </Text>
         </Column>
         {isMixing && <ActivityIndicator aria-hidden color={colors.primary} />}
-      </Card>
-    );
-  }
-  if (isPlayerOpen) return <MixPlayer mixUrl={work.mixUrl} clip={work.clip} />;
-
-  const gain = previousOverall === null ? 0 : (work.overall ?? 0) - previousOverall;
+        {work.mixUrl ? <Icon name="play-circle" color="primary" size={46} /> : null}
+      </Row>
+    </>
+  );
+  if (!work.mixUrl) return <Card style={cardStyle}>{content}</Card>;
   return (
-    <Card label={t('mix.watch')} style={styles.card} onPress={() => setIsPlayerOpen(true)}>
-      {cover}
-      <Column fill>
-        <Text variant="row">{t('mix.watch')}</Text>
-        <Text variant="caption" color={gain > 0 ? 'good' : 'muted'} numberOfLines={2}>
-          {gain > 0 ? t('mix.gain', { count: gain }) : work.clip.title}
-        </Text>
-      </Column>
-      <IconTile icon="play" />
+    <Card label={t('mix.watch')} style={cardStyle} onPress={() => setIsPlayerOpen(true)}>
+      {content}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm + 2 },
+  card: { padding: SPACING.sm + 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  caption: { paddingLeft: SPACING.xs + 2 },
 });

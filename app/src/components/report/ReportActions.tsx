@@ -1,5 +1,5 @@
 import type { Report } from '@cuebird/domain/works/report';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,8 @@ import type { CommunityItem } from '@/components/community/useOpenCommunityItem'
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { usePublicationQuery } from '@/data/publications';
+
+import { createDubAgainAction } from './dubAgain';
 
 export function ReportActions({ report: { work } }: { report: Report }): ReactElement {
   const { t } = useTranslation('report');
@@ -30,13 +32,12 @@ export function ReportActions({ report: { work } }: { report: Report }): ReactEl
       return renderItemButton(t('seeJointDub'), { kind: 'joint-dub', id: publication.jointDubId });
     if (publication?.state !== 'unavailable')
       return <PublishButton workId={work.id} publication={publication} />;
-    const studioParams = { clipId: work.clipId, speaker: work.speaker ?? undefined };
     return (
       <Button
         fill
         label={t('dubAgain')}
         isDisabled={work.mixUrl === null}
-        onPress={() => navigation.dispatch(StackActions.push('Studio', studioParams))}
+        onPress={() => navigation.dispatch(createDubAgainAction(work))}
       />
     );
   }

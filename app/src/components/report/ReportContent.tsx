@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 import { AssessmentCard } from './AssessmentCard';
@@ -12,6 +13,7 @@ import { IntonationCard } from './IntonationCard';
 import { LineScoresCard } from './LineScoresCard';
 import { LockedDetailCard } from './LockedDetailCard';
 import { MixCard } from './MixCard';
+import { NextStepsCard } from './NextStepsCard';
 import { ScoreSummaryCard } from './ScoreSummaryCard';
 import { WeakPointsCard } from './WeakPointsCard';
 
@@ -44,25 +46,27 @@ export function ReportContent({
     );
 
   return (
-    <Column gap="md" style={{ flexDirection: hasTwoColumns ? 'row' : 'column' }}>
-      <Column gap="md" fill={hasTwoColumns}>
+    <ColumnPair isSideBySide={hasTwoColumns}>
+      <Column gap="md">
         <ScoreSummaryCard work={work} overall={work.overall} />
         <MixCard report={report} />
-        <WeakPointsCard report={report} />
-        {!report.isDetailLocked && (
-          <IntonationCard lines={report.lines} isSong={work.clip.kind === 'song'} />
-        )}
+        {!report.isDetailLocked && <WeakPointsCard report={report} />}
       </Column>
-      <Column gap="md" fill={hasTwoColumns}>
+      <Column gap="md">
         {report.isDetailLocked ? (
-          <LockedDetailCard withheldWeakPointCount={report.withheldWeakPointCount} />
+          <>
+            <WeakPointsCard report={report} />
+            <LockedDetailCard withheldWeakPointCount={report.withheldWeakPointCount} />
+          </>
         ) : (
           <>
+            <IntonationCard lines={report.lines} isSong={work.clip.kind === 'song'} />
             <LineScoresCard report={report} />
             <AssessmentCard work={work} />
           </>
         )}
+        <NextStepsCard work={work} />
       </Column>
-    </Column>
+    </ColumnPair>
   );
 }

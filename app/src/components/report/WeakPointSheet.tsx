@@ -33,6 +33,8 @@ export function WeakPointSheet({ report, weakPoint, summary, onClose }: Props): 
   const { selectText } = useFormat();
   const { lang } = report.work.clip;
   const guide = getSoundGuide(lang, weakPoint.soundId);
+  const articulation = selectText(guide.articulation);
+  const tip = selectText(getSoundTip(lang, weakPoint.soundId, weakPoint.heardAs));
 
   function openLesson(): void {
     onClose();
@@ -53,11 +55,8 @@ export function WeakPointSheet({ report, weakPoint, summary, onClose }: Props): 
         </Column>
         <ScoreRing score={weakPoint.score} />
       </Row>
-      <Text>{selectText(guide.articulation)}</Text>
-      <Notice
-        icon="bulb"
-        message={selectText(getSoundTip(lang, weakPoint.soundId, weakPoint.heardAs))}
-      />
+      <Text>{articulation}</Text>
+      {!articulation.includes(tip) && <Notice icon="bulb" message={tip} />}
       <Text variant="label" color="muted">
         {t('weakPoints.inYourDub')}
       </Text>

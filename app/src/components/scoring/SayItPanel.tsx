@@ -1,7 +1,7 @@
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import type { WordScore } from '@cuebird/domain/scoring/assessment';
 import type { SpeechResult } from '@cuebird/domain/works/work';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -31,6 +31,8 @@ interface Props {
   text: string;
   /** Kana or pinyin of the whole text. */
   reading?: string | null;
+  /** For a panel that a "Say it" button has just opened. */
+  recordsOnMount?: boolean;
   onScored?(result: SpeechResult & { score: number }): void;
 }
 
@@ -45,7 +47,13 @@ function findWordSpans(text: string, wordScores: WordScore[]): WordSpan[] {
 }
 
 /** Shows a word or phrase, records it and scores it. Give it a new `key` for each text. */
-export function SayItPanel({ lang, text, reading = null, onScored }: Props): ReactElement {
+export function SayItPanel({
+  lang,
+  text,
+  reading = null,
+  recordsOnMount,
+  onScored,
+}: Props): ReactElement {
   const { t } = useTranslation('studio');
   const { colors } = useTheme();
   const recorder = useTakeRecorder();
@@ -70,6 +78,11 @@ export function SayItPanel({ lang, text, reading = null, onScored }: Props): Rea
     const recordedUri = await recorder.recordTake({ countdownMs: 0, expectedSpeechMs });
     if (recordedUri) scoreRecording(recordedUri);
   }
+
+  const startFirstRecording = useEffectEvent(() => {
+    if (recordsOnMount) void recordAndScore();
+  });
+  useEffect(() => startFirstRecording(), []);
 
   return (
     <Column gap="lg">

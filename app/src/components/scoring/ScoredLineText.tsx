@@ -15,7 +15,7 @@ import { ScoredSpelling } from './ScoredSpelling';
 
 interface Props<Word> extends Pick<
   LineTextProps<Word>,
-  'line' | 'variant' | 'justify' | 'onWordPress'
+  'line' | 'variant' | 'weight' | 'justify' | 'onWordPress'
 > {
   wordScores: WordScore[];
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ClipCover } from '@/components/clips/ClipCover';
+import { TranslatedTitle } from '@/components/clips/TranslatedTitle';
 import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
@@ -17,7 +18,7 @@ const BANNER_ASPECT_RATIO = 2.2;
 export function SeriesHeader({ series }: { series: Series }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('discovery');
-  const { selectText, selectTranslation } = useFormat();
+  const { selectText } = useFormat();
   const { episodeCount, dubbedEpisodeCount, nextEpisode } = calculateSeriesProgress(
     series.episodes,
   );
@@ -25,7 +26,6 @@ export function SeriesHeader({ series }: { series: Series }): ReactElement {
     dubbedCount: dubbedEpisodeCount,
     total: episodeCount,
   });
-  const translatedTitle = selectTranslation(series.titleTranslations);
   return (
     <View style={styles.card}>
       <ClipCover
@@ -35,12 +35,7 @@ export function SeriesHeader({ series }: { series: Series }): ReactElement {
         style={styles.banner}
       />
       <Column gap="xs" style={styles.body}>
-        <Row wrap align="baseline" style={styles.titles}>
-          <Text role="heading" variant="headline" weight="extrabold">
-            {series.title}
-          </Text>
-          {translatedTitle ? <Text color="muted">{translatedTitle}</Text> : null}
-        </Row>
+        <TranslatedTitle title={series.title} translations={series.titleTranslations} />
         <Text color="muted">{selectText(series.description)}</Text>
         <Row gap="md">
           <Column fill>
@@ -63,5 +58,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: { overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.card },
   banner: { borderRadius: 0 },
   body: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  titles: { columnGap: SPACING.sm },
 }));

@@ -15,6 +15,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { RecordingMeter } from './RecordingMeter';
 import { SpeakerAvatar } from './SpeakerAvatar';
+import { TakeFeedback } from './TakeFeedback';
 import { TakeStatusMark } from './TakeStatusMark';
 import { TimedLineText } from './TimedLineText';
 import type { StudioController } from './useStudio';
@@ -31,12 +32,14 @@ export function LinePanel({ studio }: { studio: StudioController }): ReactElemen
   const take = isRecording ? undefined : studio.take;
   const { score = null, wordScores = [], waveform = [] } = take ?? {};
   const translation = selectTranslation(line.translations);
-  const position = t(clip.kind === 'book' ? 'pagePosition' : 'linePosition', {
+  const positionLabel = t(clip.kind === 'book' ? 'pagePosition' : 'linePosition', {
     number: draft.roleLines.indexOf(line) + 1,
     total: draft.roleLines.length,
   });
+  const phoneVariant = isShort ? 'section' : 'headline';
   const textProps = {
-    variant: isShort ? 'section' : 'headline',
+    variant: isTablet && !isShort ? 'title' : phoneVariant,
+    weight: 'bold',
     onWordPress: (word: LineWord) => addWord(line, word),
   } as const;
 
@@ -54,7 +57,7 @@ export function LinePanel({ studio }: { studio: StudioController }): ReactElemen
         <SpeakerAvatar clip={clip} line={line} size={30} />
         <Column fill>
           <Text variant="label" color="accent">
-            {[line.speaker, position].filter(Boolean).join(' · ')}
+            {[line.speaker, positionLabel].filter(Boolean).join(' · ')}
           </Text>
         </Column>
         {score !== null && <ScoreRing key={take?.id} score={score} />}
@@ -66,21 +69,26 @@ export function LinePanel({ studio }: { studio: StudioController }): ReactElemen
         <ScoredLineText line={line} wordScores={wordScores} {...textProps} />
       )}
       {translation ? <Text color="muted">{translation}</Text> : null}
-      {isRecording ? (
-        <RecordingMeter recorder={studio.recorder} isSong={clip.kind === 'song'} />
-      ) : (
-        <Column gap="xs">
-          {line.waveform.length > 0 && (
-            <Waveform label={t('original')} levels={line.waveform} color="faint" />
-          )}
-          {waveform.length > 0 && <Waveform label={t('you')} levels={waveform} color="primary" />}
-        </Column>
-      )}
+      {/* A small phone has room for the tip or the waveforms, so the tip comes first. */}
+      <Column gap="md" style={isShort && styles.reversed}>
+        {isRecording ? (
+          <RecordingMeter recorder={studio.recorder} isSong={clip.kind === 'song'} />
+        ) : (
+          <Column gap="xs">
+            {line.waveform.length > 0 && (
+              <Waveform label={t('original')} levels={line.waveform} color="faint" />
+            )}
+            {waveform.length > 0 && <Waveform label={t('you')} levels={waveform} color="primary" />}
+          </Column>
+        )}
+        {!isTablet && <TakeFeedback studio={studio} />}
+      </Column>
     </Column>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   prompt: { padding: SPACING.sm, borderRadius: RADIUS.card, backgroundColor: colors.inset },
+  reversed: { flexDirection: 'column-reverse' },
   header: { minHeight: 48, marginVertical: -SPACING.xs },
 }));

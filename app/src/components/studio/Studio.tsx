@@ -18,9 +18,9 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 import { LineChips } from './LineChips';
 import { LineList } from './LineList';
 import { LinePanel } from './LinePanel';
+import { NextLinePreview } from './NextLinePreview';
 import { StudioControls } from './StudioControls';
 import { StudioVideo } from './StudioVideo';
-import { TakeFeedback } from './TakeFeedback';
 import { useStudio } from './useStudio';
 
 const VIDEO_HEIGHT_SHARES = { phone: 0.26, tablet: 0.36 };
@@ -93,8 +93,8 @@ export function Studio({ source, initialLineIndex }: Props): ReactElement {
               <ScrollView contentContainerStyle={styles.scrollContent}>
                 <Card>
                   <LinePanel studio={studio} />
-                  <TakeFeedback studio={studio} />
                 </Card>
+                <NextLinePreview clip={studio.clip} line={studio.line} />
               </ScrollView>
             </>
           )}
@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
   splitList: { flexGrow: 0, width: '34%' },
   splitVideo: { flex: 1 },
   rounded: { borderRadius: RADIUS.card },
-  scrollContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

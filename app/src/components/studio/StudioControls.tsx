@@ -7,8 +7,8 @@ import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useClipPlayerState } from '@/hooks/useClipPlayer';
 import { useLayout } from '@/hooks/useLayout';
-import { pauseAllAudio } from '@/services/audio/audioFocus';
 import { SPACING } from '@/theme/tokens';
 
 import type { StudioController } from './useStudio';
@@ -31,6 +31,8 @@ export function StudioControls({ studio }: { studio: StudioController }): ReactE
   const { t } = useTranslation('studio');
   const { isShort } = useLayout();
   const { line, take, draft, unrecordedLines, isRecording, isPlayingTake } = studio;
+  const isVideoPlaying = useClipPlayerState(studio.playback, (state) => state.isPlaying);
+  const isPlayingOriginal = isVideoPlaying && !isRecording && !isPlayingTake;
   const previousLine = draft.roleLines.findLast(({ index }) => index < line.index);
   // After the last line comes the first one that is still unrecorded.
   const nextLine =
@@ -48,10 +50,10 @@ export function StudioControls({ studio }: { studio: StudioController }): ReactE
       />
       <CaptionedButton
         label={t('original')}
-        icon="volume-high"
+        icon={isPlayingOriginal ? 'stop' : 'volume-high'}
         variant="soft"
         isDisabled={isRecording}
-        onPress={studio.playOriginal}
+        onPress={isPlayingOriginal ? studio.stopPlayback : studio.playOriginal}
       />
       <Column style={styles.record}>
         <RecordButton
@@ -66,7 +68,7 @@ export function StudioControls({ studio }: { studio: StudioController }): ReactE
         icon={isPlayingTake ? 'stop' : 'play'}
         variant="soft"
         isDisabled={isRecording || !take}
-        onPress={isPlayingTake ? pauseAllAudio : studio.playTake}
+        onPress={isPlayingTake ? studio.stopPlayback : studio.playTake}
       />
       <CaptionedButton
         label={t('nextLine')}

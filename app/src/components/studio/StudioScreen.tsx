@@ -3,6 +3,7 @@ import { isUnfinished } from '@cuebird/domain/works/work';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClipPlaceholder } from '@/components/clips/ClipPlaceholder';
 import { ReportView } from '@/components/report/ReportView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,6 @@ import { createId } from '@/services/ids';
 import { workStartedEvent } from '@/services/sync/events/workEvents';
 
 import { Studio } from './Studio';
-import { StudioPlaceholder } from './StudioPlaceholder';
 
 interface LoaderProps {
   clip: Clip;
@@ -55,7 +55,7 @@ function WorkLoader(props: LoaderProps): ReactElement {
   const workQuery = useWorkQuery(workId, isOnServer);
 
   const work = workQuery.data;
-  if (isOnServer && !work) return <StudioPlaceholder query={workQuery} />;
+  if (isOnServer && !work) return <ClipPlaceholder headerKind="close" query={workQuery} />;
   if (work && !isUnfinished(work)) return <ReportView workId={workId} />;
   return (
     <Studio
@@ -74,7 +74,7 @@ export function StudioScreen({
   const { drafts, isLoading } = useDrafts();
   const clip = clipQuery.data;
 
-  if (!clip || isLoading) return <StudioPlaceholder query={clipQuery} />;
+  if (!clip || isLoading) return <ClipPlaceholder headerKind="close" query={clipQuery} />;
   if (!clip.mediaUrl) {
     const action = {
       label: t('locked.action'),

@@ -5,7 +5,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { ClipVideo } from '@/components/lines/ClipVideo';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsScreenVisible } from '@/hooks/useIsScreenActive';
 import { useRecordingState } from '@/hooks/useTakeRecorder';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -21,6 +23,7 @@ interface Props {
 export function StudioVideo({ studio, style }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('studio');
+  const isVisible = useIsScreenVisible();
   const { beatMs, countdownMs } = getLineCue(studio.clip, studio.line);
   const remainingBeatCount = useRecordingState(studio.recorder, (state) =>
     state.phase === 'countdown' ? Math.ceil((countdownMs - state.elapsedMs) / beatMs) : 0,
@@ -56,6 +59,7 @@ export function StudioVideo({ studio, style }: Props): ReactElement {
           </Text>
         </Touchable>
       )}
+      {isVisible && <ToastHost layer="content" offset={{ bottom: SPACING.sm }} />}
     </ClipVideo>
   );
 }

@@ -8,7 +8,7 @@ import { useRecordingState } from '@/hooks/useTakeRecorder';
 import { getLineCue } from './lineTiming';
 import type { StudioController } from './useStudio';
 
-interface Props extends Pick<LineTextProps<LineWord>, 'variant' | 'onWordPress'> {
+interface Props extends Pick<LineTextProps<LineWord>, 'variant' | 'weight' | 'onWordPress'> {
   studio: StudioController;
 }
 

@@ -38,6 +38,7 @@ export interface StudioController {
   selectLine(line: Line): void;
   playOriginal(): void;
   playTake(): Promise<void>;
+  stopPlayback(): void;
   recordLine(): Promise<void>;
 }
 
@@ -94,17 +95,24 @@ export function useStudio(source: DraftSource, initialLineIndex?: number): Studi
     if (hasVideoFailed) void refetchVideoUri();
   }, [hasVideoFailed, refetchVideoUri]);
 
+  function stopPlayback(): void {
+    pauseAllAudio();
+    // The muted video under a take holds no audio focus.
+    playback.pause();
+  }
+
   async function recordLine(): Promise<void> {
     const cue = getLineCue(clip, line);
     const recordedUri = await recorder.recordTake(cue, {
-      onCountdownStart() {
+      async prepareCountdown() {
         playback.seekTo(cue.cueMs);
         if (!backingUri) return;
         const backingRange = {
           startMs: Math.max(0, cue.cueMs - cue.countdownMs),
           endMs: line.endMs,
         };
-        void backingPlayer.playAudio(backingUri, backingRange);
+        // The count-in starts with the music, which takes a moment to load.
+        await backingPlayer.startAudio(backingUri, backingRange);
       },
       onSpeechStart() {
         if (account.services.canRecordDuringVideoPlayback)
@@ -132,6 +140,7 @@ export function useStudio(source: DraftSource, initialLineIndex?: number): Studi
     isPlayingTake: takePlayer.isPlaying,
     rate,
     recordLine,
+    stopPlayback,
     toggleRate() {
       const newRate = rate === 1 ? SLOW_RATE : 1;
       setRate(newRate);
@@ -139,7 +148,7 @@ export function useStudio(source: DraftSource, initialLineIndex?: number): Studi
     },
     selectLine({ index }) {
       if (isRecording) return;
-      pauseAllAudio();
+      stopPlayback();
       setLineIndex(index);
     },
     playOriginal() {

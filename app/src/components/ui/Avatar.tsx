@@ -44,7 +44,7 @@ export function Avatar({ avatarId, size = 40 }: Props): ReactElement {
       aria-hidden
       align="center"
       justify="center"
-      style={[dimensions, { backgroundColor: colors.soft }]}
+      style={[dimensions, { backgroundColor: avatarId ? colors.avatar : colors.soft }]}
     >
       {avatarId ? (
         <Image source={AVATAR_IMAGES[avatarId]} accessibilityLabel="" style={dimensions} />

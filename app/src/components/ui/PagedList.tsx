@@ -49,7 +49,7 @@ export function PagedList<Item>({
       renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
       ListEmptyComponent={
-        <View style={styles.cell}>
+        <View style={[styles.cell, styles.fill]}>
           <QueryView query={query} skeleton={skeleton}>
             {() => emptyState}
           </QueryView>
@@ -72,7 +72,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, !query.data?.length && styles.fill]}
     />
   );
 }
@@ -80,4 +80,5 @@ export function PagedList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg - CELL_PADDING },
   cell: { padding: CELL_PADDING },
+  fill: { flexGrow: 1 },
 });

@@ -56,9 +56,7 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={column}>
-        <ScreenHeader {...headerProps} />
-      </View>
+      <ScreenHeader {...headerProps} columnStyle={column} />
       <View style={styles.fill}>
         {isScrollable ? (
           <ScrollView

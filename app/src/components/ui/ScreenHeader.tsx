@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
@@ -24,6 +24,11 @@ export interface ScreenHeaderProps {
   onLeave?(): void;
 }
 
+interface Props extends ScreenHeaderProps {
+  /** Aligns a large title or headerCenter with the content. A plain bar spans the screen. */
+  columnStyle?: StyleProp<ViewStyle>;
+}
+
 export function ScreenHeader({
   title,
   headerKind = 'back',
@@ -31,14 +36,15 @@ export function ScreenHeader({
   headerCenter,
   headerRight,
   onLeave,
-}: ScreenHeaderProps): ReactElement {
+  columnStyle,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isInDetailPane = use(DetailPaneContext);
 
   if (headerKind === 'large' || (isInDetailPane && !onLeave)) {
     return (
-      <Row gap="sm" style={styles.largeHeader}>
+      <Row gap="sm" style={[styles.largeHeader, columnStyle]}>
         <Column fill>
           {eyebrow ? (
             <Text variant="label" color="accent" numberOfLines={1}>
@@ -57,7 +63,7 @@ export function ScreenHeader({
   }
   const sideStyle = headerCenter ? styles.side : [styles.side, styles.balancedSide];
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="xs" style={[styles.header, headerCenter ? columnStyle : null]}>
       <Row style={sideStyle}>
         <IconButton
           label={t(headerKind)}

@@ -40,7 +40,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, scheme }) => ({
   track: { padding: TRACK_PADDING, borderRadius: RADIUS.card, backgroundColor: colors.border },
   segment: {
     flex: 1,
@@ -49,5 +49,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.card - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: scheme === 'dark' ? colors.faint : colors.card },
 }));

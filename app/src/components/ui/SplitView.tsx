@@ -15,22 +15,26 @@ type Pane = 'list' | 'detail';
 
 interface Props {
   list: ReactNode;
-  /** Mounted once the layout is split. Until then, the list navigates to a screen. */
   detail: ReactNode;
+  /** The pane of a narrow screen. The other is mounted once the layout is split. */
+  primaryPane?: Pane;
 }
 
 /**
  * List and detail side by side. After a rotation to portrait, the pane that was touched last
  * fills the screen and the other stays mounted, so that neither loses its state.
  */
-export function SplitView({ list, detail }: Props): ReactElement {
+export function SplitView({ list, detail, primaryPane = 'list' }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isSplit } = useLayout();
   const [touchedPane, setTouchedPane] = useState<Pane>('list');
   const [hasBeenSplit, setHasBeenSplit] = useState(isSplit);
   if (isSplit && !hasBeenSplit) setHasBeenSplit(true);
-  const isListCovered = !isSplit && touchedPane === 'detail' && Boolean(detail);
+  const isDetailPrimary = primaryPane === 'detail';
+  const isListCovered =
+    !isSplit && (isDetailPrimary || (touchedPane === 'detail' && Boolean(detail)));
+  const hasBackBar = isListCovered && !isDetailPrimary;
   const isDetailVisible = isSplit || isListCovered;
 
   function observeTouch(pane: Pane): boolean {
@@ -45,15 +49,17 @@ export function SplitView({ list, detail }: Props): ReactElement {
         style={isSplit ? styles.listPane : styles.pane}
         onStartShouldSetResponderCapture={() => observeTouch('list')}
       >
-        <PaneVisibilityContext value={!isListCovered}>{list}</PaneVisibilityContext>
+        <PaneVisibilityContext value={!isListCovered}>
+          {(hasBeenSplit || !isDetailPrimary) && list}
+        </PaneVisibilityContext>
       </View>
-      {hasBeenSplit && (
+      {(hasBeenSplit || isDetailPrimary) && (
         <View
           style={[styles.pane, isListCovered && styles.covering, !isDetailVisible && styles.hidden]}
           onStartShouldSetResponderCapture={() => observeTouch('detail')}
         >
-          {isListCovered && <PaneBackBar onBack={() => setTouchedPane('list')} />}
-          <SafeAreaInsetsContext value={isListCovered ? { ...insets, top: 0 } : insets}>
+          {hasBackBar && <PaneBackBar onBack={() => setTouchedPane('list')} />}
+          <SafeAreaInsetsContext value={hasBackBar ? { ...insets, top: 0 } : insets}>
             <PaneVisibilityContext value={isDetailVisible}>
               <DetailPaneContext value>{detail}</DetailPaneContext>
             </PaneVisibilityContext>

@@ -1,19 +1,19 @@
 import type { ClipSummary } from '@cuebird/domain/clips/clip';
 import type { ReactElement } from 'react';
 
-import { PlaybackProgress } from '@/components/clips/PlaybackProgress';
-import { PlayOverlay } from '@/components/clips/PlayOverlay';
+import { PlaybackControls } from '@/components/clips/PlaybackControls';
 import { ClipVideo } from '@/components/lines/ClipVideo';
+import { useClipQuery } from '@/data/clips';
 import { useAccount } from '@/hooks/useAccount';
-import { useClipPlayer, useClipPlayerState } from '@/hooks/useClipPlayer';
+import { useClipPlayer } from '@/hooks/useClipPlayer';
 import { RADIUS } from '@/theme/tokens';
 
 const MIN_ASPECT_RATIO = 1;
 
-/** Plays a mix from its start; a tap pauses and resumes it. */
+/** Plays a mix from its start, with subtitles; a tap pauses and resumes it. */
 export function MixPlayer({ mixUrl, clip }: { mixUrl: string; clip: ClipSummary }): ReactElement {
   const playback = useClipPlayer(useAccount().api.resolveUrl(mixUrl), { startsPlaying: true });
-  const isPlaying = useClipPlayerState(playback, (state) => state.isPlaying);
+  const lines = useClipQuery(clip.id).data?.lines ?? [];
   const aspectRatio = Math.max(clip.aspectRatio, MIN_ASPECT_RATIO);
   return (
     <ClipVideo
@@ -21,8 +21,7 @@ export function MixPlayer({ mixUrl, clip }: { mixUrl: string; clip: ClipSummary 
       coverUrl={clip.coverUrl}
       style={{ aspectRatio, borderRadius: RADIUS.card }}
     >
-      <PlayOverlay playback={playback} isPaused={!isPlaying} onToggle={playback.togglePlayback} />
-      <PlaybackProgress playback={playback} durationSec={clip.durationSec} />
+      <PlaybackControls clip={clip} lines={lines} playback={playback} />
     </ClipVideo>
   );
 }

@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
+import { PanePlaceholder } from '@/components/ui/PanePlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitView } from '@/components/ui/SplitView';
@@ -98,7 +99,7 @@ export function MyWorksScreen({ navigation }: ScreenProps<'MyWorks'>): ReactElem
         selectedWork ? (
           <ReportView key={selectedWork.id} workId={selectedWork.id} />
         ) : (
-          <EmptyState pose="reading" title={t('works.noReport')} />
+          <PanePlaceholder icon="stats-chart-outline" message={t('works.noReport')} />
         )
       }
     />

@@ -49,8 +49,13 @@ export function UnsentChangesScreen(): ReactElement {
       )}
       {waitingEvents.length > 0 && (
         <>
-          <SectionHeader title={t('unsent.waiting')} />
-          <Text color="muted">{t('unsent.waitingMessage')}</Text>
+          <Column>
+            <EmptyState
+              pose="reading"
+              title={t('unsent.waiting')}
+              message={t('unsent.waitingMessage')}
+            />
+          </Column>
           <ListCard>
             {Object.entries(groupBy(waitingEvents, (event) => event.kind)).map(([kind, group]) => (
               <ListRow

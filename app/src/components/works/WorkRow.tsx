@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDeleteWorkMutation, type Draft } from '@/data/works';
+import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/theme/tokens';
 
 interface Props {
@@ -27,12 +28,18 @@ export function WorkRow({
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation(['report', 'common']);
+  const { isTablet, isSplit } = useLayout();
   const deletion = useDeleteWorkMutation(clip.id);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card gap="xs" isSelected={isSelected} style={styles.card}>
       <Touchable label={`${clip.title}, ${subtitle}`} style={styles.summary} onPress={onPress}>
-        <ClipCover clip={clip} variant="plain" width={88} aspectRatio={16 / 10} />
+        <ClipCover
+          clip={clip}
+          variant="plain"
+          width={isTablet && !isSplit ? 160 : 88}
+          aspectRatio={16 / 10}
+        />
         <Column fill>
           <Text variant="row" numberOfLines={2}>
             {clip.title}

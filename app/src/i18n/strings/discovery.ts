@@ -35,7 +35,7 @@ export const discovery = {
       en: '{{recordedCount}} of {{lineCount}} recorded',
       zh: '已录 {{recordedCount}}/{{lineCount}} 句',
     },
-    asRole: { en: 'As {{name}}', zh: '扮演{{name}}' },
+    asRole: { en: 'As {{name}}', zh: '扮演「{{name}}」' },
   },
   browse: {
     title: { en: 'Browse', zh: '浏览' },
@@ -71,7 +71,7 @@ export const discovery = {
       song: { en: 'Continue singing', zh: '继续跟唱' },
       book: { en: 'Continue reading', zh: '继续朗读' },
     },
-    dubAs: { en: 'Dub as {{name}}', zh: '为{{name}}配音' },
+    dubAs: { en: 'Dub as {{name}}', zh: '为「{{name}}」配音' },
     roleTitle: { en: 'Who do you want to be?', zh: '你想扮演谁？' },
     roleHint: {
       en: 'Pick one character and the others keep their own voices.',
@@ -85,6 +85,7 @@ export const discovery = {
       en: 'Tap a line to hear it, or a word to add it to your notebook.',
       zh: '点击句子听原声，点击单词加入生词本。',
     },
+    related: { en: 'More like this', zh: '相关片段' },
     lockedTitle: { en: 'For members', zh: '会员专享' },
     lockedMessage: {
       en: 'Members can watch and dub this clip.',
@@ -112,10 +113,10 @@ export const discovery = {
     },
     characters: { en: 'Pick your character', zh: '选择你的角色' },
     episodes: { en: 'Episodes', zh: '分集' },
-    absent: { en: 'Without {{name}}', zh: '{{name}}未出场' },
+    absent: { en: 'Without {{name}}', zh: '「{{name}}」未出场' },
     dubEpisode: {
       en: 'Dub episode {{number}} as {{name}}',
-      zh: '为第 {{number}} 集的{{name}}配音',
+      zh: '为第 {{number}} 集的「{{name}}」配音',
     },
   },
   feed: {

@@ -30,7 +30,7 @@ export const listen = {
     },
     community: {
       name: { en: 'From learners', zh: '学友电台' },
-      description: { en: 'Audio shared by other learners.', zh: '学习者上传分享的音频。' },
+      description: { en: 'Audio shared by other learners.', zh: '学友分享的音频。' },
     },
   },
   episodeCount_one: { en: '{{count}} episode', zh: '{{count}} 期节目' },
@@ -39,6 +39,8 @@ export const listen = {
     en: '{{heardCount}} of {{episodeCount}} heard',
     zh: '已听 {{heardCount}} / {{episodeCount}} 期',
   },
+  startChannel: { en: 'Listen now', zh: '立即收听' },
+  restartChannel: { en: 'Listen again', zh: '再听一遍' },
   continueListening: { en: 'Continue listening', zh: '继续收听' },
   suggested: { en: 'Picked for your level', zh: '适合你的水平' },
   episode: {

@@ -118,6 +118,11 @@ export const report = {
       zh: '听到的单词太少，暂时无法判断发音。',
     },
     rowLabel: { en: 'Sound {{sound}}, score {{score}}', zh: '发音 {{sound}}，{{score}} 分' },
+    hint: { en: 'Tap for advice', zh: '点按查看建议' },
+    compare: {
+      en: 'Hear “{{word}}”: the original, then you',
+      zh: '对比“{{word}}”的原声和你的发音',
+    },
     heardAs: { en: 'Heard as {{sound}}', zh: '听起来像 {{sound}}' },
     unclear: { en: 'Not quite clear', zh: '不够清楚' },
     times_one: { en: 'once', zh: '1 次' },
@@ -139,6 +144,11 @@ export const report = {
       en: "The video couldn't be shared. Check your connection.",
       zh: '分享失败，请检查网络。',
     },
+  },
+  nextSteps: {
+    retry: { en: 'Try for a higher score', zh: '挑战更高分' },
+    continueSeries: { en: 'Go on with the series', zh: '继续这部剧集' },
+    anotherClip: { en: 'Try something new', zh: '换个片段试试' },
   },
   locked: {
     title: { en: 'The full report', zh: '完整报告' },

@@ -17,6 +17,7 @@ export const studio = {
   previousLine: { en: 'Previous line', zh: '上一句' },
   next: { en: 'Next', zh: '下一句' },
   nextLine: { en: 'Next line', zh: '下一句' },
+  upNext: { en: 'Up next', zh: '接下来' },
   original: { en: 'Original', zh: '原声' },
   you: { en: 'You', zh: '你的' },
   myTake: { en: 'My take', zh: '回放' },

@@ -16,7 +16,11 @@ export interface AudioClipPlayback {
 }
 
 /** Plays a short file, or a range of it, on a player that is released afterwards. */
-export function playAudioClip(uri: string, range?: TimeRange): AudioClipPlayback {
+export function playAudioClip(
+  uri: string,
+  range?: TimeRange,
+  onStart?: () => void,
+): AudioClipPlayback {
   // Without keepAudioSessionActive, iOS deactivates the session under a recorder that starts next.
   const player = createAudioPlayer(
     { uri },
@@ -52,6 +56,7 @@ export function playAudioClip(uri: string, range?: TimeRange): AudioClipPlayback
     if (range) await player.seekTo(range.startMs / 1000, 0, 0);
     if (resolveOutcome) player.play();
     hasStarted = true;
+    onStart?.();
   }
 
   function checkProgress(): void {

@@ -24,6 +24,7 @@ import {
 const METERING_INTERVAL_MS = 50;
 // The first readings are the meter's minimum, not the room's noise.
 const METER_WARM_UP_MS = 150;
+const CUE_TIMEOUT_MS = 1_000;
 const STATUS_EVENT_TIMEOUT_MS = 500;
 
 export const RECORDING_OPTIONS: RecordingOptions = {
@@ -34,7 +35,8 @@ export const RECORDING_OPTIONS: RecordingOptions = {
 };
 
 export interface RecordingCues {
-  onCountdownStart?(): void;
+  /** Called once capture runs. The countdown waits for it, for at most CUE_TIMEOUT_MS. */
+  prepareCountdown?(): Promise<void>;
   onSpeechStart?(): void;
 }
 
@@ -75,9 +77,10 @@ export function createTakeRecorder(): TakeRecorder {
   }
 
   async function meterUntilStopped(recorder: AudioRecorder, cues: RecordingCues): Promise<void> {
+    if (cues.prepareCountdown && isCapturing(store.getState()))
+      await Promise.race([cues.prepareCountdown(), delay(CUE_TIMEOUT_MS)]);
     const startMs = Date.now();
     let wasRecording = false;
-    if (isCapturing(store.getState())) cues.onCountdownStart?.();
     await waitForMeteringInterval();
     while (isCapturing(store.getState())) {
       const wasCountingDown = store.getState().phase === 'countdown';

@@ -145,6 +145,25 @@ describe('a dub', () => {
   });
 });
 
+it('counts a song in from the start of its backing track', async () => {
+  server.clip = {
+    ...CLIP,
+    kind: 'song',
+    backgroundUrl: '/media/backing.m4a',
+    tempo: { beatMs: 250, beatsPerBar: 4 },
+  };
+  await openStudio();
+  nativeAudio.isSourceLoaded = false;
+  await pressButton('Record');
+  await advanceTime(600);
+
+  nativeAudio.isSourceLoaded = true;
+  await advanceTime(900);
+
+  expect(nativeAudio.players.at(-1).playing).toBe(true);
+  expect(screen.getByText('Get ready…')).toBeOnTheScreen();
+});
+
 describe('interruptions', () => {
   it('stops the recorder and discards the take when the app enters the background', async () => {
     await openStudio();

@@ -61,7 +61,7 @@ it('does not deliver an event again after a restart', async () => {
   expect(listRemainingTexts(await openOutbox())).toEqual([]);
 });
 
-it('holds back only the events that depend on a failing one', async () => {
+it('blocks only the events that depend on a failing one', async () => {
   failToSend('take 1');
   const outbox = await openOutbox(noteEvent, [
     ['work/1/', 'take 1'],

@@ -27,7 +27,7 @@ interface Props {
 }
 
 /** A titled row of cards, sized so that a whole number of them fills its width. */
-export function HomeRow({
+export function CardCarousel({
   title,
   cardShape = 'landscape',
   onSeeAll,
