@@ -24,6 +24,8 @@ export interface SoundGuide {
   kind: 'vowel' | 'consonant' | 'tone';
   /** Short and ready to display: "/θ/", "つ", "zh", "ǎ". */
   notation: string;
+  /** The sound within a sentence: "tone 3" for a tone, and otherwise its notation. */
+  name: LocalizedText;
   /** One sentence on how to make the sound. */
   cue: LocalizedText;
   /** One further sentence. */
@@ -43,6 +45,7 @@ interface SoundDescription {
 
 interface SoundEntry extends SoundDescription {
   soundId: string;
+  name?: LocalizedText;
   british?: SoundDescription;
   examples: string[];
   confusions: { soundId: string; tip: LocalizedText; pairs: string[][] }[];
@@ -68,6 +71,7 @@ const buildSoundGuides = memoize((lang: LearningLanguage): SoundGuide[] => {
       soundId: entry.soundId,
       kind: getSoundKind(language, entry.soundId),
       notation,
+      name: entry.name ?? { en: notation, zh: notation },
       cue,
       detail,
       articulation: { en: `${cue.en} ${detail.en}`, zh: cue.zh + detail.zh },

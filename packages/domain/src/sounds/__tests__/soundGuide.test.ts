@@ -24,6 +24,10 @@ it('covers the five Mandarin tones', () => {
   expect(listSoundIds('zh').slice(0, 5)).toEqual(['tone1', 'tone2', 'tone3', 'tone4', 'tone5']);
 });
 
+it('names a tone by its number, since its notation looks like a vowel', () => {
+  expect(getSoundGuide('zh', 'tone3').name).toEqual({ en: 'tone 3', zh: '第三声' });
+});
+
 it('writes a vowel in the notation of each accent', () => {
   expect(getSoundGuide('en-US', 'OW').notation).toBe('/oʊ/');
   expect(getSoundGuide('en-GB', 'OW').notation).toBe('/əʊ/');
