@@ -1,7 +1,12 @@
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import { uniqBy } from 'es-toolkit';
 import { normalizeText } from './normalizeText';
-import type { ExpectedPhoneme, PreparedText, PreparedWord } from './preparedText';
+import {
+  type ExpectedPhoneme,
+  formatPronunciation,
+  type PreparedText,
+  type PreparedWord,
+} from './preparedText';
 import { findOverrides, type OverrideMatch, type ReadingOverrides } from './readingOverrides';
 import { MAX_VARIANT_COUNT } from './variants';
 import type { WordDraft } from './wordDraft';
@@ -29,7 +34,7 @@ async function draftWords(
 function selectPronunciations(pronunciations: ExpectedPhoneme[][]): ExpectedPhoneme[][] {
   return uniqBy(
     pronunciations.filter((phonemes) => phonemes.length > 0),
-    (phonemes) => phonemes.map(({ phoneme }) => phoneme).join(' '),
+    formatPronunciation,
   ).slice(0, MAX_VARIANT_COUNT);
 }
 

@@ -35,3 +35,7 @@ export interface PreparedText {
   /** Empty when the line has nothing to pronounce. */
   words: PreparedWord[];
 }
+
+export function formatPronunciation(pronunciation: ExpectedPhoneme[]): string {
+  return pronunciation.map(({ phoneme }) => phoneme).join(' ');
+}

@@ -22,6 +22,10 @@ describe('words', () => {
     ]);
   });
 
+  it('splits a number from 分钟', async () => {
+    expect(await listWordTexts('十分钟', 'zh')).toEqual(['十', '分钟']);
+  });
+
   it.each([
     ['银行', 'yín háng'],
     ['銀行', 'yín háng'],
@@ -32,6 +36,8 @@ describe('words', () => {
     ['名字', 'míng zi'],
     ['对不起', 'duì bu qǐ'],
     ['女儿', 'nǚ ér'],
+    ['流水', 'liú shuǐ'],
+    ['侵略', 'qīn lüè'],
     ['2024年', 'èr líng èr sì nián'],
     ['2个', 'liǎng gè'],
     ['12', 'shí èr'],

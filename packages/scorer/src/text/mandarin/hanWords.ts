@@ -21,6 +21,8 @@ interface Segment {
 const FUNCTION_WORD_PATTERN =
   /[我你他她它您是想的了不很在有去也都一这那个要会就没和吗呢吧啊得地着过给到把太请再越两几三五六七八九十]/;
 const SUBJECT_OR_ADVERB_PATTERN = /^$|[我你他她您们还就也都总可]$/;
+/** The dictionary would read 十分钟, "ten minutes", as 十分, "very", and 钟, "clock". */
+const WORD_BOUNDARY_PATTERN = /(?=分钟)/;
 
 const wordSegmenter = new Intl.Segmenter('zh', { granularity: 'word' });
 
@@ -52,7 +54,10 @@ function splitSegments(hanText: string): Segment[] {
   const knownWords = wordSegmenter.segment(hanText);
   const segments: Segment[] = [];
   let offset = 0;
-  for (const characters of segment(hanText, { format: OutputFormat.AllArray, toneSandhi: false })) {
+  const dictionaryWords = hanText
+    .split(WORD_BOUNDARY_PATTERN)
+    .flatMap((part) => segment(part, { format: OutputFormat.AllArray, toneSandhi: false }));
+  for (const characters of dictionaryWords) {
     const text = characters.map(({ origin }) => origin).join('');
     // Without toneSandhi, pinyin-pro also undoes the neutral 不 of words such as 对不起.
     const entrySyllables = modernDictionary[text]?.[0].split(' ') ?? [];

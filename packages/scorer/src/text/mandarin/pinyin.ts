@@ -1,5 +1,4 @@
 import { isVowel } from '@cuebird/domain/sounds/inventories';
-import { convert } from 'pinyin-pro';
 import { parsePairs } from '../parsePairs';
 
 export const NEUTRAL_TONE = 5;
@@ -20,6 +19,8 @@ export interface Syllable {
 /** The combining marks of tones 1 to 4. */
 const TONE_MARKS = ['\u0304', '\u0301', '\u030C', '\u0300'];
 const TONE_MARK_SOURCE = `(?:${TONE_MARKS.join('|')})`;
+/** The tone mark goes on a, e or o, or else on the last vowel. */
+const MARKED_VOWEL_PATTERN = /[aeo]|[iuü](?![aeiou])/;
 const INITIAL_SOURCE = '(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?';
 const SYLLABLE_PATTERN = new RegExp(
   `(${INITIAL_SOURCE}(?:[aeiouv]${TONE_MARK_SOURCE}?){1,3}(?:ng?(?![aeiouv]))?)` +
@@ -75,6 +76,7 @@ export function parsePinyin(text: string): Syllable[] | null {
 }
 
 export function formatSyllable({ letters, tone, hasErhua }: Syllable): string {
-  const spelling = letters.replace('v', 'ü');
-  return (tone === NEUTRAL_TONE ? spelling : convert(`${spelling}${tone}`)) + (hasErhua ? 'r' : '');
+  const mark = tone === NEUTRAL_TONE ? '' : TONE_MARKS[tone - 1];
+  const spelling = letters.replace('v', 'ü').replace(MARKED_VOWEL_PATTERN, `$&${mark}`);
+  return spelling.normalize('NFC') + (hasErhua ? 'r' : '');
 }
