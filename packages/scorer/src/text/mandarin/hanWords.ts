@@ -54,10 +54,7 @@ function splitSegments(hanText: string): Segment[] {
   const knownWords = wordSegmenter.segment(hanText);
   const segments: Segment[] = [];
   let offset = 0;
-  const dictionaryWords = hanText
-    .split(WORD_BOUNDARY_PATTERN)
-    .flatMap((part) => segment(part, { format: OutputFormat.AllArray, toneSandhi: false }));
-  for (const characters of dictionaryWords) {
+  for (const characters of segment(hanText, { format: OutputFormat.AllArray, toneSandhi: false })) {
     const text = characters.map(({ origin }) => origin).join('');
     // Without toneSandhi, pinyin-pro also undoes the neutral 不 of words such as 对不起.
     const entrySyllables = modernDictionary[text]?.[0].split(' ') ?? [];
@@ -124,7 +121,7 @@ function listReadings(segments: Segment[], index: number): Syllable[][] {
 /** Finds the words in Chinese characters. A word that the dictionary lacks has no readings. */
 export function findHanWords(text: string): MandarinWord[] {
   return [...simplifyText(text).matchAll(/\p{Script=Han}+/gu)].flatMap((match) => {
-    const segments = splitSegments(match[0]);
+    const segments = match[0].split(WORD_BOUNDARY_PATTERN).flatMap(splitSegments);
     let endOffset = match.index;
     return segments.map(({ text: wordText }, index) => {
       const startOffset = endOffset;
