@@ -14,17 +14,18 @@ import { listSeriesSummaries } from './seriesQueries';
 const ROW_KINDS: ClipKind[] = ['song', 'feed', 'dub', 'vocab', 'book'];
 const ROW_LENGTH = 12;
 
-/** Lists ROW_LENGTH clips of each kind: those not yet dubbed first, then those near the learner's level. */
+/** Lists ROW_LENGTH clips of each kind: undubbed ones first, then unlocked, then near the learner's level. */
 async function listRowClips(
   context: ServerContext,
   learner: Learner,
   lang: LearningLanguage,
 ): Promise<ClipSummary[]> {
   const isDubbed = isDubbedBy(learner);
+  const isLocked = sql`(${clips.membersOnly} and ${!learner.isMember})`;
   const isOutsideLevelRange = gt(getLevelDistance(clips.level, getLearnerLevel(learner, lang)), 1);
-  const isPoorFit = sql`(${isDubbed} or ${isOutsideLevelRange})`;
+  const isPoorFit = sql`(${isDubbed} or ${isLocked} or ${isOutsideLevelRange})`;
   const catalogueOrder = sql`${clips.sortOrder}, ${clips.id}`;
-  const rowOrder = sql`${isDubbed}, ${isOutsideLevelRange}, ${catalogueOrder}`;
+  const rowOrder = sql`${isDubbed}, ${isLocked}, ${isOutsideLevelRange}, ${catalogueOrder}`;
   const selectRowIds = (condition: SQL, order: SQL): SQL => sql`(
     select ${clips.id} from ${clips}
     where ${isPublicIn(lang)} and ${clips.kind} = row_kind and ${condition}

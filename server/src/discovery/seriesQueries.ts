@@ -6,6 +6,7 @@ import {
 } from '@cuebird/domain/discovery/series';
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import { and, desc, eq, inArray, isNotNull, min, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 
 import type { Learner } from '../accounts/learners';
 import {
@@ -42,20 +43,23 @@ export async function listSeriesSummaries(
   lang: LearningLanguage,
   limit: number,
 ): Promise<SeriesSummary[]> {
-  const { seriesTitle } = getClipSummaryColumns(learner);
+  const { database } = context;
   const isCompleted = sql`bool_and(${isDubbedBy(learner)})`;
   const isStarted = sql`bool_or(${isDubbedBy(learner)})`;
-  const seriesRows = await context.database
-    .select({ id: sql<string>`${clips.seriesId}`, title: sql<string>`${seriesTitle}` })
+  const rankedRows = await database
+    .select({ id: sql<string>`${clips.seriesId}` })
     .from(clips)
     .where(and(isPublicIn(lang), eq(clips.kind, 'series'), isNotNull(clips.seriesId)))
     .groupBy(clips.seriesId)
     .orderBy(isCompleted, desc(isStarted), min(clips.sortOrder))
     .limit(limit);
-  const seriesIds = seriesRows.map((row) => row.id);
-  const episodeRows = await listEpisodeRows(context.database, learner, seriesIds);
+  const seriesIds = rankedRows.map((row) => row.id);
+  const [seriesRows, episodeRows] = await Promise.all([
+    database.select().from(series).where(inArray(series.id, seriesIds)),
+    listEpisodeRows(database, learner, seriesIds),
+  ]);
   const episodes = episodeRows.map((row) => convertToClipSummary(context, learner, row));
-  return seriesRows.map((row) => ({
+  return sortBy(seriesRows, [(row) => seriesIds.indexOf(row.id)]).map((row) => ({
     ...row,
     ...calculateSeriesProgress(episodes.filter((episode) => episode.series?.id === row.id)),
   }));

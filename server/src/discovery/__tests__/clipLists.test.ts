@@ -51,6 +51,12 @@ describe('Home', () => {
     expect(listIds((await getHome()).rows[0].clips)).toEqual(['near', 'far', 'dubbed']);
   });
 
+  it('lists a locked clip after those that the learner can open', async () => {
+    await createClips({ id: 'locked', membersOnly: true }, { id: 'far', level: 'C1' });
+
+    expect(listIds((await getHome()).rows[0].clips)).toEqual(['far', 'locked']);
+  });
+
   it('leaves a poor fit out of a row that better clips fill', async () => {
     const nearClips = range(12).map((index) => ({ id: `near-${index}` }));
     await createClips({ id: 'far', level: 'C1' }, ...nearClips);
