@@ -142,13 +142,13 @@ for (const [name, path] of [
   });
 }
 
-test('the feed adds a word and opens the Studio', async ({ openPath }) => {
+test('the feed adds a word, shows its meaning and opens the Studio', async ({ openPath }) => {
   const page = await openPath('/feed');
 
   await getButton(page, 'Add word').click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('button', { name: 'summer' }).click();
-  await expect(sheet.getByRole('status')).toContainText('summer');
+  await expect(sheet.getByRole('status')).toContainText(/summer · .*season/);
   await page.keyboard.press('Escape');
   await getButton(page, 'Dub').click();
 

@@ -5,6 +5,8 @@ import { entrySourceSchema, entryTextSchema } from '@cuebird/domain/notebook/not
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '@/i18n/useFormat';
+import { addMeaningToToast } from '@/services/meaningToast';
 import { createNotebookActions } from '@/services/notebook';
 import { showToast } from '@/services/toasts';
 
@@ -17,10 +19,11 @@ interface WordSource {
   episodeId?: string;
 }
 
-/** Returns a function that saves a tapped subtitle word with its line, and offers Undo. */
+/** Returns a function that saves a tapped subtitle word with its line, and shows its meaning. */
 export function useAddToNotebook(): (word: LineWord, source: WordSource) => void {
   const account = useAccount();
   const { t } = useTranslation('notebook');
+  const { language } = useFormat();
   return useCallback(
     (lineWord, { lang, line, clipId, episodeId }) => {
       const { data: text } = entryTextSchema.safeParse(trimPunctuation(lineWord.baseForm));
@@ -33,9 +36,10 @@ export function useAddToNotebook(): (word: LineWord, source: WordSource) => void
         lineIndex: line.index,
         lineWord,
       });
-      const actions = createNotebookActions(account, getStudyLanguage(lang));
-      actions.addEntries([{ text, source, wordId: null }]);
+      const studyLanguage = getStudyLanguage(lang);
+      createNotebookActions(account, studyLanguage).addEntries([{ text, source, wordId: null }]);
+      addMeaningToToast(account, studyLanguage, text, language);
     },
-    [account, t],
+    [account, language, t],
   );
 }

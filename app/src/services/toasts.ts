@@ -5,6 +5,8 @@ import { describeError } from '@/i18n/describeError';
 
 export interface Toast {
   message: string;
+  /** Stands above message, in larger type. */
+  title?: string;
   action?: { label: string; onPress(): void };
 }
 
@@ -12,7 +14,7 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  AccessibilityInfo.announceForAccessibility(toast.title ?? toast.message);
 }
 
 export function showErrorToast(error: unknown): void {

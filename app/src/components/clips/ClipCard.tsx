@@ -15,32 +15,22 @@ import { ClipCover } from './ClipCover';
 interface Props {
   clip: ClipSummary;
   onPress(): void;
-  /** Defaults to the clip's title. */
-  title?: string;
   /** Stands before the level. Defaults to the episode number or the line count. */
   detail?: string;
   aspectRatio?: number;
   isSelected?: boolean;
 }
 
-export function ClipCard({
-  clip,
-  onPress,
-  title = clip.title,
-  detail,
-  aspectRatio,
-  isSelected,
-}: Props): ReactElement {
+export function ClipCard({ clip, onPress, detail, aspectRatio, isSelected }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('discovery');
-  const { selectTranslation } = useFormat();
-  const translatedTitle = title === clip.title && selectTranslation(clip.titleTranslations);
+  const translatedTitle = useFormat().selectTranslation(clip.titleTranslations);
   const defaultDetail = clip.series
     ? t('episode', { number: clip.series.episodeNumber })
     : t('lineCount', { count: clip.lineCount });
   const caption = compact([detail ?? defaultDetail, clip.level, translatedTitle]).join(' · ');
   const labelParts = compact([
-    title,
+    clip.title,
     caption,
     clip.isLocked && t('clip.lockedTitle'),
     clip.bestScore !== null && t('bestScore', { score: clip.bestScore }),
@@ -56,7 +46,7 @@ export function ClipCard({
         numberOfLines={1}
         style={styles.title}
       >
-        {title}
+        {clip.title}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1}>
         {caption}

@@ -10,6 +10,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';
 
 interface Props {
@@ -30,6 +31,7 @@ export function ProgressCard({
   icon,
   onPress,
 }: Props): ReactElement {
+  const translatedTitle = useFormat().selectTranslation(clip.titleTranslations);
   return (
     <Card label={`${eyebrow}: ${clip.title}, ${caption}`} onPress={onPress} style={styles.card}>
       <Row gap="md">
@@ -42,6 +44,11 @@ export function ProgressCard({
             <Text variant="row" numberOfLines={1}>
               {clip.title}
             </Text>
+            {translatedTitle ? (
+              <Text variant="caption" numberOfLines={1}>
+                {translatedTitle}
+              </Text>
+            ) : null}
             <Text variant="caption" color="muted" numberOfLines={1}>
               {caption}
             </Text>

@@ -25,8 +25,11 @@ export function SeriesRow({ seriesList }: { seriesList: SeriesSummary[] }): Reac
       {seriesList.map((series) => (
         <ClipCard
           key={series.id}
-          clip={series.nextEpisode}
-          title={series.title}
+          clip={{
+            ...series.nextEpisode,
+            title: series.title,
+            titleTranslations: series.titleTranslations ?? {},
+          }}
           detail={describeProgress(series)}
           onPress={() => navigation.navigate('Series', { seriesId: series.id })}
         />

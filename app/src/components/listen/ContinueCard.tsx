@@ -16,7 +16,8 @@ import { useEpisodeProgress, useOpenEpisode, usePlayerState } from './listenHook
 
 export function ContinueCard({ episode }: { episode: EpisodeSummary }): ReactElement {
   const { t } = useTranslation('listen');
-  const { formatDurationMs } = useFormat();
+  const { formatDurationMs, selectTranslation } = useFormat();
+  const translatedTitle = selectTranslation(episode.titleTranslations);
   const { isShort } = useLayout();
   const openEpisode = useOpenEpisode();
   const savedPositionMs = useEpisodeProgress(episode).positionMs;
@@ -37,6 +38,11 @@ export function ContinueCard({ episode }: { episode: EpisodeSummary }): ReactEle
           <Text variant={isShort ? 'row' : 'section'} numberOfLines={2}>
             {episode.title}
           </Text>
+          {translatedTitle ? (
+            <Text variant="caption" numberOfLines={1}>
+              {translatedTitle}
+            </Text>
+          ) : null}
           <Text variant="caption" color="muted">
             {t(`channels.${episode.theme}.name`)} · {episode.level}
           </Text>

@@ -33,6 +33,10 @@ export function WeakPointSheet({ report, weakPoint, summary, onClose }: Props): 
   const { selectText } = useFormat();
   const { lang } = report.work.clip;
   const guide = getSoundGuide(lang, weakPoint.soundId);
+  const dubbedWords = weakPoint.examples.map(({ wordText }) => wordText.toLowerCase());
+  const otherExamples = guide.examples.filter(
+    ({ text }) => !dubbedWords.includes(text.toLowerCase()),
+  );
   const articulation = selectText(guide.articulation);
   const tip = selectText(getSoundTip(lang, weakPoint.soundId, weakPoint.heardAs));
 
@@ -80,11 +84,13 @@ export function WeakPointSheet({ report, weakPoint, summary, onClose }: Props): 
           />
         </Row>
       ))}
-      <Text variant="label" color="muted">
-        {t('weakPoints.alsoIn')}
-      </Text>
+      {otherExamples.length > 0 && (
+        <Text variant="label" color="muted">
+          {t('weakPoints.alsoIn')}
+        </Text>
+      )}
       <Row wrap gap="sm">
-        {guide.examples.map(({ text, reading }) => (
+        {otherExamples.map(({ text, reading }) => (
           <Badge
             key={text}
             tint="neutral"

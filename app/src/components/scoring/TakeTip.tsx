@@ -1,9 +1,9 @@
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import type { WordScore } from '@cuebird/domain/scoring/assessment';
-import { getScoreGrade, GOOD_SCORE_MIN } from '@cuebird/domain/scoring/scoreRules';
+import { FAIR_SCORE_MIN, getScoreGrade, GOOD_SCORE_MIN } from '@cuebird/domain/scoring/scoreRules';
 import { getSoundGuide, getSoundTip } from '@cuebird/domain/sounds/soundGuide';
 import { listSoundScores } from '@cuebird/domain/works/weakPoints';
-import { minBy } from 'es-toolkit';
+import { dropWhile, minBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,12 +22,32 @@ interface Props {
   wordScores: WordScore[];
 }
 
+/** True when the learner said the first words clearly and none of the two or more after them. */
+function hasStoppedEarly(wordScores: WordScore[]): boolean {
+  const remainingWords = dropWhile(wordScores, ({ score }) => score >= FAIR_SCORE_MIN);
+  return (
+    remainingWords.length > 1 &&
+    remainingWords.length < wordScores.length &&
+    remainingWords.every((word) => word.timeRange === null)
+  );
+}
+
 /** The one most useful correction for a scored recording. */
 export function TakeTip({ lang, wordScores }: Props): ReactElement {
   const { t } = useTranslation('studio');
   const { selectText } = useFormat();
 
   const omittedWords = wordScores.filter((word) => word.timeRange === null);
+  if (hasStoppedEarly(wordScores)) {
+    return (
+      <Notice
+        tint="fair"
+        icon="ear"
+        title={t('tip.unfinishedTitle', { word: omittedWords[0].text })}
+        message={t('tip.unfinishedMessage')}
+      />
+    );
+  }
   if (omittedWords.length > wordScores.length / 2) {
     return (
       <Notice

@@ -14,7 +14,7 @@ const TOAST_DURATION_MS = 5_000;
 /** Hides itself after TOAST_DURATION_MS, or when its message is tapped. */
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
-  const { message, action } = toast;
+  const { title, message, action } = toast;
 
   useEffect(() => {
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
@@ -24,7 +24,12 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   return (
     <Row role="status" style={styles.toast}>
       <Pressable accessible={false} tabIndex={-1} style={styles.message} onPress={hideToast}>
-        <Text color="page" weight="medium">
+        {title ? (
+          <Text variant="row" color="page" numberOfLines={3}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant={title ? 'caption' : 'body'} color="page" weight="medium">
           {message}
         </Text>
       </Pressable>

@@ -80,6 +80,14 @@ export const studio = {
       en: 'Give every word its moment, even the small ones.',
       zh: '每个词都要读出来，短词也别漏掉。',
     },
+    unfinishedTitle: {
+      en: 'We missed the rest, from “{{word}}”.',
+      zh: '从“{{word}}”开始没有听到。',
+    },
+    unfinishedMessage: {
+      en: 'Say the whole line. The recording stops by itself.',
+      zh: '请把整句说完，录音会自动停止。',
+    },
     mismatchTitle: { en: "That didn't sound like these words.", zh: '听起来和原文不太一样。' },
     mismatchMessage: { en: 'Listen once more, then try again.', zh: '再听一遍，然后重新试试。' },
     clearTitle: { en: 'Beautifully clear!', zh: '非常清晰！' },

@@ -23,6 +23,8 @@ export type SeriesEpisode = z.infer<typeof seriesEpisodeSchema>;
 export const seriesSummarySchema = z.object({
   id: z.string(),
   title: z.string(),
+  /** Absent from a response that release 1.0.0 cached. */
+  titleTranslations: translationsSchema.optional(),
   episodeCount: z.int(),
   dubbedEpisodeCount: z.int(),
   /** The first episode without a score, or the first episode when all have one. */
