@@ -1,11 +1,10 @@
 import type { Clip } from '@cuebird/domain/clips/clip';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClipVideo } from '@/components/lines/ClipVideo';
 import { useLayout } from '@/hooks/useLayout';
 import type { ClipPlayback } from '@/services/audio/clipPlayback';
-import { createStylesHook } from '@/theme/theme';
 import { RADIUS } from '@/theme/tokens';
 
 import { ClipBackdrop } from './ClipBackdrop';
@@ -23,7 +22,6 @@ interface Props {
 
 /** The clip with subtitles, or its cover under a lock when the server withholds the media. */
 export function ClipPlayer({ clip, playback }: Props): ReactElement {
-  const styles = useStyles();
   const { isTablet, isSplit, isShort } = useLayout();
   const minAspectRatio = MIN_ASPECT_RATIOS[isShort || isSplit ? 'compact' : 'regular'];
   const aspectRatio = Math.max(clip.aspectRatio, minAspectRatio);
@@ -47,7 +45,7 @@ export function ClipPlayer({ clip, playback }: Props): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: 0 },
   // The video view is transparent until its first frame is decoded.
   poster: {
@@ -59,4 +57,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   roundedFrame: { borderRadius: RADIUS.card },
   video: { backgroundColor: 'transparent' },
-}));
+});

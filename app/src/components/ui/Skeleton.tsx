@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { useTheme } from '@/theme/theme';
+import { useTheme, type ColorName } from '@/theme/theme';
 import { RADIUS } from '@/theme/tokens';
 
 const PULSE = {
@@ -12,16 +12,18 @@ const PULSE = {
   animationIterationCount: 'infinite',
 } as const;
 
-type Props = Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius'>;
+interface Props extends Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius'> {
+  color?: ColorName;
+}
 
 /** One block of a loading screen's layout. */
-export function Skeleton({ borderRadius = RADIUS.card, ...size }: Props): ReactElement {
+export function Skeleton({ borderRadius = RADIUS.card, color = 'border', ...size }: Props): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
       testID="skeleton"
-      style={[size, { borderRadius, backgroundColor: colors.border }, !isMotionReduced && PULSE]}
+      style={[size, { borderRadius, backgroundColor: colors[color] }, !isMotionReduced && PULSE]}
     />
   );
 }

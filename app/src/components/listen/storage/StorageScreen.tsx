@@ -60,6 +60,6 @@ export function StorageScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   row: { paddingTop: SPACING.md },
 });
