@@ -25,6 +25,9 @@ test('Me and Settings', async ({ openApp, server }) => {
   await captureScreen(page, 'me-edit-profile');
 
   await clickButton(page, /^Back$/);
+  await clickButton(page, 'Sign out');
+  await captureScreen(page, 'me-sign-out');
+  await clickButton(page, /^Cancel$/);
   await clickButton(page, 'Delete account');
   await captureScreen(page, 'me-delete-account');
 

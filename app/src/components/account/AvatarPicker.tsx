@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Grid } from '@/components/ui/Grid';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS } from '@/theme/tokens';
 
@@ -18,10 +19,11 @@ interface Props {
 export function AvatarPicker({ value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('account');
+  const { isTablet } = useLayout();
   return (
     <Card gap="lg">
       <Column align="center">
-        <Avatar avatarId={value} size={104} />
+        <Avatar avatarId={value} size={isTablet ? 136 : 104} />
       </Column>
       <Grid columnCount={5} gap="xs">
         {AVATAR_IDS.map((avatarId, index) => (
@@ -33,7 +35,7 @@ export function AvatarPicker({ value, onChange }: Props): ReactElement {
             onPress={() => onChange(avatarId)}
             style={[styles.option, avatarId === value && styles.selected]}
           >
-            <Avatar avatarId={avatarId} size={46} />
+            <Avatar avatarId={avatarId} size={isTablet ? 54 : 46} />
           </Touchable>
         ))}
       </Grid>

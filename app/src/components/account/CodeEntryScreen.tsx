@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/data/signIn';
 import { useNow } from '@/hooks/useNow';
 import { describeError } from '@/i18n/describeError';
@@ -18,6 +17,7 @@ import type { AppServices } from '@/services/appServices';
 import { showErrorToast, showToast } from '@/services/toasts';
 
 import { CodeInput } from './CodeInput';
+import { StepLayout } from './StepLayout';
 
 interface Props {
   services: AppServices;
@@ -61,29 +61,31 @@ export function CodeEntryScreen({ services, recipient }: Props): ReactElement {
 
   return (
     <Screen contentWidth="narrow">
-      <Text role="heading" variant="title">
-        {t('code.title')}
-      </Text>
-      <Text color="muted">{t('code.sentTo', { recipient })}</Text>
-      <CodeInput code={code} isInvalid={verifyCode.isError} onChange={changeCode} />
-      {verifyCode.isError && (
-        <Notice tint="weak" icon="alert-circle" message={describeError(verifyCode.error)} />
-      )}
-      <Button
-        label={t('code.submit')}
-        isDisabled={code.length < VERIFICATION_CODE_LENGTH}
-        isLoading={verifyCode.isPending}
-        onPress={() => submitCode(code)}
-      />
-      <Button
-        variant="plain"
-        label={
-          resendWaitSec > 0 ? t('code.resendIn', { seconds: resendWaitSec }) : t('code.resend')
-        }
-        isDisabled={resendWaitSec > 0}
-        isLoading={requestCode.isPending}
-        onPress={resendCode}
-      />
+      <StepLayout
+        title={t('code.title')}
+        subtitle={t('code.sentTo', { recipient })}
+        pose={verifyCode.isError ? 'puzzled' : 'reading'}
+      >
+        <CodeInput code={code} isInvalid={verifyCode.isError} onChange={changeCode} />
+        {verifyCode.isError && (
+          <Notice tint="weak" icon="alert-circle" message={describeError(verifyCode.error)} />
+        )}
+        <Button
+          label={t('code.submit')}
+          isDisabled={code.length < VERIFICATION_CODE_LENGTH}
+          isLoading={verifyCode.isPending}
+          onPress={() => submitCode(code)}
+        />
+        <Button
+          variant="plain"
+          label={
+            resendWaitSec > 0 ? t('code.resendIn', { seconds: resendWaitSec }) : t('code.resend')
+          }
+          isDisabled={resendWaitSec > 0}
+          isLoading={requestCode.isPending}
+          onPress={resendCode}
+        />
+      </StepLayout>
     </Screen>
   );
 }

@@ -11,13 +11,13 @@ import { BackHandler, Platform } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
-import { Mascot } from '@/components/ui/Mascot';
+import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useUpdateProfileMutation } from '@/data/profile';
 import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
 import { signOut } from '@/services/session';
 import { createTheme, ThemeContext, useTheme } from '@/theme/theme';
 
@@ -25,12 +25,20 @@ import { AvatarPicker } from './AvatarPicker';
 import { GoalPicker } from './GoalPicker';
 import { IdentityPicker } from './IdentityPicker';
 import { LanguagePicker } from './LanguagePicker';
+import { StepLayout } from './StepLayout';
 
 const STEPS = ['language', 'name', 'identity', 'goal', 'level'] as const;
 type Step = (typeof STEPS)[number];
 
 type Answers = Partial<ProfileFields> &
   Pick<ProfileFields, 'learnLang' | 'displayName' | 'avatarId'>;
+
+const POSES: Partial<Record<Step, MascotPose>> = {
+  language: 'speaking',
+  name: 'listening',
+  identity: 'reading',
+  goal: 'cheering',
+};
 
 function isStepAnswered(step: Step, answers: Answers): boolean {
   if (step === 'name')
@@ -53,6 +61,7 @@ export function OnboardingScreen({
     displayName: '',
     avatarId: 'mia',
   });
+  const { isTablet } = useLayout();
   const { scheme } = useTheme();
   const previewTheme = useMemo(
     () => createTheme(scheme, answers.learnLang),
@@ -112,49 +121,53 @@ export function OnboardingScreen({
         onLeave={() => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : signOut(account))}
         footer={footer}
       >
-        <Text role="heading" variant="title">
-          {t(`onboarding.${step}.title`)}
-        </Text>
-        <Text color="muted">{t(`onboarding.${step}.subtitle`)}</Text>
-        {step === 'language' && (
-          <LanguagePicker
-            value={answers.learnLang}
-            onChange={(learnLang) => changeAnswers({ learnLang })}
-          />
-        )}
-        {step === 'name' && (
-          <>
-            <TextField
-              label={t('nameLabel')}
-              autoComplete="nickname"
-              maxLength={MAX_DISPLAY_NAME_LENGTH}
-              value={answers.displayName}
-              onChangeText={(displayName) => changeAnswers({ displayName })}
+        <StepLayout
+          title={t(`onboarding.${step}.title`)}
+          subtitle={t(`onboarding.${step}.subtitle`)}
+          pose={POSES[step]}
+        >
+          {step === 'language' && (
+            <LanguagePicker
+              value={answers.learnLang}
+              onChange={(learnLang) => changeAnswers({ learnLang })}
             />
-            <AvatarPicker
-              value={answers.avatarId}
-              onChange={(avatarId) => changeAnswers({ avatarId })}
+          )}
+          {step === 'name' && (
+            <>
+              <TextField
+                label={t('nameLabel')}
+                autoComplete="nickname"
+                maxLength={MAX_DISPLAY_NAME_LENGTH}
+                value={answers.displayName}
+                onChangeText={(displayName) => changeAnswers({ displayName })}
+              />
+              <AvatarPicker
+                value={answers.avatarId}
+                onChange={(avatarId) => changeAnswers({ avatarId })}
+              />
+            </>
+          )}
+          {step === 'identity' && (
+            <IdentityPicker
+              value={answers.identity ?? null}
+              onChange={(identity) => changeAnswers({ identity })}
             />
-          </>
-        )}
-        {step === 'identity' && (
-          <IdentityPicker
-            value={answers.identity ?? null}
-            onChange={(identity) => changeAnswers({ identity })}
-          />
-        )}
-        {step === 'goal' && (
-          <GoalPicker value={answers.goal ?? null} onChange={(goal) => changeAnswers({ goal })} />
-        )}
-        {step === 'level' && (
-          <Column fill gap="xl" align="center" justify="center">
-            <Mascot pose="reading" size={200} />
-            <Badge
-              icon="time-outline"
-              label={t(isEnglish ? 'onboarding.levelTestFacts' : 'onboarding.selfAssessmentFacts')}
-            />
-          </Column>
-        )}
+          )}
+          {step === 'goal' && (
+            <GoalPicker value={answers.goal ?? null} onChange={(goal) => changeAnswers({ goal })} />
+          )}
+          {step === 'level' && (
+            <Column fill={!isTablet} gap="xl" align="center" justify="center">
+              <Mascot pose="reading" size={isTablet ? 280 : 200} />
+              <Badge
+                icon="time-outline"
+                label={t(
+                  isEnglish ? 'onboarding.levelTestFacts' : 'onboarding.selfAssessmentFacts',
+                )}
+              />
+            </Column>
+          )}
+        </StepLayout>
       </Screen>
     </ThemeContext>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
@@ -7,14 +6,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/Column';
 import { Mascot } from '@/components/ui/Mascot';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/hooks/useLayout';
 import type { AppServices } from '@/services/appServices';
 import { createStylesHook } from '@/theme/theme';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
+import { ConsentNote } from './ConsentNote';
 import { RecipientForm } from './RecipientForm';
 
 interface Props {
@@ -26,7 +24,6 @@ interface Props {
 export function SignInScreen({ services, hasSessionExpired, onCodeSent }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('account');
-  const navigation = useNavigation();
   const { isShort } = useLayout();
   return (
     <SafeAreaView style={styles.screen}>
@@ -45,24 +42,7 @@ export function SignInScreen({ services, hasSessionExpired, onCodeSent }: Props)
             {hasSessionExpired && <Notice message={t('signIn.expired')} />}
             <RecipientForm services={services} onCodeSent={onCodeSent} />
           </Column>
-          <Row wrap justify="center" style={styles.consent}>
-            <Text variant="caption" color="muted">
-              {t('signIn.consent')}
-            </Text>
-            {(['terms', 'privacy'] as const).map((document) => (
-              <Touchable
-                key={document}
-                role="link"
-                label={t(`signIn.${document}`)}
-                style={styles.link}
-                onPress={() => navigation.navigate('Legal', { document })}
-              >
-                <Text variant="caption" color="muted" style={styles.linkText}>
-                  {t(`signIn.${document}`)}
-                </Text>
-              </Touchable>
-            ))}
-          </Row>
+          <ConsentNote />
         </ScrollView>
       </KeyboardAvoidingView>
     </SafeAreaView>
@@ -79,7 +59,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.xl,
   },
   main: { flexGrow: 1, paddingVertical: SPACING.lg },
-  consent: { columnGap: SPACING.sm },
-  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  linkText: { textDecorationLine: 'underline' },
 }));

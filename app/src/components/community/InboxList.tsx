@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +6,11 @@ import { PagedList } from '@/components/ui/PagedList';
 import { useInboxPages } from '@/data/inbox';
 
 import { InboxRow } from './InboxRow';
+import { useFindSceneAction } from './useFindSceneAction';
 
 export function InboxList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation('community');
-  const navigation = useNavigation();
-  const action = { label: t('friends.add'), onPress: () => navigation.navigate('Friends') };
+  const findSceneAction = useFindSceneAction();
   return (
     <PagedList
       query={useInboxPages()}
@@ -23,7 +22,7 @@ export function InboxList({ header }: { header: ReactElement }): ReactElement {
           pose="reading"
           title={t('inbox.emptyTitle')}
           message={t('inbox.emptyMessage')}
-          action={action}
+          action={findSceneAction}
         />
       }
     />

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useProfile } from '@/data/profile';
+import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -31,9 +32,16 @@ interface Props {
   sides: [PairSide, PairSide];
 }
 
-function PairMember({ learner, caption, score, isWinner }: PairSide): ReactElement {
+function PairMember({
+  learner,
+  caption,
+  score,
+  isWinner,
+  showsScore,
+}: PairSide & { showsScore: boolean }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('community');
+  const { isTablet } = useLayout();
   const openItem = useOpenCommunityItem();
   const name = useProfile().id === learner?.id ? t('you') : (learner?.displayName ?? t('anyone'));
   return (
@@ -44,7 +52,7 @@ function PairMember({ learner, caption, score, isWinner }: PairSide): ReactEleme
       onPress={() => learner && openItem({ kind: 'learner', id: learner.id })}
     >
       <View style={[styles.ring, isWinner && styles.winnerRing]}>
-        <Avatar avatarId={learner?.avatarId ?? null} size={68} />
+        <Avatar avatarId={learner?.avatarId ?? null} size={isTablet ? 96 : 68} />
         {isWinner && (
           <View style={styles.trophy}>
             <Icon name="trophy" color="onGold" size={14} />
@@ -59,9 +67,9 @@ function PairMember({ learner, caption, score, isWinner }: PairSide): ReactEleme
           {caption}
         </Text>
       ) : null}
-      {score !== null && (
-        <Text variant="title" isTabular>
-          {score}
+      {showsScore && (
+        <Text variant="title" color={score === null ? 'accent' : 'text'} isTabular>
+          {score ?? '–'}
         </Text>
       )}
     </Touchable>
@@ -71,6 +79,7 @@ function PairMember({ learner, caption, score, isWinner }: PairSide): ReactEleme
 /** The two learners of a contest or a joint dub, face to face. */
 export function PairCard({ title, subtitle, separator, sides }: Props): ReactElement {
   const styles = useStyles();
+  const showsScore = sides.some(({ score }) => score !== null);
   return (
     <Card tint="primary" gap="xs">
       <Text role="heading" variant="section" align="center">
@@ -80,11 +89,11 @@ export function PairCard({ title, subtitle, separator, sides }: Props): ReactEle
         {subtitle}
       </Text>
       <Row align="flex-start" style={styles.pair}>
-        <PairMember {...sides[0]} />
+        <PairMember {...sides[0]} showsScore={showsScore} />
         <Text variant="section" weight="extrabold" color="accent" style={styles.separator}>
           {separator}
         </Text>
-        <PairMember {...sides[1]} />
+        <PairMember {...sides[1]} showsScore={showsScore} />
       </Row>
     </Card>
   );

@@ -31,7 +31,7 @@ export function PublicWorkCard({ work }: { work: PublicWork }): ReactElement {
       >
         <ClipCover clip={work.clip} variant="thumbnail" aspectRatio={4 / 3} style={styles.cover}>
           <View style={styles.score}>
-            <Badge tint={getScoreGrade(score)} icon="play" label={String(score)} />
+            <Badge tint={getScoreGrade(score)} icon="star" label={String(score)} />
           </View>
         </ClipCover>
         <Text weight="semibold" numberOfLines={1} style={styles.title}>

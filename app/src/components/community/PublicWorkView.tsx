@@ -1,5 +1,6 @@
 import type { PublicWork } from '@cuebird/domain/community/publications';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +29,7 @@ import { WorkLikeButton } from './WorkLikeButton';
 
 function WorkDetail({ work }: { work: PublicWork }): ReactElement {
   const { t } = useTranslation('community');
-  const { formatTimeAgo } = useFormat();
+  const { formatTimeAgo, selectTranslation } = useFormat();
   const navigation = useNavigation();
   const openItem = useOpenCommunityItem();
   return (
@@ -52,7 +53,11 @@ function WorkDetail({ work }: { work: PublicWork }): ReactElement {
             {work.clip.title}
           </Text>
           <Text variant="caption" color="muted">
-            {work.clip.level} · {formatTimeAgo(work.publishedAt)}
+            {compact([
+              selectTranslation(work.clip.titleTranslations),
+              work.clip.level,
+              formatTimeAgo(work.publishedAt),
+            ]).join(' · ')}
           </Text>
         </Column>
         <WorkLikeButton work={work} />
@@ -84,6 +89,7 @@ export function PublicWorkView({ workId }: { workId: string }): ReactElement {
   return (
     <Screen
       title={t('works.title')}
+      onRefresh={query.refetch}
       headerRight={
         work && !isOwnWork && <ReportContentButton target={{ kind: 'work', id: work.id }} />
       }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportContentButton } from '@/components/community/ReportContentButton';
-import { SceneLink } from '@/components/community/SceneLink';
+import { SceneCard } from '@/components/community/SceneCard';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -30,11 +30,12 @@ export function ContestView({ contestId }: { contestId: string }): ReactElement 
         {(contest) => (
           <>
             <ContestHeadToHead contest={contest} />
-            {contest.results.length > 0 && <ContestResults contest={contest} />}
-            <SceneLink clip={contest.clip} />
-            {contest.results.length === 0 && (
+            {contest.results.length > 0 ? (
+              <ContestResults contest={contest} />
+            ) : (
               <Notice tint="amber" icon="flash" message={t('contests.rules')} />
             )}
+            <SceneCard clip={contest.clip} showsLines={contest.results.length === 0} />
           </>
         )}
       </QueryView>

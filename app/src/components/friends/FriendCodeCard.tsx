@@ -2,7 +2,7 @@ import { FRIEND_CODE_LENGTH, FRIEND_LINK_PATH } from '@cuebird/domain/community/
 import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -24,7 +24,7 @@ export function FriendCodeCard({ friendCode }: { friendCode: string }): ReactEle
   }
 
   return (
-    <Card tint="primary">
+    <Card tint="primary" style={styles.card}>
       <Row wrap gap="sm" justify="space-between">
         <Column>
           <Text variant="label" color="accent">
@@ -39,3 +39,5 @@ export function FriendCodeCard({ friendCode }: { friendCode: string }): ReactEle
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center' } });

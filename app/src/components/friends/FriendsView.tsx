@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryView } from '@/components/ui/QueryView';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useFriendsQuery } from '@/data/friends';
+import { useLayout } from '@/hooks/useLayout';
 
 import { AddFriendForm } from './AddFriendForm';
 import { FriendCodeCard } from './FriendCodeCard';
@@ -17,14 +19,17 @@ const LISTED_RELATIONS = ['requestReceived', 'friend', 'requestSent', 'blocked']
 
 export function FriendsView({ linkedCode = '' }: { linkedCode?: string }): ReactElement {
   const { t } = useTranslation('community');
+  const { isTablet } = useLayout();
   const query = useFriendsQuery();
   return (
     <Screen title={t('friends.title')} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<SkeletonList heights={[96, 104, 130]} />}>
         {({ friendCode, learners }) => (
           <>
-            <FriendCodeCard friendCode={friendCode} />
-            <AddFriendForm key={linkedCode} initialCode={linkedCode} />
+            <ColumnPair isSideBySide={isTablet}>
+              <FriendCodeCard friendCode={friendCode} />
+              <AddFriendForm key={linkedCode} initialCode={linkedCode} />
+            </ColumnPair>
             {learners.length === 0 && (
               <EmptyState
                 pose="cheering"

@@ -2,7 +2,9 @@ import type { PublicProfile } from '@cuebird/domain/community/learners';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFindSceneAction } from '@/components/community/useFindSceneAction';
 import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
@@ -16,8 +18,9 @@ const STATISTICS = ['workCount', 'likeCount', 'bestScore'] as const;
 export function ProfileSummaryCard({ profile }: { profile: PublicProfile }): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const { formatNumber } = useFormat();
+  const findSceneAction = useFindSceneAction();
   return (
-    <Card>
+    <Card tint="primary">
       <Column gap="xs" align="center">
         <Avatar avatarId={profile.avatarId} size={88} />
         <Text role="heading" variant="headline" align="center">
@@ -35,15 +38,18 @@ export function ProfileSummaryCard({ profile }: { profile: PublicProfile }): Rea
             <Text variant="section" isTabular>
               {profile[name] === null ? '–' : formatNumber(profile[name])}
             </Text>
-            <Text variant="caption" color="muted" align="center">
+            <Text variant="caption" color="accent" align="center">
               {t(`profile.${name}`)}
             </Text>
           </Column>
         ))}
       </Row>
       {profile.relation !== 'none' && profile.relation !== 'self' && (
-        <Row justify="center">
-          <RelationButtons learner={profile} />
+        <Row wrap gap="sm" justify="center">
+          {profile.relation === 'friend' && (
+            <Button {...findSceneAction} label={t('profile.dubTogether')} icon="mic" size="small" />
+          )}
+          <RelationButtons learner={profile} variant="card" />
         </Row>
       )}
     </Card>

@@ -2,18 +2,23 @@ import type { RelatedLearner } from '@cuebird/domain/community/learners';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useAcceptFriendMutation, useBlockMutation, useRemoveFriendMutation } from '@/data/friends';
 
+interface Props {
+  learner: RelatedLearner;
+  /** The variant of the secondary buttons. */
+  variant?: ButtonVariant;
+}
+
 /** The next steps in the relation with another learner. */
 export function RelationButtons({
   learner: { id, relation, displayName },
-}: {
-  learner: RelatedLearner;
-}): ReactElement {
+  variant = 'soft',
+}: Props): ReactElement {
   const { t } = useTranslation('community');
   const acceptance = useAcceptFriendMutation();
   const removal = useRemoveFriendMutation();
@@ -41,7 +46,7 @@ export function RelationButtons({
       {relation === 'requestSent' && (
         <Button
           label={t('withdraw')}
-          variant="soft"
+          variant={variant}
           size="small"
           isLoading={removal.isPending}
           onPress={removeFriendship}
@@ -50,7 +55,7 @@ export function RelationButtons({
       {relation === 'friend' && (
         <Button
           label={t('friends.remove')}
-          variant="soft"
+          variant={variant}
           size="small"
           isLoading={removal.isPending}
           onPress={() => setIsConfirmingRemoval(true)}
@@ -59,7 +64,7 @@ export function RelationButtons({
       {relation === 'blocked' && (
         <Button
           label={t('friends.unblock')}
-          variant="soft"
+          variant={variant}
           size="small"
           isLoading={block.isPending}
           onPress={() => block.mutate({ params: { id }, body: { isBlocked: false } })}

@@ -8,12 +8,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useJointDubPages } from '@/data/invitations';
 import { useProfile } from '@/data/profile';
+import { useLayout } from '@/hooks/useLayout';
 
 import { getJointDubSides, getJointDubStatus, JOINT_DUB_STATUS_TINTS } from './jointDubStatus';
 
 export function JointDubList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation('community');
   const viewerId = useProfile().id;
+  const { isTablet, isSplit } = useLayout();
   const findSceneAction = useFindSceneAction();
 
   function renderRow(jointDub: JointDub): ReactElement {
@@ -34,6 +36,7 @@ export function JointDubList({ header }: { header: ReactElement }): ReactElement
     <PagedList
       query={useJointDubPages()}
       header={header}
+      columnCount={isTablet && !isSplit ? 2 : 1}
       getKey={(jointDub) => jointDub.id}
       renderItem={renderRow}
       emptyState={

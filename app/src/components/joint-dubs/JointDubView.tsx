@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PairCard, type PairSide } from '@/components/community/PairCard';
 import { ReportContentButton } from '@/components/community/ReportContentButton';
-import { SceneLink } from '@/components/community/SceneLink';
+import { SceneCard } from '@/components/community/SceneCard';
 import { useTimeLeft } from '@/components/community/useTimeLeft';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -49,8 +49,8 @@ function JointDubDetail({ jointDub }: { jointDub: JointDub }): ReactElement {
         separator="&"
         sides={[createSide(own), createSide(other)]}
       />
-      <SceneLink clip={jointDub.clip} />
       <Notice tint="teal" icon="people" message={t('jointDubs.rules')} />
+      <SceneCard clip={jointDub.clip} ownSpeaker={own.speaker} />
     </>
   );
 }

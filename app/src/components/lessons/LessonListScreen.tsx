@@ -75,7 +75,6 @@ export function LessonListScreen({ route, navigation }: ScreenProps<'LessonList'
         </Screen>
       }
       detail={
-        isSplit &&
         selectedId && (
           <LessonOverview
             key={selectedId}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +12,6 @@ import { useLevelTestResult } from '@/data/levelTests';
 import { useAccount } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import type { ScreenProps } from '@/navigation/routes';
-import { SPACING } from '@/theme/tokens';
 
 import { CorrectionList } from './CorrectionList';
 import { LevelSummary } from './LevelSummary';
@@ -52,19 +51,17 @@ export function LevelTestResultScreen({
       ) : (
         <QueryView query={query} skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}>
           {(result) => (
-            <Column gap="md" style={isSplit && styles.sideBySide}>
-              <Column gap="md" fill={isSplit}>
+            <ColumnPair isSideBySide={isSplit}>
+              <Column gap="md">
                 <LevelSummary result={result} />
               </Column>
-              <Column gap="md" fill={isSplit}>
+              <Column gap="md">
                 <CorrectionList corrections={result.corrections} />
               </Column>
-            </Column>
+            </ColumnPair>
           )}
         </QueryView>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row', gap: SPACING.xl } });

@@ -8,9 +8,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
 import { createStylesHook, useTheme } from '@/theme/theme';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { CONTENT_WIDTHS, RADIUS, SPACING } from '@/theme/tokens';
 
 /** In the order in which they stand. */
 const STEPS = [
@@ -18,6 +19,8 @@ const STEPS = [
   { rank: 1, medal: 'gold', avatarSize: 68, height: 86 },
   { rank: 3, medal: 'bronze', avatarSize: 54, height: 48 },
 ] as const;
+
+const TABLET_SCALE = 1.5;
 
 export const PODIUM_RANK_COUNT = STEPS.length;
 
@@ -27,8 +30,10 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactEleme
   const { colors } = useTheme();
   const { formatNumber } = useFormat();
   const openItem = useOpenCommunityItem();
+  const { isTablet, isSplit } = useLayout();
+  const scale = isTablet && !isSplit ? TABLET_SCALE : 1;
   return (
-    <Row gap="sm" align="flex-end">
+    <Row gap="sm" align="flex-end" style={styles.podium}>
       {STEPS.map(({ rank, medal, avatarSize, height }) => {
         const entry = entries.find((candidate) => candidate.rank === rank);
         // A rank is missing above a later one when a block hides its learner.
@@ -46,7 +51,7 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactEleme
             onPress={() => entry && openItem({ kind: 'learner', id: entry.learner.id })}
           >
             <View style={[styles.ring, { borderColor: colors[medal] }]}>
-              <Avatar avatarId={entry?.learner.avatarId ?? null} size={avatarSize} />
+              <Avatar avatarId={entry?.learner.avatarId ?? null} size={avatarSize * scale} />
             </View>
             <Text weight="semibold" numberOfLines={1}>
               {name}
@@ -56,7 +61,7 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactEleme
                 {formatNumber(entry.value)}
               </Text>
             )}
-            <View style={[styles.step, { height }]}>
+            <View style={[styles.step, { height: height * scale }]}>
               <View style={[styles.stepFill, rank > 1 && styles.paleStepFill]} />
               <Text
                 variant="headline"
@@ -76,6 +81,7 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactEleme
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  podium: { width: '100%', maxWidth: CONTENT_WIDTHS.narrow, alignSelf: 'center' },
   column: { flex: 1, alignItems: 'center' },
   ring: { borderWidth: 3, borderRadius: RADIUS.pill },
   step: { alignSelf: 'stretch', marginTop: SPACING.xs, paddingTop: SPACING.sm },

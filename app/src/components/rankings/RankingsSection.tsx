@@ -9,8 +9,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useFindSceneAction } from '@/components/community/useFindSceneAction';
 import { useTimeLeft } from '@/components/community/useTimeLeft';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { OptionList } from '@/components/ui/OptionList';
@@ -58,15 +58,15 @@ function WeeklyBoardView({
             {t('rankings.resetsIn', { timeLeft })}
           </Text>
         </Row>
-        <Podium entries={items} />
+        {items.length > 0 && <Podium entries={items} />}
       </Card>
       {items.length === 0 && (
-        <Card>
-          <Text color="muted" align="center">
-            {t('rankings.empty')}
-          </Text>
-          <Button {...findSceneAction} />
-        </Card>
+        <EmptyState
+          pose="cheering"
+          title={t('rankings.emptyTitle')}
+          message={t('rankings.emptyMessage')}
+          action={findSceneAction}
+        />
       )}
       <ListCard>
         {items
@@ -136,11 +136,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs + 2,
   },
-  podiumCard: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  podiumCard: { paddingVertical: 0 },
   boardButton: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE + SPACING.sm,
   },
 });

@@ -27,6 +27,7 @@ export const account = {
     },
     consent: { en: 'By continuing you accept our', zh: '继续即表示你同意' },
     terms: { en: 'Terms', zh: '用户协议' },
+    and: { en: 'and', zh: '和' },
     privacy: { en: 'Privacy Policy', zh: '隐私政策' },
   },
   code: {
@@ -48,7 +49,7 @@ export const account = {
       subtitle: { en: 'You can switch at any time.', zh: '之后可以随时切换。' },
     },
     name: {
-      title: { en: 'What should we\ncall you?', zh: '怎么\n称呼你？' },
+      title: { en: 'What should we\ncall you?', zh: '大家该怎么\n称呼你？' },
       subtitle: {
         en: 'Other learners see this, never your e-mail or number.',
         zh: '其他学习者会看到昵称和头像，但看不到你的邮箱或手机号。',

@@ -31,10 +31,8 @@ const rankings = {
   workCount_other: { en: '{{count}} dubs', zh: '{{count}} 个作品' },
   vacant: { en: 'Open', zh: '虚位以待' },
   hidden: { en: 'Hidden', zh: '已隐藏' },
-  empty: {
-    en: 'Nobody has published a dub this week. The first one takes the lead.',
-    zh: '本周还没有人发布作品，第一个发布的就是榜首。',
-  },
+  emptyTitle: { en: 'The first dub takes the lead', zh: '第一个发布的就是榜首' },
+  emptyMessage: { en: 'Nobody has published one this week.', zh: '本周还没有人发布作品。' },
   unranked: { en: 'Publish a dub to join in', zh: '发布作品即可上榜' },
   leading: { en: "You're in the lead", zh: '你暂列第一' },
   clipTitle: { en: 'Top scores on this scene', zh: '本片段排行' },
@@ -63,7 +61,7 @@ const friends = {
   emptyTitle: { en: 'Scenes are better with two', zh: '两个人配音更有趣' },
   emptyMessage: {
     en: 'Share your code, or enter a friend’s, to dub and compete together.',
-    zh: '分享你的好友码，或输入朋友的好友码，一起配音、比拼。',
+    zh: '和朋友交换好友码，一起配音、比拼。',
   },
   relations: {
     requestReceived: { en: 'Requests', zh: '好友申请' },
@@ -191,7 +189,7 @@ export const community = {
     emptyTitle: { en: 'The stage is yours', zh: '舞台等你来' },
     emptyMessage: {
       en: 'Dub a scene and publish it from your report to be the first one here.',
-      zh: '完成一段配音，在报告页发布，成为这里的第一位。',
+      zh: '完成一段配音，在报告页发布即可。',
     },
   },
   publishing: {
@@ -216,6 +214,7 @@ export const community = {
     workCount: { en: 'Dubs', zh: '作品' },
     likeCount: { en: 'Likes', zh: '获赞' },
     bestScore: { en: 'Best score', zh: '最高分' },
+    dubTogether: { en: 'Dub together', zh: '一起配音' },
     noWorks: { en: 'No published dubs yet', zh: '还没有发布作品' },
     blocked: { en: "You've blocked this learner", zh: '你已屏蔽这位学习者' },
   },

@@ -14,7 +14,8 @@ export const contests = {
     title: { en: 'My contests', zh: '我的比赛' },
     empty: { en: 'No contests yet', zh: '还没有参加过比赛' },
   },
-  emptyMessage: {
+  start: { en: 'Start a contest', zh: '发起比赛' },
+  startHint: {
     en: 'Open a scene and tap Challenge to take on a friend, or anyone.',
     zh: '打开一个片段，点「挑战」，就能和好友或任何人比一场。',
   },

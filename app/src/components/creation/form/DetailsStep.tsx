@@ -8,11 +8,11 @@ import { MAX_TITLE_LENGTH, UPLOAD_TYPES, type UploadType } from '@cuebird/domain
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column } from '@/components/ui/Column';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { ListCard } from '@/components/ui/ListCard';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { useLayout } from '@/hooks/useLayout';
@@ -49,8 +49,7 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
     }
   }
 
-  const hasTwoColumns = isSplit && type !== 'picturebook';
-  const optionalFiles = <OptionalFiles currentCoverUri={currentCoverUri} />;
+  const hasMedia = type !== 'picturebook';
   return (
     <>
       {needsFiles && (
@@ -60,17 +59,17 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
           onChange={changeType}
         />
       )}
-      <Column gap="md" style={hasTwoColumns && styles.columns}>
-        {type !== 'picturebook' && (
-          <Column fill={hasTwoColumns} gap="md">
+      <ColumnPair isSideBySide={isSplit && hasMedia}>
+        <Column gap="md">
+          {hasMedia && (
             <ListCard>
               {needsFiles && <MediaField />}
               <SubtitlesField {...subtitleImport} />
             </ListCard>
-            {hasTwoColumns && optionalFiles}
-          </Column>
-        )}
-        <Column fill={hasTwoColumns} gap="md">
+          )}
+          <OptionalFiles currentCoverUri={currentCoverUri} />
+        </Column>
+        <Column gap="md">
           <Card>
             <FormTextField
               control={control}
@@ -95,7 +94,6 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
               onChange={(newLevel) => setValue('level', newLevel, { shouldDirty: true })}
             />
           </Card>
-          {!hasTwoColumns && optionalFiles}
           {needsFiles && (
             <OptionCard
               role="checkbox"
@@ -106,11 +104,7 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
             />
           )}
         </Column>
-      </Column>
+      </ColumnPair>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
-});
