@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme, type TintName } from '@/theme/theme';
 import { RADIUS, SPACING, type TextVariant } from '@/theme/tokens';
 
@@ -35,6 +36,7 @@ export function AnswerOption({
   onPress,
 }: Props): ReactElement {
   const { colors, tints } = useTheme();
+  const { isTablet } = useLayout();
   const { icon, tint } = MARKS[state];
   const { solid, soft } = tint ? tints[tint] : { solid: colors.card, soft: colors.card };
   return (
@@ -43,7 +45,11 @@ export function AnswerOption({
       aria-checked={isChosen}
       label={text}
       onPress={() => onPress()}
-      style={[styles.option, { borderColor: solid, backgroundColor: soft }]}
+      style={[
+        styles.option,
+        isTablet && styles.tile,
+        { borderColor: solid, backgroundColor: soft },
+      ]}
     >
       <Column fill>
         <Text variant={variant} weight="semibold">
@@ -62,6 +68,7 @@ export function AnswerOption({
 
 const styles = StyleSheet.create({
   option: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -71,4 +78,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
+  tile: { minHeight: 104, paddingHorizontal: SPACING.xl - 2 },
 });

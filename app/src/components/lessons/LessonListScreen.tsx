@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -60,6 +61,7 @@ export function LessonListScreen({ route, navigation }: ScreenProps<'LessonList'
               <>
                 <NextLessonCard
                   lessons={lessons}
+                  selectedId={isSplit ? selectedId : undefined}
                   buttonVariant={isSplit ? 'soft' : 'primary'}
                   onOpen={openLesson}
                 />
@@ -75,13 +77,15 @@ export function LessonListScreen({ route, navigation }: ScreenProps<'LessonList'
         </Screen>
       }
       detail={
-        selectedId && (
+        selectedId ? (
           <LessonOverview
             key={selectedId}
             lang={lang}
             lessonId={selectedId}
             onPractise={() => openPractice(selectedId)}
           />
+        ) : (
+          <EmptyState pose="reading" title={t('noSelection')} />
         )
       }
     />

@@ -16,12 +16,19 @@ import { LessonBadge } from './LessonBadge';
 
 interface Props {
   lessons: LessonSummary[];
+  /** The lesson that is already open beside the card. */
+  selectedId?: string;
   buttonVariant?: ButtonVariant;
   onOpen(lessonId: string): void;
 }
 
 /** The lesson to take next, with the progress through its module. */
-export function NextLessonCard({ lessons, buttonVariant, onOpen }: Props): ReactElement {
+export function NextLessonCard({
+  lessons,
+  selectedId,
+  buttonVariant,
+  onOpen,
+}: Props): ReactElement {
   const { t } = useTranslation('lessons');
   const { selectText } = useFormat();
   const { lesson, reason } = selectNextLesson(lessons, useToday());
@@ -43,7 +50,9 @@ export function NextLessonCard({ lessons, buttonVariant, onOpen }: Props): React
           </Text>
         </Column>
       </Row>
-      <Button label={t('open')} variant={buttonVariant} onPress={() => onOpen(lesson.id)} />
+      {lesson.id !== selectedId && (
+        <Button label={t('open')} variant={buttonVariant} onPress={() => onOpen(lesson.id)} />
+      )}
     </Card>
   );
 }

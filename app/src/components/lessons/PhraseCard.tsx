@@ -6,9 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
+import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/theme/tokens';
 
 import { PhraseText } from './PhraseText';
+
+const PHONE_VARIANTS = { tile: 'headline', row: 'section' } as const;
+const TABLET_VARIANTS = { tile: 'title', row: 'headline' } as const;
 
 interface Props {
   phrase: Phrase;
@@ -20,13 +24,14 @@ interface Props {
 
 export function PhraseCard({ phrase, layout, onHear }: Props): ReactElement {
   const { t } = useTranslation('lessons');
+  const variants = useLayout().isTablet ? TABLET_VARIANTS : PHONE_VARIANTS;
   const isTile = layout === 'tile';
   const content = (
     <>
       <Column fill={!isTile}>
         <PhraseText
           phrase={phrase}
-          variant={isTile ? 'headline' : 'section'}
+          variant={variants[layout]}
           align={isTile ? 'center' : undefined}
         />
       </Column>

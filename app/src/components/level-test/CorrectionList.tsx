@@ -2,7 +2,6 @@ import { countCorrect, type Correction } from '@cuebird/domain/lessons/levelTest
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
 import { CorrectionCard } from './CorrectionCard';
@@ -14,7 +13,6 @@ export function CorrectionList({ corrections }: { corrections: Correction[] }): 
 
   return (
     <>
-      <SectionHeader title={t('result.corrections')} />
       {missedCount > 0 && missedCount < corrections.length && (
         <SegmentedControl
           options={[

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { AnswerOption } from '@/components/lessons/AnswerOption';
+import { AnswerOptionGroup } from '@/components/lessons/AnswerOptionGroup';
 import { GapText } from '@/components/lessons/GapText';
 import { PromptCard } from '@/components/lessons/PromptCard';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -83,18 +83,18 @@ export function LevelTestQuestion({ run, onPause }: Props): ReactElement {
       ) : null}
       {passage ? (
         <PromptCard>
-          <Text variant={isTablet ? 'section' : 'row'} weight="regular">
+          <Text variant={isTablet ? 'headline' : 'row'} weight="regular">
             {passage}
           </Text>
         </PromptCard>
       ) : null}
       {audioUrl || passage ? (
-        <GapText role="heading" variant="section" text={question} />
+        <GapText role="heading" variant={isTablet ? 'headline' : 'section'} text={question} />
       ) : (
         <PromptCard>
           <GapText
             role="heading"
-            variant="headline"
+            variant={isTablet ? 'title' : 'headline'}
             weight="semibold"
             align="center"
             text={question}
@@ -102,17 +102,18 @@ export function LevelTestQuestion({ run, onPause }: Props): ReactElement {
           />
         </PromptCard>
       )}
-      <Column role="radiogroup" gap="sm">
+      <AnswerOptionGroup>
         {options.map((option, optionIndex) => (
           <AnswerOption
             key={option}
             text={option}
+            variant={isTablet ? 'section' : 'row'}
             state={optionIndex === selectedIndex ? 'selected' : 'idle'}
             isChosen={optionIndex === selectedIndex}
             onPress={() => dispatchRunEvent(account, { type: 'selected', optionIndex })}
           />
         ))}
-      </Column>
+      </AnswerOptionGroup>
     </Screen>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Column';
-import { ColumnPair } from '@/components/ui/ColumnPair';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { SplitView } from '@/components/ui/SplitView';
 import { useLevelTestResult } from '@/data/levelTests';
 import { useAccount } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
@@ -27,10 +27,10 @@ export function LevelTestResultScreen({
   const { outbox } = useAccount();
   const { query, isUnsent } = useLevelTestResult(route.params.testId);
 
-  return (
+  const corrections = query.data && <CorrectionList corrections={query.data.corrections} />;
+  const summary = (
     <Screen
       title={t('result.title')}
-      contentWidth={isSplit ? 'wide' : 'regular'}
       footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
     >
       {isUnsent && query.error ? (
@@ -51,17 +51,25 @@ export function LevelTestResultScreen({
       ) : (
         <QueryView query={query} skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}>
           {(result) => (
-            <ColumnPair isSideBySide={isSplit}>
-              <Column gap="md">
-                <LevelSummary result={result} />
-              </Column>
-              <Column gap="md">
-                <CorrectionList corrections={result.corrections} />
-              </Column>
-            </ColumnPair>
+            <>
+              <LevelSummary result={result} />
+              {!isSplit && (
+                <>
+                  <SectionHeader title={t('result.corrections')} />
+                  {corrections}
+                </>
+              )}
+            </>
           )}
         </QueryView>
       )}
     </Screen>
+  );
+  if (!corrections) return summary;
+  return (
+    <SplitView
+      list={summary}
+      detail={<Screen title={t('result.corrections')}>{corrections}</Screen>}
+    />
   );
 }

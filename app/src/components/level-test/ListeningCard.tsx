@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useAudioClipPlayer } from '@/hooks/useAudioClipPlayer';
+import { useLayout } from '@/hooks/useLayout';
 
 interface Props {
   audioPath: string;
@@ -17,6 +18,7 @@ interface Props {
 /** Plays a listening item once by itself, and again on request. */
 export function ListeningCard({ audioPath, audioUrl }: Props): ReactElement {
   const { t } = useTranslation('levelTest');
+  const { isTablet } = useLayout();
   const { api, services } = useAccount();
   const { isPlaying, playAudio, stopAudio } = useAudioClipPlayer();
   const { data: uri } = useQuery({
@@ -34,7 +36,7 @@ export function ListeningCard({ audioPath, audioUrl }: Props): ReactElement {
         label={t(isPlaying ? 'question.stop' : 'question.play')}
         icon={isPlaying ? 'stop' : 'play'}
         variant="primary"
-        size={72}
+        size={isTablet ? 120 : 72}
         onPress={() => (isPlaying || !uri ? stopAudio() : playAudio(uri))}
       />
       <Text variant="row" color="accent">

@@ -1,9 +1,10 @@
 export const lessons = {
   title: { en: 'Lessons', zh: '课程' },
   lesson: { en: 'Lesson', zh: '课程讲解' },
+  noSelection: { en: 'Your lesson opens here', zh: '课程会在这里打开' },
   modules: {
     alphabet: { en: 'Alphabet', zh: '字母' },
-    pronunciation: { en: 'Pronunciation', zh: '发音' },
+    pronunciation: { en: 'Sounds', zh: '发音' },
     grammar: { en: 'Grammar', zh: '语法' },
     phonics: { en: 'Phonics', zh: '拼读' },
   },
@@ -29,7 +30,7 @@ export const lessons = {
   open: { en: 'Open the lesson', zh: '进入课程' },
   score: { en: 'Score {{score}}', zh: '得分 {{score}}' },
   recentAverage: {
-    en: 'You averaged {{score}} in the last 30 days',
+    en: '30-day average: {{score}}',
     zh: '近 30 天平均 {{score}} 分',
   },
   rule: { en: 'Remember', zh: '要点' },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
 
 import { GapText } from '../GapText';
@@ -14,6 +15,8 @@ const MAX_DISPLAY_LENGTH = 6;
 export function ChoiceExercise(props: ExerciseProps<'choice'>): ReactElement {
   const { openLesson, exercise, dispatch } = props;
   const { prompt, options, answerIndexes } = exercise;
+  const { isTablet } = useLayout();
+  const sentenceVariant = isTablet ? 'title' : 'headline';
   const translation = useFormat().selectTranslation(prompt.translations);
   const chosenIndex = openLesson.practice.chosenIndexes?.[0];
   const answer = chosenIndex === undefined ? undefined : options[answerIndexes[0]];
@@ -24,9 +27,9 @@ export function ChoiceExercise(props: ExerciseProps<'choice'>): ReactElement {
         <GapText
           text={prompt.text}
           answer={answer?.text}
-          variant={prompt.text.length <= MAX_DISPLAY_LENGTH ? 'display' : 'headline'}
+          variant={prompt.text.length <= MAX_DISPLAY_LENGTH ? 'display' : sentenceVariant}
           weight="semibold"
-          style={prompt.text.length === 1 && styles.letter}
+          style={prompt.text.length === 1 && (isTablet ? styles.tabletLetter : styles.letter)}
           align="center"
         />
         {prompt.reading ? (
@@ -52,4 +55,7 @@ export function ChoiceExercise(props: ExerciseProps<'choice'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ letter: { fontSize: 76, lineHeight: 90 } });
+const styles = StyleSheet.create({
+  letter: { fontSize: 76, lineHeight: 90 },
+  tabletLetter: { fontSize: 140, lineHeight: 166 },
+});

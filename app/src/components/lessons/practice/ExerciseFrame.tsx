@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
 import type { OpenLesson } from '@/storage/openLessons';
 
@@ -20,7 +21,7 @@ import { AnswerFeedback } from './AnswerFeedback';
 const MASCOT_POSES: Record<Exercise['type'], MascotPose> = {
   choice: 'reading',
   listen: 'listening',
-  order: 'puzzled',
+  order: 'reading',
   speak: 'speaking',
 };
 
@@ -46,9 +47,11 @@ export function ExerciseFrame({
 }: Props): ReactElement {
   const { t } = useTranslation('lessons');
   const { selectText } = useFormat();
+  const { isTablet } = useLayout();
   const [isExplanationVisible, setIsExplanationVisible] = useState(false);
   const { exercises, scores, scoredCount, chosenIndexes } = practice;
   const index = getExerciseIndex(practice);
+  const feedbackPose = scores[index] === 0 ? 'puzzled' : 'cheering';
   const stage =
     index < scoredCount ? t('position', { number: index + 1, total: scoredCount }) : t('secondTry');
 
@@ -78,12 +81,15 @@ export function ExerciseFrame({
       }
     >
       <Row gap="md">
-        <Mascot pose={MASCOT_POSES[exercise.type]} size={56} />
+        <Mascot
+          pose={chosenIndexes ? feedbackPose : MASCOT_POSES[exercise.type]}
+          size={isTablet ? 88 : 56}
+        />
         <Column fill>
           <Text variant="label" color="accent">
             {stage}
           </Text>
-          <Text role="heading" variant="section">
+          <Text role="heading" variant={isTablet ? 'title' : 'section'}>
             {t(`tasks.${exercise.type === 'choice' ? exercise.task : exercise.type}`)}
           </Text>
         </Column>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { useLayout } from '@/hooks/useLayout';
 import { useSpeech } from '@/hooks/useSpeech';
 
 import { PromptCard } from '../PromptCard';
@@ -15,6 +16,7 @@ const SLOW_SPEECH_RATE = 0.55;
 export function ListenExercise(props: ExerciseProps<'listen'>): ReactElement {
   const { openLesson, exercise, dispatch } = props;
   const { t } = useTranslation('lessons');
+  const { isTablet } = useLayout();
   const { speak } = useSpeech(openLesson.lang);
   const chosenIndex = openLesson.practice.chosenIndexes?.[0];
   const { speech } = exercise.options[exercise.answerIndexes[0]];
@@ -44,7 +46,7 @@ export function ListenExercise(props: ExerciseProps<'listen'>): ReactElement {
             label={t('playAgain')}
             icon="volume-high"
             variant="primary"
-            size={80}
+            size={isTablet ? 120 : 80}
             onPress={() => speak(speech)}
           />
           <Button

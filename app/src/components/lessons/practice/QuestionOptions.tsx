@@ -1,9 +1,8 @@
 import type { Question } from '@cuebird/domain/lessons/lesson';
 import type { ReactElement } from 'react';
 
-import { Column } from '@/components/ui/Column';
-
 import { AnswerOption, type AnswerState } from '../AnswerOption';
+import { AnswerOptionGroup } from '../AnswerOptionGroup';
 
 interface Props {
   question: Question;
@@ -20,7 +19,7 @@ export function QuestionOptions({ question, chosenIndex, onPress }: Props): Reac
   }
 
   return (
-    <Column role="radiogroup" gap="sm">
+    <AnswerOptionGroup>
       {question.options.map(({ text, reading }, index) => (
         <AnswerOption
           key={text}
@@ -32,6 +31,6 @@ export function QuestionOptions({ question, chosenIndex, onPress }: Props): Reac
           onPress={() => onPress(index)}
         />
       ))}
-    </Column>
+    </AnswerOptionGroup>
   );
 }

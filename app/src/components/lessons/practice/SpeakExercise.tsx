@@ -78,6 +78,7 @@ export function SpeakExercise(props: ExerciseProps<'speak'>): ReactElement {
       {soundId && bestScore === undefined ? (
         <Notice
           icon="bulb"
+          tint="amber"
           title={t('articulation')}
           message={selectText(getSoundTip(lang, soundId, null))}
         />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Column } from '@/components/ui/Column';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -18,6 +19,7 @@ interface Props {
 
 export function WordTile({ word, label, state, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const { isTablet } = useLayout();
   const isUsed = state === 'used';
   return (
     <Touchable
@@ -25,10 +27,10 @@ export function WordTile({ word, label, state, onPress }: Props): ReactElement {
       disabled={isUsed}
       aria-hidden={isUsed}
       onPress={() => onPress()}
-      style={[styles.tile, styles[state]]}
+      style={[styles.tile, isTablet && styles.tabletTile, styles[state]]}
     >
       <Column style={isUsed && styles.hidden}>
-        <PhraseText phrase={word} align="center" />
+        <PhraseText phrase={word} variant={isTablet ? 'title' : 'section'} align="center" />
       </Column>
     </Touchable>
   );
@@ -43,8 +45,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
   },
+  tabletTile: { minHeight: 72, paddingHorizontal: SPACING.xl },
   available: { backgroundColor: colors.card },
   placed: { backgroundColor: colors.soft },
-  used: { backgroundColor: colors.border },
+  used: { backgroundColor: colors.border, opacity: 0.5 },
   hidden: { opacity: 0 },
 }));
