@@ -17,6 +17,7 @@ import {
   convertToUploadSummary,
   lockUpload,
   timeAndIdCursorSchema,
+  uploadSummaryColumns,
 } from '../uploads/uploadQueries';
 import { recordDecision } from './decisionLog';
 
@@ -26,7 +27,7 @@ export async function listQueuedUploads(
 ): Promise<Page<QueuedUpload>> {
   const after = decodeCursor(cursor, timeAndIdCursorSchema);
   const rows = await context.database
-    .select({ upload: uploads, owner: getLearnerSummaryColumns(users) })
+    .select({ upload: uploadSummaryColumns, owner: getLearnerSummaryColumns(users) })
     .from(uploads)
     .innerJoin(users, eq(users.id, uploads.ownerId))
     .where(

@@ -20,7 +20,10 @@ export function createUploadKey(upload: UploadIdentity, extension = ''): string 
 }
 
 /** The creator's cover goes on the first clip. Later scenes keep their own frames. */
-export function getOutputCoverKey(upload: UploadRow, outputIndex: number): string | null {
+export function getOutputCoverKey(
+  upload: Pick<UploadRow, 'coverKey' | 'outputs'>,
+  outputIndex: number,
+): string | null {
   const frameKey = upload.outputs.at(outputIndex)?.frameKey ?? null;
   return outputIndex === 0 ? (upload.coverKey ?? frameKey) : frameKey;
 }

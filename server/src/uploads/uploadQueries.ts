@@ -2,8 +2,8 @@ import type { Page, PageQuery } from '@cuebird/domain/api/pages';
 import type { StorageUsage } from '@cuebird/domain/uploads/endpoints';
 import { MEGABYTE } from '@cuebird/domain/uploads/limits';
 import type { Upload, UploadSummary } from '@cuebird/domain/uploads/upload';
-import { and, desc, eq, sql, sum } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { and, desc, eq, getTableColumns, sql, sum } from 'drizzle-orm';
+import { omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Learner } from '../accounts/learners';
@@ -19,13 +19,23 @@ import { getOutputCoverKey } from './uploadKeys';
 
 export const timeAndIdCursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
-export function convertToUploadSummary(context: ServerContext, upload: UploadRow): UploadSummary {
+type UploadSummaryRow = Omit<UploadRow, 'lines'> & { lineCount: number };
+
+/** Leaves out the lines, which can be hundreds of kilobytes for each row. */
+export const uploadSummaryColumns = {
+  ...omit(getTableColumns(uploads), ['lines']),
+  lineCount: sql<number>`jsonb_array_length(${uploads.lines})`,
+};
+
+export function convertToUploadSummary(
+  context: ServerContext,
+  upload: UploadSummaryRow,
+): UploadSummary {
   return {
     ...pick(upload, ['id', 'ownerId', 'type', 'title', 'lang', 'level', 'sizeBytes', 'durationMs']),
-    ...pick(upload, ['state', 'reason', 'failure', 'revision']),
+    ...pick(upload, ['state', 'reason', 'failure', 'revision', 'lineCount']),
     contentUrl: `/uploads/${upload.id}/content`,
     coverUrl: signOptionalMediaUrl(context, getOutputCoverKey(upload, 0)),
-    lineCount: upload.lines.length,
     updatedAt: upload.updatedAt.toISOString(),
   };
 }
@@ -42,7 +52,7 @@ export async function describeUpload(context: ServerContext, upload: UploadRow):
     backgroundUrl: signOptionalMediaUrl(context, output.backgroundKey),
   }));
   return {
-    ...convertToUploadSummary(context, upload),
+    ...convertToUploadSummary(context, { ...upload, lineCount: upload.lines.length }),
     owner,
     fileUrl: outputs.at(0)?.mediaUrl ?? null,
     lines: upload.lines,
@@ -95,7 +105,7 @@ export async function listUploads(
 ): Promise<Page<UploadSummary>> {
   const after = decodeCursor(cursor, timeAndIdCursorSchema);
   const rows = await context.database
-    .select()
+    .select(uploadSummaryColumns)
     .from(uploads)
     .where(
       and(

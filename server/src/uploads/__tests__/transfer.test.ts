@@ -214,6 +214,14 @@ describe('cleaning up', () => {
   });
 });
 
+it('lists an upload with its line count', async () => {
+  await openUpload(creator);
+
+  const { items } = await creator.call(listUploadsEndpoint, { query: {} });
+
+  expect(items).toMatchObject([{ lineCount: SAMPLE_LINES.length }]);
+});
+
 it('lists uploads from the newest, page by page', async () => {
   const older = await openUpload(creator);
   server.clock.advanceTime({ minutes: 1 });
