@@ -11,7 +11,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { useAccount } from '@/hooks/useAccount';
 import { showErrorToast } from '@/services/toasts';
-import { pickDocument, pickLibraryVideo } from '@/services/uploads/pickFiles';
+import { pickDocument, pickLibraryVideo, type PickedFile } from '@/services/uploads/pickFiles';
 import { SPACING } from '@/theme/tokens';
 
 import { FileRow } from './FileRow';
@@ -38,15 +38,21 @@ export function MediaField(): ReactElement {
   const pickMutation = useMutation({
     mutationFn: (pickFile: typeof pickDocument) => pickFile(fileStore),
     onError: showErrorToast,
-    onSuccess(file) {
-      if (!file) return;
-      const options = { shouldDirty: true, shouldValidate: true };
-      const isTitleTyped = getValues('title') !== (media ? suggestTitle(media.name) : '');
-      if (!isTitleTyped) setValue('title', suggestTitle(file.name), options);
-      setValue('durationMs', null);
-      setValue('media', file, options);
-    },
   });
+
+  function setMedia(file: PickedFile | undefined): void {
+    if (!file) return;
+    const options = { shouldDirty: true, shouldValidate: true };
+    const isTitleTyped = getValues('title') !== (media ? suggestTitle(media.name) : '');
+    if (!isTitleTyped) setValue('title', suggestTitle(file.name), options);
+    setValue('durationMs', null);
+    setValue('media', file, options);
+  }
+
+  /** A callback given to mutate runs only for the latest call, so a slow earlier pick is ignored. */
+  function pickMedia(pickFile: typeof pickDocument): void {
+    pickMutation.mutate(pickFile, { onSuccess: setMedia });
+  }
 
   return (
     <Column>
@@ -57,7 +63,7 @@ export function MediaField(): ReactElement {
         selection={describeFile(media)}
         error={describeExcess(media, MAX_UPLOAD_BYTES[type]) ?? describeFormError(errors.media)}
         isLoading={pickMutation.isPending}
-        onPick={() => pickMutation.mutate(pickDocument)}
+        onPick={() => pickMedia(pickDocument)}
       />
       {isVideo && (
         <Row gap="sm" style={styles.sources}>
@@ -67,7 +73,7 @@ export function MediaField(): ReactElement {
             size="small"
             icon="folder-open-outline"
             label={t('form.fromFiles')}
-            onPress={() => pickMutation.mutate(pickDocument)}
+            onPress={() => pickMedia(pickDocument)}
           />
           <Button
             fill
@@ -75,7 +81,7 @@ export function MediaField(): ReactElement {
             size="small"
             icon="images-outline"
             label={t('form.fromPhotos')}
-            onPress={() => pickMutation.mutate(pickLibraryVideo)}
+            onPress={() => pickMedia(pickLibraryVideo)}
           />
         </Row>
       )}

@@ -66,6 +66,8 @@ export function useSubtitleImport(): SubtitleImport {
   }
 
   const mutation = useMutation({
+    // Imports run in order, so that a slow one cannot overwrite a later one.
+    scope: { id: 'subtitleImport' },
     mutationFn: async (file: PickedFile) =>
       setValue('subtitlesError', await readSubtitles(file).catch(describeError)),
   });
