@@ -3,7 +3,7 @@ import {
   listInboxEndpoint,
   markInboxReadEndpoint,
 } from '@cuebird/domain/community/inbox';
-import { and, desc, eq, lt, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { getLearnerSummaryColumns } from '../accounts/learnerSummaries';
@@ -14,6 +14,10 @@ import { inboxItems } from './tables';
 
 function isUnreadItemOf(userId: string): SQL | undefined {
   return and(eq(inboxItems.userId, userId), eq(inboxItems.isRead, false));
+}
+
+function isAboutInvitation(id: string): SQL {
+  return sql`${id} in (${inboxItems.event} ->> 'contestId', ${inboxItems.event} ->> 'jointDubId')`;
 }
 
 export const inboxRoutes = [
@@ -39,9 +43,13 @@ export const inboxRoutes = [
     unreadCount: await database.$count(inboxItems, isUnreadItemOf(learner.id)),
   })),
   defineRoute(markInboxReadEndpoint, async ({ database }, { learner, body }) => {
+    const isSeen =
+      'lastSeenId' in body
+        ? lte(inboxItems.id, body.lastSeenId)
+        : isAboutInvitation(body.invitationId);
     await database
       .update(inboxItems)
       .set({ isRead: true })
-      .where(and(isUnreadItemOf(learner.id), lte(inboxItems.id, body.lastSeenId)));
+      .where(and(isUnreadItemOf(learner.id), isSeen));
   }),
 ];

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FriendRequestButtons } from '@/components/friends/FriendRequestButtons';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';
 
@@ -40,32 +42,38 @@ export function InboxRow({
   }
 
   return (
-    <Card label={message} style={styles.card} onPress={openSubject}>
-      {sender ? (
-        <Avatar avatarId={sender.avatarId} size={44} />
-      ) : (
-        <IconTile icon={'contestId' in event ? 'flash' : 'shield-checkmark'} size={44} />
-      )}
-      <Column fill>
-        <Text weight={isRead ? 'regular' : 'semibold'}>{message}</Text>
-        {'reason' in event && (
-          <Text variant="caption" color="weak">
-            {event.reason}
-          </Text>
+    <Card gap="xs" style={styles.card}>
+      <Touchable label={message} style={styles.row} onPress={openSubject}>
+        {sender ? (
+          <Avatar avatarId={sender.avatarId} size={44} />
+        ) : (
+          <IconTile icon={'contestId' in event ? 'flash' : 'shield-checkmark'} size={44} />
         )}
-        <Text variant="caption" color="muted">
-          {formatTimeAgo(createdAt)}
-        </Text>
-      </Column>
-      {isRead ? (
-        <Icon name="chevron-forward" color="muted" size={18} />
-      ) : (
-        <Icon name="ellipse" color="primary" size={12} />
+        <Column fill>
+          <Text weight={isRead ? 'regular' : 'semibold'}>{message}</Text>
+          {'reason' in event && (
+            <Text variant="caption" color="weak">
+              {event.reason}
+            </Text>
+          )}
+          <Text variant="caption" color="muted">
+            {formatTimeAgo(createdAt)}
+          </Text>
+        </Column>
+        {isRead ? (
+          <Icon name="chevron-forward" color="muted" size={18} />
+        ) : (
+          <Icon name="ellipse" color="primary" size={12} />
+        )}
+      </Touchable>
+      {event.kind === 'friendRequested' && sender && (
+        <FriendRequestButtons requesterId={sender.id} />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  card: { padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

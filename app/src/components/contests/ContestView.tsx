@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useMarkInvitationRead } from '@/data/inbox';
 import { useContestQuery } from '@/data/invitations';
 
 import { ContestActions } from './ContestActions';
@@ -16,6 +17,7 @@ import { ContestResults } from './ContestResults';
 export function ContestView({ contestId }: { contestId: string }): ReactElement {
   const { t } = useTranslation('community');
   const query = useContestQuery(contestId);
+  useMarkInvitationRead(contestId);
   const otherResult = query.data?.results.find(({ workId }) => workId !== query.data.workId);
   return (
     <Screen

@@ -11,6 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { MixPlayer } from '@/components/works/MixPlayer';
+import { useMarkInvitationRead } from '@/data/inbox';
 import { useJointDubQuery } from '@/data/invitations';
 import { useProfile } from '@/data/profile';
 import { usePublicationQuery } from '@/data/publications';
@@ -58,6 +59,7 @@ function JointDubDetail({ jointDub }: { jointDub: JointDub }): ReactElement {
 export function JointDubView({ jointDubId }: { jointDubId: string }): ReactElement {
   const { t } = useTranslation('community');
   const query = useJointDubQuery(jointDubId);
+  useMarkInvitationRead(jointDubId);
   const reportableWorkId = query.data?.mixUrl ? query.data.partnerWorkId : null;
   return (
     <Screen

@@ -75,7 +75,7 @@ export const getUnreadCountEndpoint = defineEndpoint({
 export const markInboxReadEndpoint = defineEndpoint({
   method: 'POST',
   path: '/inbox/read',
-  summary: 'Mark the inbox items up to lastSeenId as read',
+  summary: 'Mark as read the items up to lastSeenId, or those about one contest or joint dub',
   access: 'learner',
-  body: z.object({ lastSeenId: z.int() }),
+  body: z.union([z.object({ lastSeenId: z.int() }), z.object({ invitationId: z.uuid() })]),
 });

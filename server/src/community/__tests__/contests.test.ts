@@ -10,6 +10,7 @@ import {
   getContestEndpoint,
   listContestsEndpoint,
 } from '@cuebird/domain/community/contests';
+import { listInboxEndpoint, markInboxReadEndpoint } from '@cuebird/domain/community/inbox';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -304,4 +305,14 @@ it("withholds the mix of a blocked opponent's entry", async () => {
     { userId: mia.id, mixUrl: expect.any(String) },
     { userId: ben.id, mixUrl: null },
   ]);
+});
+
+it("marks only the opened contest's inbox items as read", async () => {
+  const { id } = await createContest();
+  await createContest();
+
+  await ben.call(markInboxReadEndpoint, { body: { invitationId: id } });
+
+  const { items } = await ben.call(listInboxEndpoint, { query: {} });
+  expect(items.filter(({ isRead }) => isRead)).toMatchObject([{ event: { contestId: id } }]);
 });
