@@ -1,4 +1,5 @@
-import { getSoundGuide } from '@cuebird/domain/sounds/soundGuide';
+import { getSoundLessonId } from '@cuebird/domain/lessons/lesson';
+import { getSoundGuide, listSoundGuides } from '@cuebird/domain/sounds/soundGuide';
 import type { SoundTrend, WeeklyReport } from '@cuebird/domain/study-plan/weeklyReport';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
@@ -33,6 +34,8 @@ export function SoundsCard({
         </Text>
         {sounds.map(({ soundId, score, previousScore }) => {
           const { notation, examples } = getSoundGuide(learnLang, soundId);
+          // Both accents share their statistics, and one sound is only British.
+          const hasLesson = listSoundGuides(learnLang).some((guide) => guide.soundId === soundId);
           return (
             <ListRow
               key={soundId}
@@ -54,6 +57,11 @@ export function SoundsCard({
                 <Text variant="section" isTabular>
                   {score}
                 </Text>
+              }
+              onPress={
+                hasLesson
+                  ? () => navigation.navigate('Lesson', { lessonId: getSoundLessonId(soundId) })
+                  : undefined
               }
             />
           );

@@ -19,11 +19,14 @@ import { TotalTile } from './TotalTile';
 
 export function WeekCharts({ report }: { report: WeeklyReport }): ReactElement {
   const { t } = useTranslation('progress');
-  const { formatDate } = useFormat();
+  const { formatDate, language } = useFormat();
   const { isTablet } = useLayout();
   const [previousWeek, week] = report.weeks.slice(-2);
   const scorePoints = report.weeks.map(({ weekStart, averageScore }) => ({
-    label: formatDate(weekStart, { month: 'numeric', day: 'numeric' }),
+    label: formatDate(weekStart, {
+      month: language === 'zh' ? 'numeric' : 'short',
+      day: 'numeric',
+    }),
     value: averageScore,
   }));
   const scoredPoints = scorePoints.filter((point) => point.value !== null);

@@ -45,6 +45,14 @@ export function StudyCalendar({ status }: { status: StudyStatus }): ReactElement
     ? countActiveMinutes(today.durations) / today.plan.dailyMinutes
     : 0;
 
+  function describeRule(): string {
+    if (!today.plan) return t('calendar.wordRule');
+    const isDoneOtherwise = todayProgress < 1 && status.streakDates.includes(today.date);
+    return t(isDoneOtherwise ? 'calendar.doneOtherwise' : 'calendar.studyRule', {
+      minutes: today.plan.dailyMinutes,
+    });
+  }
+
   function renderDay(date: LocalDate): ReactElement {
     const day = days?.find((candidate) => candidate.date === date);
     const hasTasks = day?.plan && date < today.date;
@@ -68,9 +76,7 @@ export function StudyCalendar({ status }: { status: StudyStatus }): ReactElement
             {streak > 0 ? t('streak', { streak }) : t('calendar.noStreak')}
           </Text>
           <Text variant="caption" color="muted">
-            {today.plan
-              ? t('calendar.studyRule', { minutes: today.plan.dailyMinutes })
-              : t('calendar.wordRule')}
+            {describeRule()}
           </Text>
         </Column>
       </Row>

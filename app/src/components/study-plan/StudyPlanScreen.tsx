@@ -21,6 +21,7 @@ import { ReminderSetting } from './ReminderSetting';
 import { StudyCalendar } from './StudyCalendar';
 import { TaskRow } from './TaskRow';
 import { TodayProgress } from './TodayProgress';
+import { useNextTask } from './useNextTask';
 import { useOpenTask } from './useOpenTask';
 
 export function StudyPlanScreen(): ReactElement {
@@ -31,7 +32,7 @@ export function StudyPlanScreen(): ReactElement {
   const query = useStudyStatusQuery();
   const today = query.data?.today;
   const tasks = today?.plan ? buildTasks(today.plan, today.durations) : [];
-  const nextTask = tasks.find((task) => !task.done);
+  const nextTask = useNextTask(today);
   const openSetup = (): void => navigation.navigate('StudyPlanSetup');
 
   return (

@@ -1,9 +1,4 @@
-import {
-  buildTasks,
-  countActiveMinutes,
-  measureDay,
-  type StudyDay,
-} from '@cuebird/domain/study-plan/studyDay';
+import { countActiveMinutes, measureDay, type StudyDay } from '@cuebird/domain/study-plan/studyDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,12 +11,15 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWordPlanQuery } from '@/data/wordPlan';
 
+import { useNextTask } from './useNextTask';
+
 const RING_SIZE = 88;
 
 /** The ring of today's minutes, with what is left and what comes next. */
 export function TodayProgress({ day, onPress }: { day: StudyDay; onPress?(): void }): ReactElement {
   const { t } = useTranslation('studyPlan');
   const wordDay = useWordPlanQuery().data;
+  const module = useNextTask(day)?.module ?? 'words';
   const doneMin = countActiveMinutes(day.durations);
   const targetMin = day.plan?.dailyMinutes;
 
@@ -29,8 +27,6 @@ export function TodayProgress({ day, onPress }: { day: StudyDay; onPress?(): voi
     if (!day.plan) return { title: t('today.noPlan'), subtitle: t('today.noPlanHint') };
     if (measureDay(day.plan, day.durations).done)
       return { title: t('today.done'), subtitle: t('today.doneHint') };
-    const module =
-      buildTasks(day.plan, day.durations).find((task) => !task.done)?.module ?? 'words';
     const newCount =
       module === 'words' && wordDay?.status !== 'paused' && wordDay?.queue.newLeftCount;
     return {

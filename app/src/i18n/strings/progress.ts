@@ -1,5 +1,5 @@
 export const progress = {
-  title: { en: 'Your progress', zh: '学习报告' },
+  title: { en: 'Report Center', zh: '学习报告' },
   previousWeek: { en: 'Previous week', zh: '上一周' },
   nextWeek: { en: 'Next week', zh: '下一周' },
   none: { en: 'none', zh: '暂无' },

@@ -19,6 +19,10 @@ export const studyPlan = {
       en: 'A day counts at {{minutes}} minutes.',
       zh: '学满 {{minutes}} 分钟即算完成一天。',
     },
+    doneOtherwise: {
+      en: 'Another plan has already earned today. This one counts at {{minutes}} minutes.',
+      zh: '今天已通过其他计划打卡。本计划学满 {{minutes}} 分钟即算完成。',
+    },
     wordRule: {
       en: 'A day counts when its word cards are done.',
       zh: '学完当天的单词即算完成一天。',

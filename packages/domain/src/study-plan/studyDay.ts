@@ -70,3 +70,9 @@ export function buildTasks(plan: StudyPlan, durations: ActiveDurations = {}): Ta
     ...measureProgress(durations[module] ?? 0, sumTargets(index + 1) - sumTargets(index)),
   }));
 }
+
+/** Returns the first unfinished task. Words come last when no card is left to answer today. */
+export function selectNextTask(tasks: Task[], hasCardsLeft: boolean): Task | undefined {
+  const openTasks = tasks.filter((task) => !task.done);
+  return openTasks.find((task) => hasCardsLeft || task.module !== 'words') ?? openTasks.at(0);
+}

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { STUDY_MODULES } from '../../activity/endpoints';
-import { buildTasks, measureDay } from '../studyDay';
+import { buildTasks, measureDay, selectNextTask } from '../studyDay';
 
 const MINUTE_MS = 60_000;
 const plan = { modules: ['words', 'pronunciation'], dailyMinutes: 20 };
@@ -36,5 +36,21 @@ describe('measureDay', () => {
     const durations = { listening: 15 * MINUTE_MS, grammar: 5 * MINUTE_MS };
 
     expect(measureDay(plan, durations)).toEqual({ targetMin: 20, doneMin: 20, done: true });
+  });
+});
+
+describe('selectNextTask', () => {
+  it('starts with words while cards are left', () => {
+    expect(selectNextTask(buildTasks(plan), true).module).toBe('words');
+  });
+
+  it("moves on from words when the day's cards are finished", () => {
+    expect(selectNextTask(buildTasks(plan), false).module).toBe('pronunciation');
+  });
+
+  it('returns to words when every other task is done', () => {
+    const tasks = buildTasks(plan, { pronunciation: 10 * MINUTE_MS });
+
+    expect(selectNextTask(tasks, false).module).toBe('words');
   });
 });
