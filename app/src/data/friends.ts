@@ -22,7 +22,11 @@ export function useFriendsQuery(): UseQueryResult<FriendList> {
 }
 
 export function usePublicProfileQuery(learnerId: string): UseQueryResult<PublicProfile> {
-  return useEndpointQuery(getPublicProfileEndpoint, { params: { id: learnerId } });
+  return useEndpointQuery(
+    getPublicProfileEndpoint,
+    { params: { id: learnerId } },
+    useRefetchOnFocusOptions(),
+  );
 }
 
 export function useRequestFriendMutation(): EndpointMutation<typeof requestFriendEndpoint> {

@@ -35,7 +35,7 @@ export function AvatarPicker({ value, onChange }: Props): ReactElement {
             onPress={() => onChange(avatarId)}
             style={[styles.option, avatarId === value && styles.selected]}
           >
-            <Avatar avatarId={avatarId} size={isTablet ? 54 : 46} />
+            <Avatar avatarId={avatarId} size={isTablet ? 50 : 46} />
           </Touchable>
         ))}
       </Grid>

@@ -1,9 +1,10 @@
 import {
-  MAX_DISPLAY_NAME_LENGTH,
+  AVATAR_IDS,
   profileFieldsSchema,
   type ProfileFields,
 } from '@cuebird/domain/accounts/profile';
 import { getStudyLanguage } from '@cuebird/domain/languages';
+import { sample } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
@@ -14,7 +15,6 @@ import { Column } from '@/components/ui/Column';
 import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
 import { useUpdateProfileMutation } from '@/data/profile';
 import { useAccount } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
@@ -25,6 +25,7 @@ import { AvatarPicker } from './AvatarPicker';
 import { GoalPicker } from './GoalPicker';
 import { IdentityPicker } from './IdentityPicker';
 import { LanguagePicker } from './LanguagePicker';
+import { NameField } from './NameField';
 import { StepLayout } from './StepLayout';
 
 const STEPS = ['language', 'name', 'identity', 'goal', 'level'] as const;
@@ -56,11 +57,11 @@ export function OnboardingScreen({
   const account = useAccount();
   const updateProfile = useUpdateProfileMutation();
   const [stepIndex, setStepIndex] = useState(0);
-  const [answers, setAnswers] = useState<Answers>({
+  const [answers, setAnswers] = useState<Answers>(() => ({
     learnLang: 'en-US',
     displayName: '',
-    avatarId: 'mia',
-  });
+    avatarId: sample(AVATAR_IDS),
+  }));
   const { isTablet } = useLayout();
   const { scheme } = useTheme();
   const previewTheme = useMemo(
@@ -134,10 +135,7 @@ export function OnboardingScreen({
           )}
           {step === 'name' && (
             <>
-              <TextField
-                label={t('nameLabel')}
-                autoComplete="nickname"
-                maxLength={MAX_DISPLAY_NAME_LENGTH}
+              <NameField
                 value={answers.displayName}
                 onChangeText={(displayName) => changeAnswers({ displayName })}
               />

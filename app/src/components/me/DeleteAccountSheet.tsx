@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { APP_STORE } from '@/components/membership/appStore';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -21,7 +22,11 @@ export function DeleteAccountSheet(props: { isVisible: boolean; onClose(): void 
   return (
     <Sheet {...props} title={t('deleteAccount.title')}>
       <Text color="muted">{t('deleteAccount.message')}</Text>
-      <Notice tint="amber" icon="card" message={t('deleteAccount.subscription')} />
+      <Notice
+        tint="amber"
+        icon="card"
+        message={t('deleteAccount.subscription', { store: APP_STORE.name })}
+      />
       <Button
         label={t('deleteAccount.confirm')}
         variant="danger"

@@ -1,8 +1,4 @@
-import {
-  MAX_DISPLAY_NAME_LENGTH,
-  profileFieldsSchema,
-  type ProfileFields,
-} from '@cuebird/domain/accounts/profile';
+import { profileFieldsSchema, type ProfileFields } from '@cuebird/domain/accounts/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
@@ -14,18 +10,22 @@ import { AvatarPicker } from '@/components/account/AvatarPicker';
 import { GoalPicker } from '@/components/account/GoalPicker';
 import { IdentityPicker } from '@/components/account/IdentityPicker';
 import { LanguagePicker } from '@/components/account/LanguagePicker';
+import { NameField } from '@/components/account/NameField';
 import { DiscardGuard } from '@/components/creation/form/DiscardGuard';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { Grid } from '@/components/ui/Grid';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { useProfile, useUpdateProfileMutation } from '@/data/profile';
+import { useLayout } from '@/hooks/useLayout';
 import { showToast } from '@/services/toasts';
 
 export function EditProfileScreen(): ReactElement {
-  const { t } = useTranslation(['me', 'common', 'account']);
+  const { t } = useTranslation(['me', 'common']);
   const navigation = useNavigation();
+  const { isTablet } = useLayout();
   const profile = useProfile();
   const updateProfile = useUpdateProfileMutation();
   const { control, formState, handleSubmit, reset } = useForm<ProfileFields>({
@@ -55,7 +55,6 @@ export function EditProfileScreen(): ReactElement {
   return (
     <Screen
       title={t('editProfile')}
-      contentWidth="narrow"
       footer={
         <Button
           label={t('common:save')}
@@ -65,46 +64,53 @@ export function EditProfileScreen(): ReactElement {
         />
       }
     >
-      <Controller
-        control={control}
-        name="displayName"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('account:nameLabel')}
-            hint={t('profile.nameHint')}
-            error={fieldState.error && t('profile.nameInvalid')}
-            autoComplete="nickname"
-            maxLength={MAX_DISPLAY_NAME_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
+      <Grid columnCount={isTablet ? 2 : 1} gap="lg">
+        <Column gap="md">
+          <Controller
+            control={control}
+            name="displayName"
+            render={({ field, fieldState }) => (
+              <NameField
+                ref={field.ref}
+                hint={t('profile.nameHint')}
+                error={fieldState.error && t('profile.nameInvalid')}
+                value={field.value}
+                onChangeText={field.onChange}
+              />
+            )}
           />
-        )}
-      />
-      <Controller
-        control={control}
-        name="avatarId"
-        render={({ field }) => <AvatarPicker value={field.value} onChange={field.onChange} />}
-      />
-      <SectionHeader title={t('profile.language')} />
-      <Text color="muted">{t('profile.languageHint')}</Text>
-      <Controller
-        control={control}
-        name="learnLang"
-        render={({ field }) => <LanguagePicker value={field.value} onChange={field.onChange} />}
-      />
-      <SectionHeader title={t('profile.identity')} />
-      <Controller
-        control={control}
-        name="identity"
-        render={({ field }) => <IdentityPicker value={field.value} onChange={field.onChange} />}
-      />
-      <SectionHeader title={t('profile.goal')} />
-      <Controller
-        control={control}
-        name="goal"
-        render={({ field }) => <GoalPicker value={field.value} onChange={field.onChange} />}
-      />
+          <Controller
+            control={control}
+            name="avatarId"
+            render={({ field }) => <AvatarPicker value={field.value} onChange={field.onChange} />}
+          />
+        </Column>
+        <Column gap="md">
+          <SectionHeader title={t('profile.language')} />
+          <Text color="muted">{t('profile.languageHint')}</Text>
+          <Controller
+            control={control}
+            name="learnLang"
+            render={({ field }) => <LanguagePicker value={field.value} onChange={field.onChange} />}
+          />
+        </Column>
+        <Column gap="md">
+          <SectionHeader title={t('profile.identity')} />
+          <Controller
+            control={control}
+            name="identity"
+            render={({ field }) => <IdentityPicker value={field.value} onChange={field.onChange} />}
+          />
+        </Column>
+        <Column gap="md">
+          <SectionHeader title={t('profile.goal')} />
+          <Controller
+            control={control}
+            name="goal"
+            render={({ field }) => <GoalPicker value={field.value} onChange={field.onChange} />}
+          />
+        </Column>
+      </Grid>
       <DiscardGuard isActive={formState.isDirty && !isSaved} />
     </Screen>
   );

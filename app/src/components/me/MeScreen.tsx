@@ -8,6 +8,7 @@ import { MembershipCard } from '@/components/membership/MembershipCard';
 import { MembershipView } from '@/components/membership/MembershipView';
 import { ReportCenterScreen } from '@/components/progress/ReportCenterScreen';
 import { StudyPlanScreen } from '@/components/study-plan/StudyPlanScreen';
+import { Grid } from '@/components/ui/Grid';
 import type { IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -39,6 +40,7 @@ type RowName =
   | 'MyWorks'
   | 'Notebook'
   | 'CreationCenter'
+  | 'Friends'
   | 'Moderation'
   | 'Settings';
 
@@ -50,7 +52,7 @@ export function MeScreen(): ReactElement {
   const { t } = useTranslation(['me', 'common', 'lessons']);
   const navigation = useNavigation();
   const { queryClient } = useAccount();
-  const { isSplit } = useLayout();
+  const { isTablet, isSplit } = useLayout();
   const { role } = useProfile();
   const [paneName, setPaneName] = useState<PaneName>('ReportCenter');
   const selectedName = isSplit ? paneName : null;
@@ -83,26 +85,31 @@ export function MeScreen(): ReactElement {
     >
       <ProfileCard />
       <UnsentChangesCard />
-      <LevelCard />
-      <MembershipCard
-        isSelected={selectedName === 'Paywall'}
-        onPress={() => openDestination('Paywall')}
-      />
-      <ListCard>
-        {renderRow('ReportCenter', 'stats-chart', 'indigo')}
-        {renderRow('StudyPlan', 'calendar', 'green')}
-        <ListRow
-          title={t('lessons:title')}
-          icon="school"
-          tint="blue"
-          onPress={() => navigation.navigate('LessonList', { module: 'pronunciation' })}
+      <Grid columnCount={isTablet && !isSplit ? 2 : 1}>
+        <LevelCard />
+        <MembershipCard
+          isSelected={selectedName === 'Paywall'}
+          onPress={() => openDestination('Paywall')}
         />
-        {renderRow('MyWorks', 'mic', 'rose')}
-        {renderRow('Notebook', 'bookmark', 'amber')}
-        {renderRow('CreationCenter', 'videocam', 'purple')}
-        {role === 'moderator' && renderRow('Moderation', 'shield-checkmark', 'teal')}
-        {renderRow('Settings', 'settings', 'neutral')}
-      </ListCard>
+        <ListCard>
+          {renderRow('ReportCenter', 'stats-chart', 'indigo')}
+          {renderRow('StudyPlan', 'calendar', 'green')}
+          <ListRow
+            title={t('lessons:title')}
+            icon="school"
+            tint="blue"
+            onPress={() => navigation.navigate('LessonList', { module: 'pronunciation' })}
+          />
+          {renderRow('Notebook', 'bookmark', 'amber')}
+        </ListCard>
+        <ListCard>
+          {renderRow('MyWorks', 'mic', 'rose')}
+          {renderRow('CreationCenter', 'videocam', 'purple')}
+          {renderRow('Friends', 'people', 'indigo')}
+          {role === 'moderator' && renderRow('Moderation', 'shield-checkmark', 'teal')}
+          {renderRow('Settings', 'settings', 'neutral')}
+        </ListCard>
+      </Grid>
       <AccountActions />
     </Screen>
   );

@@ -33,7 +33,7 @@ export function MembershipBanner({
   const { title, message } = useMembershipTexts(subscription);
   const status = getMembershipStatus(subscription);
   return (
-    <Card tint="primary">
+    <Card tint="primary" gap="xs">
       <Row gap="md">
         <Column fill gap="xs">
           {status === 'grace' ? (
@@ -41,13 +41,14 @@ export function MembershipBanner({
           ) : (
             <Icon name="diamond" color="fair" size={28} />
           )}
-          <Text role="heading" variant={isTablet ? 'title' : 'section'}>
+          <Text role="heading" variant={isTablet ? 'title' : 'headline'}>
             {title}
           </Text>
-          <Text>{message}</Text>
+          {isTablet && <Text>{message}</Text>}
         </Column>
-        <Mascot pose={POSES[status]} size={isTablet ? 150 : 100} />
+        <Mascot pose={POSES[status]} size={isTablet ? 150 : 84} />
       </Row>
+      {!isTablet && <Text>{message}</Text>}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -17,7 +18,7 @@ export function MembershipCard(props: { isSelected: boolean; onPress(): void }):
   const isInGrace = subscription?.state === 'grace';
   const tint = isInGrace ? 'red' : 'amber';
   return (
-    <Card {...props} tint={tint} label={`${t('title')}, ${summary}`}>
+    <Card {...props} tint={tint} style={styles.card} label={`${t('title')}, ${summary}`}>
       <Row gap="lg">
         <Icon name={isInGrace ? 'alert-circle' : 'diamond'} tint={tint} size={30} />
         <Column fill>
@@ -29,3 +30,5 @@ export function MembershipCard(props: { isSelected: boolean; onPress(): void }):
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center' } });

@@ -5,7 +5,6 @@ import {
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
@@ -15,15 +14,11 @@ import { useMembershipQuery } from '@/data/membership';
 import { useAccount } from '@/hooks/useAccount';
 import { showErrorToast } from '@/services/toasts';
 
+import { APP_STORE } from './appStore';
 import { BenefitTable } from './BenefitTable';
 import { MembershipBanner } from './MembershipBanner';
 import { PurchaseFooter } from './PurchaseFooter';
 import { PurchasesClosedNotice } from './PurchasesClosedNotice';
-
-const STORE_SUBSCRIPTIONS_URL = Platform.select({
-  ios: 'https://apps.apple.com/account/subscriptions',
-  default: 'https://play.google.com/store/account/subscriptions',
-});
 
 /** The paywall for a free learner, and the state of the subscription for a member. */
 export function MembershipView({ onDone }: { onDone?(): void }): ReactElement {
@@ -40,7 +35,7 @@ export function MembershipView({ onDone }: { onDone?(): void }): ReactElement {
           label={t('manage')}
           icon="open-outline"
           variant={needsAttention ? 'primary' : 'soft'}
-          onPress={() => openURL(STORE_SUBSCRIPTIONS_URL).catch(showErrorToast)}
+          onPress={() => openURL(APP_STORE.subscriptionsUrl).catch(showErrorToast)}
         />
         {onDone && !needsAttention && <Button label={t('common:done')} onPress={onDone} />}
       </>

@@ -16,6 +16,7 @@ import type { Billing } from '@/services/billing';
 import { createPurchaseService } from '@/services/purchases';
 import { showToast } from '@/services/toasts';
 
+import { APP_STORE } from './appStore';
 import { PurchasesClosedNotice } from './PurchasesClosedNotice';
 
 type StoreRequest = { kind: 'purchase'; productId: string } | { kind: 'restore' };
@@ -72,7 +73,7 @@ export function PurchaseFooter({ billing }: { billing: Billing }): ReactElement 
         />
       )}
       <Text variant="caption" color="muted" align="center">
-        {t('renewalTerms')}
+        {t('renewalTerms', { store: APP_STORE.name })}
       </Text>
       <Row wrap justify="space-evenly">
         <Button

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n/useFormat';
 
+import { APP_STORE } from './appStore';
+
 const FULL_DATE: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric' };
 
 export function useMembershipTexts(
@@ -15,7 +17,7 @@ export function useMembershipTexts(
   const date = subscription && formatDate(getLocalDate(new Date(subscription.renewsAt)), FULL_DATE);
   return {
     title: t(`status.${status}.title`),
-    message: t(`status.${status}.message`, { date }),
+    message: t(`status.${status}.message`, { date, store: APP_STORE.name }),
     summary: t(`status.${status}.summary`, { date }),
   };
 }

@@ -41,7 +41,7 @@ export function ModerationSection<Item extends { title: string }>({
   onOpen,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation('moderation');
-  const { isSplit } = useLayout();
+  const { isTablet, isSplit } = useLayout();
   const [selectedKey, setSelectedKey] = useState<string>();
   const openableItems = query.data?.filter(hasDetail) ?? [];
   const selectedItem =
@@ -76,6 +76,7 @@ export function ModerationSection<Item extends { title: string }>({
             getKey={getKey}
             renderItem={renderItem}
             header={tabs}
+            columnCount={isTablet && !isSplit ? 2 : 1}
             emptyState={emptyState}
             skeleton={<SkeletonList heights={[108, 108, 108]} />}
           />

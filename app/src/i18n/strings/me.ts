@@ -1,5 +1,7 @@
 export const me = {
   editProfile: { en: 'Edit profile', zh: '编辑资料' },
+  published: { en: 'Published', zh: '已发布' },
+  streak: { en: 'Day streak', zh: '连续天数' },
   level: {
     title: { en: 'Your level', zh: '我的水平' },
     unknown: { en: 'Not set yet', zh: '尚未测定' },
@@ -9,10 +11,11 @@ export const me = {
   },
   rows: {
     ReportCenter: { en: 'Report Center', zh: '学习报告' },
-    StudyPlan: { en: 'Study Plan', zh: '学习计划' },
-    MyWorks: { en: 'Works and drafts', zh: '作品与草稿' },
+    StudyPlan: { en: 'Study plan', zh: '学习计划' },
+    MyWorks: { en: 'My works', zh: '我的作品' },
     Notebook: { en: 'Notebook', zh: '生词本' },
     CreationCenter: { en: 'Creation Center', zh: '创作中心' },
+    Friends: { en: 'Friends', zh: '好友' },
     Moderation: { en: 'Moderation', zh: '内容审核' },
     Settings: { en: 'Settings', zh: '设置' },
     Licences: { en: 'Licences', zh: '许可与致谢' },
@@ -48,8 +51,8 @@ export const me = {
       zh: '你的作品、录音、上传内容、计划、生词本和学习进度都会被删除，含有你声音的合配作品也会一并删除。此操作无法撤销。',
     },
     subscription: {
-      en: "Deleting your account doesn't cancel a subscription. Cancel it in the App Store or Google Play.",
-      zh: '注销账号不会取消订阅，请前往 App Store 或 Google Play 取消。',
+      en: "Deleting your account doesn't cancel a subscription. Cancel it in your {{store}} account.",
+      zh: '注销账号不会取消订阅，请前往 {{store}} 取消。',
     },
     confirm: { en: 'Delete everything', zh: '全部删除' },
     done: { en: 'Your account has been deleted.', zh: '账号已注销。' },

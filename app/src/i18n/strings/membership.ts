@@ -12,8 +12,8 @@ export const membership = {
     active: {
       title: { en: "You're a member", zh: '你已是会员' },
       message: {
-        en: 'Your membership renews on {{date}}. You can cancel it in the App Store or Google Play.',
-        zh: '会员将于 {{date}}自动续费，可在 App Store 或 Google Play 取消。',
+        en: 'Your membership renews on {{date}}. You can cancel it in your {{store}} account.',
+        zh: '会员将于 {{date}}自动续费，可在 {{store}} 取消。',
       },
       summary: { en: 'Renews on {{date}}', zh: '{{date}}续费' },
     },
@@ -28,16 +28,16 @@ export const membership = {
     cancelled: {
       title: { en: 'Renewal is cancelled', zh: '已取消续费' },
       message: {
-        en: 'You keep everything until {{date}}. To stay on, turn renewal back on in the App Store or Google Play.',
-        zh: '会员权益保留至 {{date}}。如需继续，请在 App Store 或 Google Play 重新开启续费。',
+        en: 'You keep everything until {{date}}. To stay on, turn renewal back on in your {{store}} account.',
+        zh: '会员权益保留至 {{date}}。如需继续，请在 {{store}} 重新开启续费。',
       },
       summary: { en: 'Ends on {{date}}', zh: '{{date}}到期' },
     },
     grace: {
       title: { en: "Your renewal didn't go through", zh: '续费未成功' },
       message: {
-        en: "You're still a member. Update your payment method in the App Store or Google Play by {{date}}.",
-        zh: '你目前仍是会员。请在 {{date}}前到 App Store 或 Google Play 更新付款方式。',
+        en: "You're still a member. Update your payment method in your {{store}} account by {{date}}.",
+        zh: '你目前仍是会员。请在 {{date}}前到 {{store}} 更新付款方式。',
       },
       summary: { en: 'Update your payment by {{date}}', zh: '请在 {{date}}前更新付款方式' },
     },
@@ -67,8 +67,8 @@ export const membership = {
   },
   subscribe: { en: 'Subscribe for {{price}} a month', zh: '开通会员 · {{price}}/月' },
   renewalTerms: {
-    en: 'Renews every month until you cancel in the App Store or Google Play, at least 24 hours before it renews.',
-    zh: '按月自动续费。如需取消，请至少在续费前 24 小时到 App Store 或 Google Play 操作。',
+    en: 'Renews every month until you cancel in your {{store}} account, at least 24 hours before it renews.',
+    zh: '按月自动续费。如需取消，请至少在续费前 24 小时到 {{store}} 操作。',
   },
   manage: { en: 'Manage subscription', zh: '管理订阅' },
   restore: { en: 'Restore purchase', zh: '恢复购买' },
