@@ -93,7 +93,7 @@ export function StudyCalendar({ status }: { status: StudyStatus }): ReactElement
           onClose={() => setOpenDay(null)}
         >
           <Text color="muted">
-            {t('minutesOf', { ...measureDay(openDay.plan, openDay.durations) })}
+            {t('minutesWithGoal', { ...measureDay(openDay.plan, openDay.durations) })}
           </Text>
           <Column>
             {buildTasks(openDay.plan, openDay.durations).map((task) => (

@@ -13,7 +13,7 @@ export function TaskRow({ task, onPress }: { task: Task; onPress?(): void }): Re
   const { module, doneMin, targetMin, done } = task;
   const openState = onPress ? 'today' : 'missed';
   const title = t(`modules.${module}.name`);
-  const subtitle = t('minutesOf', { doneMin, targetMin });
+  const subtitle = t(done ? 'minutesWithGoal' : 'minutesOf', { doneMin, targetMin });
   const row = (
     <ListRow
       {...MODULE_STYLES[module]}

@@ -46,7 +46,7 @@ export const progress = {
     title: { en: 'Your first week starts here', zh: '第一周，从这里开始' },
     message: {
       en: 'Your minutes, scores and new words will grow into charts on this page.',
-      zh: '你的学习时长、得分和新学单词，都会在这里变成图表。',
+      zh: '时长、得分和新词都会在这里变成图表。',
     },
     dub: { en: 'Dub a scene', zh: '配一段音' },
     dubHint: { en: 'Get your first score', zh: '拿到第一个分数' },

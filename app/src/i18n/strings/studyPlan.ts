@@ -3,6 +3,10 @@ export const studyPlan = {
   streak: { en: '{{streak}}-day streak', zh: '连续 {{streak}} 天' },
   minutes: { en: '{{minutes}} min', zh: '{{minutes}} 分钟' },
   minutesOf: { en: '{{doneMin}} of {{targetMin}} min', zh: '{{doneMin}} / {{targetMin}} 分钟' },
+  minutesWithGoal: {
+    en: '{{doneMin}} min · goal {{targetMin}} min',
+    zh: '已学 {{doneMin}} 分钟 · 目标 {{targetMin}} 分钟',
+  },
   dayStates: {
     done: { en: 'Done', zh: '已完成' },
     today: { en: 'Today', zh: '今天' },

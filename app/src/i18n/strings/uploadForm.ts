@@ -161,7 +161,7 @@ export const uploadForm = {
     emptyTitle: { en: 'One picture for each page', zh: '一张图片就是一页' },
     emptyMessage: {
       en: 'Choose up to 100 pictures in reading order, then type what each page says.',
-      zh: '按阅读顺序选择图片（最多 100 张），再输入每页的文字。',
+      zh: '先按阅读顺序选择绘本的图片（最多 100 张），再为每一页输入要朗读的文字。',
     },
   },
   errors: {

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { difference, orderBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { cefrLevelSchema } from '../languages';
@@ -48,7 +48,7 @@ interface SoundAverage {
   occurrenceCount: number;
 }
 
-/** Lists the sounds that improved and those that need work. Rarely spoken sounds are left out. */
+/** Lists the sounds that improved and others that need work. Rarely spoken sounds are left out. */
 export function compareSounds(
   averages: SoundAverage[],
   previousAverages: SoundAverage[],
@@ -66,10 +66,11 @@ export function compareSounds(
 
   const getGain = ({ score, previousScore }: SoundTrend): number =>
     score - (previousScore ?? score);
-  const improvedSounds = trends.filter((trend) => getGain(trend) >= MIN_IMPROVEMENT_POINTS);
-  const weakSounds = trends.filter((trend) => trend.score < GOOD_SCORE_MIN);
-  return {
-    improvedSounds: sortBy(improvedSounds, [getGain]).reverse().slice(0, MAX_LISTED_SOUND_COUNT),
-    weakSounds: sortBy(weakSounds, ['score']).slice(0, MAX_LISTED_SOUND_COUNT),
-  };
+  const improvedSounds = orderBy(trends, [getGain], ['desc'])
+    .filter((trend) => getGain(trend) >= MIN_IMPROVEMENT_POINTS)
+    .slice(0, MAX_LISTED_SOUND_COUNT);
+  const weakSounds = sortBy(difference(trends, improvedSounds), ['score'])
+    .filter((trend) => trend.score < GOOD_SCORE_MIN)
+    .slice(0, MAX_LISTED_SOUND_COUNT);
+  return { improvedSounds, weakSounds };
 }

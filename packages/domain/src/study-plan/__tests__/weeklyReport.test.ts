@@ -26,6 +26,15 @@ describe('compareSounds', () => {
     expect(getSoundIds(weakSounds)).toEqual(['v', 'θ']);
   });
 
+  it('does not repeat an improved sound among the weak ones', () => {
+    const { weakSounds } = compareSounds(
+      createAverages({ θ: 60, v: 70 }),
+      createAverages({ θ: 40, v: 70 }),
+    );
+
+    expect(getSoundIds(weakSounds)).toEqual(['v']);
+  });
+
   it('leaves out a sound that was spoken only twice', () => {
     expect(compareSounds(createAverages({ θ: 10 }, 2), []).weakSounds).toEqual([]);
   });
