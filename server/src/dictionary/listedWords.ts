@@ -19,5 +19,5 @@ export function convertToListedWord(
   row: WordSummaryRow & { state: WordState },
   lang: LearningLanguage,
 ): ListedWord {
-  return { ...convertToWordSummary(row, lang), state: row.state };
+  return { state: row.state, ...convertToWordSummary(row, lang) };
 }

@@ -2,41 +2,34 @@ import {
   getStudyLanguage,
   LEARNING_LANGUAGES,
   type LearningLanguage,
+  type StudyLanguage,
 } from '@cuebird/domain/languages';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, notExists, type SQL } from 'drizzle-orm';
 import { chunk, uniqBy } from 'es-toolkit';
 
 import { clipLines, clips } from '../clips/tables';
 import type { Database } from '../database/connection';
+import { equalsAny } from './equalsAny';
 import { wordScenes } from './tables';
 import { findWordIds } from './wordLookup';
-import { equalsAny } from './wordQueries';
 
+const CLIP_BATCH_SIZE = 200;
 const INSERT_BATCH_SIZE = 2000;
 
-async function indexLanguage(
+async function insertScenes(
   transaction: Database,
   lang: LearningLanguage,
-  clipIds: string[] | undefined,
+  clipIds: string[],
 ): Promise<void> {
   const lines = await transaction
     .select({ clipId: clipLines.clipId, lineIndex: clipLines.index, words: clipLines.words })
     .from(clipLines)
-    .innerJoin(clips, eq(clips.id, clipLines.clipId))
-    .where(
-      and(
-        eq(clips.lang, lang),
-        eq(clips.status, 'approved'),
-        eq(clips.membersOnly, false),
-        clipIds && equalsAny(clips.id, clipIds),
-      ),
-    )
+    .where(equalsAny(clipLines.clipId, clipIds))
     .orderBy(clipLines.index);
-  if (lines.length === 0) return;
-
-  const occurrences = lines.flatMap(({ words, ...line }) =>
+  const occurrences = lines.flatMap(({ clipId, lineIndex, words }) =>
     words.map(({ baseForm, reading }, wordIndex) => ({
-      ...line,
+      clipId,
+      lineIndex,
       lang,
       wordIndex,
       baseForm,
@@ -48,7 +41,7 @@ async function indexLanguage(
   const wordIds = await findWordIds(transaction, getStudyLanguage(lang), baseForms, readings);
   const scenes = occurrences.flatMap((occurrence, index) => {
     const wordId = wordIds[index];
-    return wordId ? { ...occurrence, wordId } : [];
+    return wordId ? { wordId, ...occurrence } : [];
   });
   const firstScenes = uniqBy(scenes, ({ clipId, wordId }) => `${clipId}/${wordId}`);
   for (const batch of chunk(firstScenes, INSERT_BATCH_SIZE)) {
@@ -56,8 +49,38 @@ async function indexLanguage(
   }
 }
 
-/** Rebuilds the scenes of clipIds, or of every clip. Only public, free clips have scenes. */
+/** Only public, free clips have scenes. */
+async function indexMatchingClips(transaction: Database, condition?: SQL): Promise<void> {
+  const matchingClips = await transaction
+    .select({ id: clips.id, lang: clips.lang })
+    .from(clips)
+    .where(and(eq(clips.status, 'approved'), eq(clips.membersOnly, false), condition));
+  for (const lang of LEARNING_LANGUAGES) {
+    const clipIds = matchingClips.filter((clip) => clip.lang === lang).map((clip) => clip.id);
+    for (const batch of chunk(clipIds, CLIP_BATCH_SIZE)) {
+      await insertScenes(transaction, lang, batch);
+    }
+  }
+}
+
+/** Rebuilds the scenes of clipIds, or of every clip. */
 export async function indexScenes(transaction: Database, clipIds?: string[]): Promise<void> {
   await transaction.delete(wordScenes).where(clipIds && equalsAny(wordScenes.clipId, clipIds));
-  for (const lang of LEARNING_LANGUAGES) await indexLanguage(transaction, lang, clipIds);
+  await indexMatchingClips(transaction, clipIds && equalsAny(clips.id, clipIds));
+}
+
+export async function deleteScenes(
+  transaction: Database,
+  studyLanguage: StudyLanguage,
+): Promise<void> {
+  const langs = LEARNING_LANGUAGES.filter((lang) => getStudyLanguage(lang) === studyLanguage);
+  await transaction.delete(wordScenes).where(equalsAny(wordScenes.lang, langs));
+}
+
+/** Indexes the clips that were stored before their language's current dictionary. */
+export async function indexClipsWithoutScenes(database: Database): Promise<void> {
+  const clipScenes = database.select().from(wordScenes).where(eq(wordScenes.clipId, clips.id));
+  await database.transaction((transaction) =>
+    indexMatchingClips(transaction, notExists(clipScenes)),
+  );
 }

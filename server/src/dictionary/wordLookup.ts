@@ -1,17 +1,17 @@
-import { isHeteronym } from '@cuebird/domain/dictionary/heteronyms';
+import { createHeteronymId, isHeteronym } from '@cuebird/domain/dictionary/heteronyms';
 import { createWordId, normalizeWordText } from '@cuebird/domain/dictionary/wordText';
 import type { StudyLanguage } from '@cuebird/domain/languages';
-import { and, getTableColumns, arrayOverlaps, eq, or } from 'drizzle-orm';
-import { pick, uniq } from 'es-toolkit';
+import { and, arrayOverlaps, eq, getTableColumns, or } from 'drizzle-orm';
+import { compact, pick, uniq } from 'es-toolkit';
 
 import type { Database } from '../database/connection';
+import { equalsAny } from './equalsAny';
 import { words, type WordRow } from './tables';
-import { equalsAny } from './wordQueries';
 
 /** A possessive or a contracted verb, as in "Mia's" and "they'll". */
 const CLITIC_PATTERN = /'(s|d|ll|re|ve|m)$/;
 
-type MatchedWord = Pick<WordRow, 'id' | 'phonetic'>;
+type MatchedWord = Pick<WordRow, 'id' | 'headword' | 'phonetic'>;
 
 export interface WordMatch {
   /** The word whose headword is the text. */
@@ -29,15 +29,12 @@ export async function createWordMatcher(
   const forms = uniq(texts.map(normalizeWordText));
   const headwordIds = forms.map((form) => createWordId(studyLanguage, form));
   const rows = await database
-    .select(pick(getTableColumns(words), ['id', 'phonetic', 'forms']))
+    .select(pick(getTableColumns(words), ['id', 'headword', 'phonetic', 'forms']))
     .from(words)
     .where(
       and(
         eq(words.studyLanguage, studyLanguage),
-        or(
-          equalsAny(words.id, headwordIds),
-          forms.length > 0 ? arrayOverlaps(words.forms, forms) : undefined,
-        ),
+        or(equalsAny(words.id, headwordIds), arrayOverlaps(words.forms, forms)),
       ),
     )
     .orderBy(words.frequencyRank, words.id);
@@ -51,9 +48,28 @@ export async function createWordMatcher(
   });
 }
 
+/** English forms omit the texts that are usually words of their own; other languages' do not. */
+function selectMatch(studyLanguage: StudyLanguage, match: WordMatch): MatchedWord | undefined {
+  const { formMatch, headwordMatch } = match;
+  return studyLanguage === 'en' ? (formMatch ?? headwordMatch) : (headwordMatch ?? formMatch);
+}
+
+/** Returns those of wordIds that the dictionary has. */
+export async function filterStoredWordIds(
+  database: Database,
+  wordIds: string[],
+): Promise<Set<string>> {
+  if (wordIds.length === 0) return new Set();
+  const rows = await database
+    .select({ id: words.id })
+    .from(words)
+    .where(equalsAny(words.id, wordIds));
+  return new Set(rows.map((row) => row.id));
+}
+
 /**
- * Returns the dictionary word that each text of a sentence denotes: "saw" finds "see". A Mandarin
- * character finds none if its entry in readings belongs to another word.
+ * Returns the dictionary word that each text of a sentence denotes: "saw" finds "see". The entry
+ * in readings tells the words of a Mandarin character apart.
  */
 export async function findWordIds(
   database: Database,
@@ -61,14 +77,23 @@ export async function findWordIds(
   texts: string[],
   readings: (string | null | undefined)[] = [],
 ): Promise<(string | undefined)[]> {
+  if (texts.length === 0) return [];
   const stems = texts.map((text) => normalizeWordText(text).replace(CLITIC_PATTERN, ''));
   const matchText = await createWordMatcher(database, studyLanguage, [...texts, ...stems]);
-  return texts.map((text, index) => {
-    const word = [text, stems[index]]
+  const matchedWords = texts.map((text, index) =>
+    [text, stems[index]]
       .map(matchText)
-      .flatMap((match) => match.formMatch ?? match.headwordMatch ?? [])
-      .at(0);
-    const reading = studyLanguage === 'zh' && readings[index];
-    return word && reading && isHeteronym(text, reading, word.phonetic) ? undefined : word?.id;
+      .map((match) => selectMatch(studyLanguage, match))
+      .find(Boolean),
+  );
+  if (studyLanguage !== 'zh') return matchedWords.map((word) => word?.id);
+
+  const wordIds = matchedWords.map((word, index) => {
+    const reading = readings[index];
+    return word && reading && isHeteronym(texts[index], reading, word.phonetic)
+      ? createHeteronymId(createWordId('zh', word.headword), reading)
+      : word?.id;
   });
+  const storedIds = await filterStoredWordIds(database, uniq(compact(wordIds)));
+  return wordIds.map((wordId) => (wordId && storedIds.has(wordId) ? wordId : undefined));
 }

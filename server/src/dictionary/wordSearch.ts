@@ -1,6 +1,5 @@
-import { foldReading, splitGlosses } from '@cuebird/domain/dictionary/searchKeys';
+import { splitGlosses } from '@cuebird/domain/dictionary/searchKeys';
 import type { ListedWord } from '@cuebird/domain/dictionary/word';
-import { createWordId, normalizeWordText } from '@cuebird/domain/dictionary/wordText';
 import { getStudyLanguage } from '@cuebird/domain/languages';
 import { and, arrayOverlaps, desc, eq, like, notLike, or, sql } from 'drizzle-orm';
 
@@ -8,6 +7,7 @@ import type { Learner } from '../accounts/learners';
 import type { Database } from '../database/connection';
 import { wordProgress } from '../word-plan/tables';
 import { convertToListedWord, isProgressOf, LISTED_WORD_COLUMNS } from './listedWords';
+import { createSearchTerms, isFormOfWord } from './searchTerms';
 import { VARIANT_ID_SUFFIX } from './sources/entry';
 import { words } from './tables';
 
@@ -26,13 +26,17 @@ export async function searchWords(
   learner: Learner,
   searchText: string,
 ): Promise<ListedWord[]> {
-  const search = normalizeWordText(searchText);
-  if (!search) return [];
-  const studyLanguage = getStudyLanguage(learner.learnLang);
-  const wordId = createWordId(studyLanguage, search);
-  const reading = foldReading(studyLanguage, search) || search;
-  const isForm = arrayOverlaps(words.forms, [search]);
-  const isGloss = arrayOverlaps(words.glosses, [search, ...splitGlosses({ en: search })]);
+  const terms = createSearchTerms(getStudyLanguage(learner.learnLang), searchText);
+  if (!terms) return [];
+  const { studyLanguage, text, wordId, reading } = terms;
+  const isForm = isFormOfWord(terms, words);
+  const isGloss = arrayOverlaps(words.glosses, [text, ...splitGlosses({ en: text })]);
+  const matchRank = sql`case
+    when ${words.id} = ${wordId} or ${words.headword} = ${text} then 0
+    when ${words.searchKey} = ${reading} or ${isGloss} then 1
+    when ${isForm} then 2
+    else 3
+  end`;
   const rows = await database
     .select(LISTED_WORD_COLUMNS)
     .from(words)
@@ -49,12 +53,7 @@ export async function searchWords(
         ),
       ),
     )
-    .orderBy(
-      desc(eq(words.id, wordId)),
-      desc(sql`(${isForm} or ${isGloss} or ${words.searchKey} = ${reading}) is true`),
-      words.frequencyRank,
-      words.id,
-    )
+    .orderBy(matchRank, words.frequencyRank, words.id)
     .limit(MAX_RESULT_COUNT);
   return rows.map((row) => convertToListedWord(row, learner.learnLang));
 }

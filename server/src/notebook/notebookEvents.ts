@@ -11,11 +11,9 @@ import { and, eq } from 'drizzle-orm';
 import type { Learner } from '../accounts/learners';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/connection';
-import { words } from '../dictionary/tables';
-import { findWordIds } from '../dictionary/wordLookup';
-import { equalsAny } from '../dictionary/wordQueries';
+import { equalsAny } from '../dictionary/equalsAny';
 import { ApiError } from '../http/apiError';
+import { addMissingWordIds, removeInvalidWordIds } from './dictionaryLinks';
 import {
   describeEntries,
   ENTRY_STATE_COLUMNS,
@@ -23,26 +21,6 @@ import {
   isEntryOf,
 } from './notebookQueries';
 import { notebookEntries } from './tables';
-
-/** Keeps a wordId that names a word of studyLanguage, and otherwise looks the text up. */
-async function linkToDictionary(
-  database: Database,
-  studyLanguage: StudyLanguage,
-  entries: EntryState[],
-): Promise<EntryState[]> {
-  const namedIds = entries.flatMap((entry) => entry.wordId ?? []);
-  const namedWords = await database
-    .select({ id: words.id })
-    .from(words)
-    .where(and(eq(words.studyLanguage, studyLanguage), equalsAny(words.id, namedIds)));
-  const texts = entries.map((entry) => entry.text);
-  const readings = entries.map((entry) => entry.source?.lineWord.reading);
-  const foundIds = await findWordIds(database, studyLanguage, texts, readings);
-  return entries.map((entry, index) => ({
-    ...entry,
-    wordId: namedWords.find(({ id }) => id === entry.wordId)?.id ?? foundIds[index] ?? null,
-  }));
-}
 
 export async function recordNotebookEvents(
   context: ServerContext,
@@ -72,7 +50,8 @@ export async function recordNotebookEvents(
     const mergedEntries = applyNotebookEvents(storedEntries, events);
     if (mergedEntries.length === 0) return [];
 
-    const entries = await linkToDictionary(transaction, studyLanguage, mergedEntries);
+    const validEntries = await removeInvalidWordIds(transaction, studyLanguage, mergedEntries);
+    const entries = await addMissingWordIds(transaction, studyLanguage, validEntries);
     await transaction.insert(notebookEntries).values(
       entries.map((entry) => ({
         ...entry,

@@ -7,9 +7,11 @@ import type { Learner } from '../accounts/learners';
 import { isClipLocked, isClipVisible } from '../clips/clipAccess';
 import { clips } from '../clips/tables';
 import type { ServerContext } from '../context';
-import { equalsAny, loadWordsWithoutScenes } from '../dictionary/wordQueries';
+import { equalsAny } from '../dictionary/equalsAny';
+import { loadWordsWithoutScenes } from '../dictionary/wordQueries';
 import { episodes } from '../listen/tables';
 import { signMediaUrl, signOptionalMediaUrl } from '../media/mediaUrls';
+import { addMissingWordIds } from './dictionaryLinks';
 import { notebookEntries } from './tables';
 
 export const ENTRY_STATE_COLUMNS = omit(getTableColumns(notebookEntries), [
@@ -88,7 +90,7 @@ export async function describeEntries(
   ]);
   const wordsById = new Map(words.map((word) => [word.id, word]));
   return {
-    items: entries.map((entry) => ({ ...entry, word: wordsById.get(entry.wordId ?? '') ?? null })),
+    items: entries.map((entry) => ({ word: wordsById.get(entry.wordId ?? '') ?? null, ...entry })),
     media: [...clipMedia, ...episodeMedia],
   };
 }
@@ -103,5 +105,7 @@ export async function getNotebook(
     .from(notebookEntries)
     .where(isCurrentEntryOf(learner.id, studyLanguage))
     .orderBy(desc(notebookEntries.addedAtMs));
-  return describeEntries(context, learner, entries);
+  // The dictionary may have gained a word since its entry was added.
+  const linkedEntries = await addMissingWordIds(context.database, studyLanguage, entries);
+  return describeEntries(context, learner, linkedEntries);
 }

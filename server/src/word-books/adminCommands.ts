@@ -7,7 +7,7 @@ import { deburr } from 'es-toolkit';
 
 import type { ServerContext } from '../context';
 import { OperatorError } from '../operatorError';
-import { importWordBook, type BookOptions } from './importWordBook';
+import type { BookOptions } from './importWordBook';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_COVER_LABEL_LENGTH = 7;
@@ -72,6 +72,8 @@ export function addWordBookCommands(program: Command, getContext: () => ServerCo
     .option('--label <label>', 'text on the cover')
     .action(async (filePath: string, commandOptions: CommandOptions) => {
       const options = createBookOptions(filePath, commandOptions);
+      // A static import would load the CSV parser and the dictionaries into every API process.
+      const { importWordBook } = await import('./importWordBook');
       const report = await importWordBook(getContext().database, filePath, options);
       console.log(
         `Book ${options.id} has ${report.wordCount} words: ${report.newWordCount} new to the dictionary, ` +

@@ -9,7 +9,8 @@ import type { Feature } from '../feature';
 import { createNotFoundError } from '../http/apiError';
 import { defineRoute } from '../http/route';
 import { addWordBookCommands } from './adminCommands';
-import { listBookWords, listWordBooks } from './bookQueries';
+import { listWordBooks } from './bookQueries';
+import { listBookWords } from './bookWordPages';
 import { importBuiltInBooks } from './built-in/importBuiltInBooks';
 
 export const wordBooksFeature: Feature = {

@@ -8,6 +8,8 @@ import { uniq, uniqBy } from 'es-toolkit';
 import type { Database } from '../database/connection';
 import { saveWords } from '../dictionary/saveWords';
 import { indexScenes } from '../dictionary/sceneIndex';
+import { serializeWords } from '../dictionary/serializeWords';
+import { transcribeWithGuesses } from '../dictionary/sources/english/guessedPronunciation';
 import type { DictionaryEntry } from '../dictionary/sources/entry';
 import { OperatorError } from '../operatorError';
 import { decodeText } from '../subtitles/decodeText';
@@ -57,9 +59,6 @@ async function checkBookId(database: Database, { id, lang }: BookOptions): Promi
 
 async function addMissingPhonetics(entries: DictionaryEntry[]): Promise<void> {
   for (const entry of entries.filter(({ phonetic }) => phonetic === '')) {
-    // A static import would load CMUdict into every API process.
-    const { transcribeWithGuesses } =
-      await import('../dictionary/sources/english/guessedPronunciation');
     const { american, british } = await transcribeWithGuesses(entry);
     entry.phonetic = american;
     entry.britishPhonetic = british;
@@ -94,7 +93,7 @@ export async function importWordBook(
   );
   if (lang === 'en') await addMissingPhonetics(newEntries);
   await database.transaction(async (transaction) => {
-    await saveWords(transaction, lang, newEntries);
+    await saveWords(transaction, serializeWords(lang, newEntries));
     await saveBook(
       transaction,
       {

@@ -33,6 +33,11 @@ export const bookWords = pgTable(
       .references(() => words.id),
     /** From 0, the most frequent word first. */
     position: integer().notNull(),
+    // Copies from words, so that a search reads one book's rows and joins only its results.
+    forms: text().array().notNull().default([]),
+    searchKey: text(),
+    /** The headword and the glosses, in lower case. */
+    searchText: text().notNull().default(''),
   },
   (table) => [
     primaryKey({ columns: [table.bookId, table.position] }),

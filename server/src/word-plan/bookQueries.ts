@@ -1,10 +1,10 @@
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import { MAX_BOOK_WORD_COUNT, type WordBook } from '@cuebird/domain/word-books/wordBook';
-import { and, count, desc, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../database/connection';
-import { wordScenes } from '../dictionary/tables';
+import { hasScene } from '../dictionary/sceneQueries';
 import { getWordBookInfo } from '../word-books/bookQueries';
 import { bookWords } from '../word-books/tables';
 import { wordProgress, type WordPlanRow } from './tables';
@@ -46,18 +46,12 @@ export async function listUnlearnedWordIds(
   plan: WordPlanRow,
   { limit = MAX_BOOK_WORD_COUNT, sceneLang }: UnlearnedWordOptions = {},
 ): Promise<string[]> {
-  // Both subqueries are uncorrelated, so PostgreSQL runs and hashes each once.
+  // The subquery is uncorrelated, so PostgreSQL runs and hashes it once.
   const startedWordIds = database
     .select({ wordId: wordProgress.wordId })
     .from(wordProgress)
     .where(eq(wordProgress.userId, plan.userId));
-  const sceneWordIds =
-    sceneLang &&
-    database
-      .select({ wordId: wordScenes.wordId })
-      .from(wordScenes)
-      .where(eq(wordScenes.lang, sceneLang));
-  const sceneOrder = sceneWordIds ? [desc(inArray(bookWords.wordId, sceneWordIds))] : [];
+  const sceneOrder = sceneLang ? [desc(hasScene(bookWords.wordId, sceneLang))] : [];
   const rows = await database
     .select({ wordId: bookWords.wordId })
     .from(bookWords)

@@ -1,15 +1,15 @@
 import { addDays, type LocalDate } from '@cuebird/domain/localDate';
 import type { Deck, DeckCard } from '@cuebird/domain/word-plan/deck';
 import { getReviewLimit } from '@cuebird/domain/word-plan/pace';
-import { and, count, desc, gte, lt, not, sql } from 'drizzle-orm';
-import { clamp, keyBy } from 'es-toolkit';
+import { and, count, desc, getTableColumns, gte, lt, not, sql } from 'drizzle-orm';
+import { clamp, omit } from 'es-toolkit';
 
 import type { Learner } from '../accounts/learners';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { loadWords } from '../dictionary/wordQueries';
-import { getPlanOwner, isOwnedBy } from './planOwner';
 import { getBookProgress, isInBook, listUnlearnedWordIds } from './bookQueries';
+import { getPlanOwner, isOwnedBy } from './planOwner';
 import { completedWordDays, wordProgress, type WordPlanRow } from './tables';
 import { convertToWordPlan, findWordPlan } from './wordPlans';
 
@@ -21,6 +21,13 @@ const MAX_DECK_DAY_COUNT = 7;
 const SPARE_NEW_WORD_COUNT = 30;
 const MAX_ANSWERED_CARD_COUNT = 2000;
 const REVIEW_SCHEDULE_DAY_COUNT = 90;
+
+const PROGRESS_COLUMNS = omit(getTableColumns(wordProgress), [
+  'userId',
+  'wordId',
+  'studyLanguage',
+  'state',
+]);
 
 type CardState = Omit<DeckCard, 'word'> & { wordId: string };
 
@@ -72,13 +79,15 @@ async function loadCards(
     }),
   ]);
   const newStates = newWordIds.map((wordId) => ({ wordId, progress: null, isInBook: true }));
-  const states = keyBy<CardState, string>(
-    [...startedStates, ...newStates],
-    (state) => state.wordId,
+  const statesByWordId = new Map<string, CardState>(
+    [...startedStates, ...newStates].map((state) => [state.wordId, state]),
   );
 
-  const words = await loadWords(context, learner, Object.keys(states));
-  return words.map((word) => ({ ...states[word.id], word }));
+  const words = await loadWords(context, learner, [...statesByWordId.keys()]);
+  return words.flatMap((word) => {
+    const state = statesByWordId.get(word.id);
+    return state ? { word, progress: state.progress, isInBook: state.isInBook } : [];
+  });
 }
 
 /** Lists the words answered today and the reviews of dayCount days, in the order of buildDayQueue. */
@@ -89,7 +98,7 @@ async function listStartedCardStates(
   dayCount: number,
 ): Promise<CardState[]> {
   const { wordId, answeredDate, dueDate, stability, isSkipped } = wordProgress;
-  const selection = { wordId, progress: wordProgress, isInBook: isInBook(wordId, plan.bookId) };
+  const selection = { wordId, progress: PROGRESS_COLUMNS, isInBook: isInBook(wordId, plan.bookId) };
   const isOwned = isOwnedBy(wordProgress, plan);
 
   const [answeredStates, dueStates] = await Promise.all([

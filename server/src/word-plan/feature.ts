@@ -31,7 +31,9 @@ export const wordPlanFeature: Feature = {
     defineRoute(recordPlanEventsEndpoint, ({ database }, { learner, body }) =>
       recordPlanEvents(database, learner.id, body.events),
     ),
-    defineRoute(getQuickCheckEndpoint, (context, { learner }) => drawQuickCheck(context, learner)),
+    defineRoute(getQuickCheckEndpoint, ({ database }, { learner }) =>
+      drawQuickCheck(database, learner),
+    ),
     defineRoute(skipEasyWordsEndpoint, (context, { learner, body }) =>
       skipEasyWords(context, getPlanOwner(learner), body),
     ),

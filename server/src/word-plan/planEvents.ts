@@ -1,8 +1,7 @@
 import type { PlanEvent } from '@cuebird/domain/word-plan/planEvent';
-import { inArray } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
-import { words } from '../dictionary/tables';
+import { filterStoredWordIds } from '../dictionary/wordLookup';
 import { completedWordDays } from './tables';
 import { mergeWordEvents } from './wordEvents';
 
@@ -15,14 +14,10 @@ export async function recordPlanEvents(
   const cardEvents = events.filter((event) => event.kind !== 'dayCompleted');
   const dayEvents = events.filter((event) => event.kind === 'dayCompleted');
   const wordIds = cardEvents.map((event) => event.wordId);
-  const wordRows = await database
-    .select({ id: words.id })
-    .from(words)
-    .where(inArray(words.id, wordIds));
-  const existingWordIds = new Set(wordRows.map((word) => word.id));
+  const storedWordIds = await filterStoredWordIds(database, wordIds);
 
   await database.transaction(async (transaction) => {
-    const acceptedEvents = cardEvents.filter((event) => existingWordIds.has(event.wordId));
+    const acceptedEvents = cardEvents.filter((event) => storedWordIds.has(event.wordId));
     await mergeWordEvents(transaction, userId, acceptedEvents);
     if (dayEvents.length === 0) return;
     const dayRows = dayEvents.map((event) => ({ ...event, userId }));

@@ -13,7 +13,7 @@ import { difference, sampleSize, shuffle } from 'es-toolkit';
 import type { Learner } from '../accounts/learners';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { loadWords } from '../dictionary/wordQueries';
+import { loadWordsWithoutScenes } from '../dictionary/wordQueries';
 import { ApiError } from '../http/apiError';
 import { isInBook, listUnlearnedWordIds } from './bookQueries';
 import { getPlanOwner, type PlanOwner } from './planOwner';
@@ -23,12 +23,9 @@ import { getWordPlan } from './wordPlans';
 
 const DISTRACTOR_POOL_SIZE = 200;
 
-export async function drawQuickCheck(
-  context: ServerContext,
-  learner: Learner,
-): Promise<QuickCheck> {
-  const plan = await getWordPlan(context.database, getPlanOwner(learner));
-  const wordIds = await listUnlearnedWordIds(context.database, plan);
+export async function drawQuickCheck(database: Database, learner: Learner): Promise<QuickCheck> {
+  const plan = await getWordPlan(database, getPlanOwner(learner));
+  const wordIds = await listUnlearnedWordIds(database, plan);
   if (wordIds.length < MIN_QUICK_CHECK_WORD_COUNT) {
     const message = `Needs ${MIN_QUICK_CHECK_WORD_COUNT} unlearned words, found ${wordIds.length}`;
     throw new ApiError(409, 'quickCheckUnavailable', message);
@@ -38,8 +35,8 @@ export async function drawQuickCheck(
   const askedIds = bands.flatMap((band) => sampleSize(band, QUESTIONS_PER_BAND));
   const poolIds = shuffle(difference(wordIds, askedIds)).slice(0, DISTRACTOR_POOL_SIZE);
   const [askedWords, pool] = await Promise.all([
-    loadWords(context, learner, askedIds),
-    loadWords(context, learner, poolIds),
+    loadWordsWithoutScenes(database, learner.learnLang, askedIds),
+    loadWordsWithoutScenes(database, learner.learnLang, poolIds),
   ]);
   const questions = askedWords.map((word) => ({
     word,

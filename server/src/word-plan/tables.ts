@@ -1,4 +1,5 @@
 import type { StudyLanguage } from '@cuebird/domain/languages';
+import type { Pause } from '@cuebird/domain/word-plan/deck';
 import { MAX_DAILY_COUNT, MIN_DAILY_COUNT } from '@cuebird/domain/word-plan/pace';
 import { WORD_EVENT_KINDS } from '@cuebird/domain/word-plan/planEvent';
 import { between } from 'drizzle-orm';
@@ -8,6 +9,7 @@ import {
   check,
   date,
   doublePrecision,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -34,6 +36,7 @@ export const wordPlans = pgTable(
     targetFinishDate: date().notNull(),
     examDate: date(),
     pausedDate: date(),
+    pastPauses: jsonb().$type<Pause[]>().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.studyLanguage] }),

@@ -2,11 +2,12 @@ import { studyLanguageSchema } from '@cuebird/domain/languages';
 import type { LocalDate } from '@cuebird/domain/localDate';
 import type { WordEvent } from '@cuebird/domain/word-plan/planEvent';
 import { getProgressState, replayWordEvents } from '@cuebird/domain/word-plan/wordProgress';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { chunk, groupBy, uniq } from 'es-toolkit';
 
 import { users } from '../accounts/tables';
 import type { Database } from '../database/connection';
+import { equalsAny } from '../dictionary/equalsAny';
 import { wordEvents, wordProgress } from './tables';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
@@ -30,8 +31,8 @@ export async function mergeWordEvents(
   await lockWordProgress(transaction, userId);
   for (const batch of chunk(events, ROWS_PER_STATEMENT)) {
     const rows = batch.map((event) => ({
-      ...event,
       userId,
+      ...event,
       occurredAt: new Date(event.occurredAt),
     }));
     await transaction.insert(wordEvents).values(rows).onConflictDoNothing();
@@ -49,20 +50,20 @@ export async function rebuildProgress(
     const eventRows = await transaction
       .select()
       .from(wordEvents)
-      .where(and(eq(wordEvents.userId, userId), inArray(wordEvents.wordId, batchIds)));
+      .where(and(eq(wordEvents.userId, userId), equalsAny(wordEvents.wordId, batchIds)));
     const events = eventRows.map((row) => ({ ...row, occurredAt: row.occurredAt.toISOString() }));
     const progressRows = Object.entries(groupBy(events, (event) => event.wordId)).flatMap(
       ([wordId, eventsOfWord]) => {
         const progress = replayWordEvents(eventsOfWord);
         if (!progress) return [];
         const studyLanguage = studyLanguageSchema.parse(wordId.split(':')[0]);
-        return { ...progress, userId, wordId, studyLanguage, state: getProgressState(progress) };
+        return { userId, wordId, studyLanguage, state: getProgressState(progress), ...progress };
       },
     );
 
     await transaction
       .delete(wordProgress)
-      .where(and(eq(wordProgress.userId, userId), inArray(wordProgress.wordId, batchIds)));
+      .where(and(eq(wordProgress.userId, userId), equalsAny(wordProgress.wordId, batchIds)));
     if (progressRows.length > 0) await transaction.insert(wordProgress).values(progressRows);
   }
 }

@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, getLocalDate, type LocalDate } from '@cuebird/domain/localDate';
 import type { WordBook } from '@cuebird/domain/word-books/wordBook';
-import { countRemainingWords, type WordPlan } from '@cuebird/domain/word-plan/deck';
+import { countRemainingWords, type Pause, type WordPlan } from '@cuebird/domain/word-plan/deck';
 import type { WordPlanRequest } from '@cuebird/domain/word-plan/endpoints';
 import { derivePace } from '@cuebird/domain/word-plan/pace';
 import {
@@ -16,6 +16,8 @@ import { ApiError } from '../http/apiError';
 import { getBookProgress, isInBook } from './bookQueries';
 import { isOwnedBy, type PlanOwner } from './planOwner';
 import { wordPlans, wordProgress, type WordPlanRow } from './tables';
+
+const MAX_PAST_PAUSE_COUNT = 200;
 
 export async function findWordPlan(
   database: Database,
@@ -34,6 +36,12 @@ export async function getWordPlan(database: Database, owner: PlanOwner): Promise
 export function convertToWordPlan(plan: WordPlanRow, book: WordBook): WordPlan {
   const { days } = derivePace(countRemainingWords(book), { dailyCount: plan.dailyCount });
   return { ...plan, days };
+}
+
+/** Returns the pauses of plan as they are when it is running again on resumedDate. */
+function listPastPauses({ pausedDate, pastPauses }: WordPlanRow, resumedDate: LocalDate): Pause[] {
+  if (!pausedDate || pausedDate >= resumedDate) return pastPauses;
+  return [...pastPauses, { pausedDate, resumedDate }].slice(-MAX_PAST_PAUSE_COUNT);
 }
 
 /** Starts or changes the plan of the book's language. Word progress is never touched. */
@@ -63,6 +71,7 @@ export async function saveWordPlan(
     targetFinishDate: calculateFinishDate(position, dailyCount),
     examDate: request.examDate ?? null,
     pausedDate: null,
+    pastPauses: previousPlan ? listPastPauses(previousPlan, today) : [],
   };
   await database
     .insert(wordPlans)
@@ -107,7 +116,11 @@ export async function setWordPlanPaused(
   const pausedDayCount = Math.max(countDaysBetween(pausedDate, localDate), 0);
   const changes = isPaused
     ? { pausedDate }
-    : { pausedDate: null, targetFinishDate: addDays(plan.targetFinishDate, pausedDayCount) };
+    : {
+        pausedDate: null,
+        pastPauses: listPastPauses(plan, localDate),
+        targetFinishDate: addDays(plan.targetFinishDate, pausedDayCount),
+      };
 
   await context.database.update(wordPlans).set(changes).where(isOwnedBy(wordPlans, owner));
   const book = await getBookProgress(context.database, owner.userId, plan.bookId);

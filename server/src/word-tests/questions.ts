@@ -8,8 +8,9 @@ import { eq, gte, inArray, sql } from 'drizzle-orm';
 import { compact, minBy, omit, shuffle, uniq } from 'es-toolkit';
 
 import type { Database } from '../database/connection';
+import { equalsAny } from '../dictionary/equalsAny';
 import { words } from '../dictionary/tables';
-import { convertToWordSummary, equalsAny, WORD_SUMMARY_COLUMNS } from '../dictionary/wordQueries';
+import { convertToWordSummary, WORD_SUMMARY_COLUMNS } from '../dictionary/wordQueries';
 import { bookWords, wordBooks } from '../word-books/tables';
 
 const CANDIDATE_COUNT = 500;

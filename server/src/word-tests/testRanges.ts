@@ -6,8 +6,8 @@ import { and, count, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle
 import type { Learner } from '../accounts/learners';
 import type { Database } from '../database/connection';
 import { isProgressOf } from '../dictionary/listedWords';
+import { hasScene } from '../dictionary/sceneQueries';
 import { words } from '../dictionary/tables';
-import { hasScene } from '../dictionary/wordQueries';
 import { isCurrentEntryOf } from '../notebook/notebookQueries';
 import { notebookEntries } from '../notebook/tables';
 import { getWordBookInfo } from '../word-books/bookQueries';

@@ -9,8 +9,13 @@ function hasToneMark(pinyin: string): boolean {
 
 /** Returns whether two readings of one Mandarin character are different words: 只 zhī and zhǐ. */
 export function isHeteronym(text: string, pinyin: string, otherPinyin: string): boolean {
-  if (text.length > 1 || SANDHI_CHARACTERS.includes(text)) return false;
+  if (text.length > 1 || pinyin === '' || SANDHI_CHARACTERS.includes(text)) return false;
   return hasToneMark(pinyin) && hasToneMark(otherPinyin)
     ? pinyin.toLowerCase() !== otherPinyin.toLowerCase()
     : foldReading('zh', pinyin) !== foldReading('zh', otherPinyin);
+}
+
+/** Returns the id of the word that is written as wordId is, but read otherwise: "zh:只/zhī". */
+export function createHeteronymId(wordId: string, reading: string): string {
+  return `${wordId}/${reading.toLowerCase()}`;
 }

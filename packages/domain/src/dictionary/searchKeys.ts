@@ -4,6 +4,9 @@ import { toHiragana } from 'wanakana';
 import type { StudyLanguage, Translations } from '../languages';
 import { normalizeWordText } from './wordText';
 
+/** Most readings need no conversion, which is slow. */
+const HIRAGANA_PATTERN = /^[ぁ-ん]*$/;
+
 /** Returns pinyin as it is typed: without tones or spaces, and with v for ü. */
 function foldPinyin(pinyin: string): string {
   return pinyin
@@ -15,7 +18,9 @@ function foldPinyin(pinyin: string): string {
 /** Returns text in the form in which readings are compared: hiragana, or plain pinyin. */
 export function foldReading(studyLanguage: StudyLanguage, text: string): string {
   const normalizedText = normalizeWordText(text);
-  if (studyLanguage === 'ja') return toHiragana(normalizedText, { convertLongVowelMark: false });
+  if (studyLanguage === 'ja' && !HIRAGANA_PATTERN.test(normalizedText)) {
+    return toHiragana(normalizedText, { convertLongVowelMark: false });
+  }
   return studyLanguage === 'zh' ? foldPinyin(normalizedText) : normalizedText;
 }
 

@@ -29,6 +29,9 @@ export const PARTS_OF_SPEECH = [
 export const partOfSpeechSchema = z.enum(PARTS_OF_SPEECH);
 export type PartOfSpeech = z.infer<typeof partOfSpeechSchema>;
 
+/** Kana or pinyin of a whole sentence. Absent in English. */
+const sentenceReadingSchema = z.string().optional();
+
 /** A line of a public, free clip that says the word. */
 export const wordSceneSchema = z.object({
   clipId: z.string(),
@@ -40,6 +43,7 @@ export const wordSceneSchema = z.object({
   startMs: z.int(),
   endMs: z.int(),
   text: z.string(),
+  reading: sentenceReadingSchema,
   translations: translationsSchema,
   /** The word as the line says it, which may be an inflected form. */
   lineWord: lineWordSchema,
@@ -62,7 +66,11 @@ export const wordSummarySchema = senseSchema.extend({
 });
 export type WordSummary = z.infer<typeof wordSummarySchema>;
 
-const exampleSchema = z.object({ text: z.string(), translations: translationsSchema });
+const exampleSchema = z.object({
+  text: z.string(),
+  reading: sentenceReadingSchema,
+  translations: translationsSchema,
+});
 export type Example = z.infer<typeof exampleSchema>;
 
 export const wordSchema = wordSummarySchema.extend({

@@ -35,6 +35,11 @@ export function formatPhonetic({
   return phonetic === headword ? '' : phonetic;
 }
 
+/** Joins the readings of a line's words; undefined in English, where they have none. */
+export function joinReadings(readings: (string | null)[]): string | undefined {
+  return readings.filter(Boolean).join(' ') || undefined;
+}
+
 /** Returns the meaning in interfaceLanguage, or in the other language when that one is absent. */
 export function selectMeaning(meaning: Translations, interfaceLanguage: InterfaceLanguage): string {
   return meaning[interfaceLanguage] ?? meaning.en ?? meaning.zh ?? '';

@@ -32,7 +32,7 @@ export function convertEntryToWord(
 
   const sourceMedia = findSourceMedia(entry, media);
   if (!sourceMedia?.aspectRatio) {
-    return { ...word, example: pick(source, ['text', 'translations']), scene: null };
+    return { ...word, example: pick(source, ['text', 'reading', 'translations']), scene: null };
   }
   const scene = {
     ...omit(source, ['kind', 'id']),

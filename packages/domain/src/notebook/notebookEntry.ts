@@ -25,6 +25,7 @@ export const entrySourceSchema = z.object({
   startMs: offsetSchema,
   endMs: offsetSchema,
   text: lineTextSchema,
+  reading: lineTextSchema.optional(),
   translations: z.object({ en: lineTextSchema.min(1), zh: lineTextSchema.min(1) }).partial(),
   lineWord: z.object({
     text: shortTextSchema,

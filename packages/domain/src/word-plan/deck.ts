@@ -6,6 +6,9 @@ import { localDateSchema } from '../localDate';
 import { wordBookSchema, type WordBook } from '../word-books/wordBook';
 import { getProgressState, wordProgressSchema } from './wordProgress';
 
+const pauseSchema = z.object({ pausedDate: localDateSchema, resumedDate: localDateSchema });
+export type Pause = z.infer<typeof pauseSchema>;
+
 export const wordPlanSchema = z.object({
   bookId: z.string(),
   dailyCount: z.int(),
@@ -16,6 +19,8 @@ export const wordPlanSchema = z.object({
   targetFinishDate: localDateSchema,
   examDate: localDateSchema.nullable(),
   pausedDate: localDateSchema.nullable(),
+  /** A deck that version 1.0.0 stored on a device lacks this. */
+  pastPauses: z.array(pauseSchema).default([]),
 });
 export type WordPlan = z.infer<typeof wordPlanSchema>;
 

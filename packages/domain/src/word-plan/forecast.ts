@@ -47,15 +47,17 @@ const getCumulativeReviewCurve = once((): number[] => {
   function addReviews(memory: Memory, dayIndex: number, probability: number): void {
     const intervalDays = calculateIntervalDays(memory);
     const dueDayIndex = dayIndex + intervalDays;
-    if (probability < MIN_SEQUENCE_PROBABILITY || dueDayIndex >= REVIEW_CURVE_DAY_COUNT) return;
+    if (dueDayIndex >= REVIEW_CURVE_DAY_COUNT) return;
     reviewProbabilities[dueDayIndex] += probability;
-    const recalledMemory = updateMemory(memory, intervalDays, 'gotIt');
-    addReviews(recalledMemory, dueDayIndex, probability * TARGET_RETENTION);
-    addReviews(
-      relearnWord(memory, intervalDays),
-      dueDayIndex,
-      probability * (1 - TARGET_RETENTION),
-    );
+
+    const recallProbability = probability * TARGET_RETENTION;
+    if (recallProbability >= MIN_SEQUENCE_PROBABILITY) {
+      addReviews(updateMemory(memory, intervalDays, 'gotIt'), dueDayIndex, recallProbability);
+    }
+    const lapseProbability = probability - recallProbability;
+    if (lapseProbability >= MIN_SEQUENCE_PROBABILITY) {
+      addReviews(relearnWord(memory, intervalDays), dueDayIndex, lapseProbability);
+    }
   }
 
   addReviews(relearnWord(null, 0), 0, FIRST_GRADE_PROBABILITIES.forgot);

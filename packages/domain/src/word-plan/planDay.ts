@@ -1,6 +1,6 @@
 import type { LocalDate } from '../localDate';
 import { buildDayQueue, type DayQueue } from './dayQueue';
-import { countRemainingWords, type Deck } from './deck';
+import { countRemainingWords, type Deck, type WordPlan } from './deck';
 import { calculateSchedule, type BookPosition, type Schedule } from './schedule';
 
 /** A word plan as it stands on one day. */
@@ -31,12 +31,17 @@ export function buildPlanDay(deck: Deck, today: LocalDate): PlanDay {
 
 export type DayState = 'done' | 'today' | 'missed' | 'paused' | 'upcoming' | 'unplanned';
 
+function isPausedOn({ pausedDate, pastPauses }: WordPlan, date: LocalDate): boolean {
+  if (pausedDate && date >= pausedDate) return true;
+  return pastPauses.some((pause) => date >= pause.pausedDate && date < pause.resumedDate);
+}
+
 export function getWordDayState({ deck, position, schedule }: PlanDay, date: LocalDate): DayState {
-  const { startDate, pausedDate } = deck.plan;
+  const { startDate } = deck.plan;
   if (deck.completedDates.includes(date)) return 'done';
   if (date < startDate || date > schedule.finishDate) return 'unplanned';
   if (date > position.today) return 'upcoming';
-  if (pausedDate && date >= pausedDate) return 'paused';
+  if (isPausedOn(deck.plan, date)) return 'paused';
   if (date === position.today) return 'today';
   // After the last new word, a day may have had no card at all.
   return position.remainingWordCount > 0 ? 'missed' : 'unplanned';

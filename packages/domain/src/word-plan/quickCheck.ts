@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { wordSummarySchema } from '../dictionary/word';
+import type { CefrLevel } from '../languages';
 
 /** The unlearned words of a book, by frequency, form this many bands of equal size. */
 const BAND_COUNT = 10;
@@ -17,6 +18,12 @@ export const quickCheckSchema = z.object({
   questions: z.array(z.object({ word: wordSummarySchema, options: z.array(wordSummarySchema) })),
 });
 export type QuickCheck = z.infer<typeof quickCheckSchema>;
+
+/** A learner beyond A2 probably knows a new book's first words, which are the commonest. */
+export function isQuickCheckAdvised(level: CefrLevel | null, remainingWordCount: number): boolean {
+  const isBeginner = level === null || level === 'A1' || level === 'A2';
+  return !isBeginner && remainingWordCount >= MIN_QUICK_CHECK_WORD_COUNT;
+}
 
 /** Splits items, the easiest first, into the bands that the quick check asks about. */
 export function splitIntoBands<Item>(items: Item[]): Item[][] {

@@ -1,5 +1,6 @@
 import { intersection, sortBy } from 'es-toolkit';
 
+import { splitGlosses } from '../dictionary/searchKeys';
 import type { WordSummary } from '../dictionary/word';
 import { selectMeaning } from '../dictionary/wordText';
 import type { InterfaceLanguage } from '../languages';
@@ -21,12 +22,13 @@ function extractTerms({ headword, meaning }: WordSummary): string[] {
     .filter((term) => !COMMON_TERMS.has(term));
 }
 
-/** Errs on the safe side: any shared word or Chinese character may mean that both are right. */
-export function couldBothBeRight(first: WordSummary, second: WordSummary): boolean {
+/** Deliberately strict: any shared gloss, word or Chinese character may mean that both are right. */
+function couldBothBeRight(first: WordSummary, second: WordSummary): boolean {
   const isHomophone = first.phonetic !== '' && first.phonetic === second.phonetic;
   return (
     first.id === second.id ||
     isHomophone ||
+    intersection(splitGlosses(first.meaning), splitGlosses(second.meaning)).length > 0 ||
     intersection(extractTerms(first), extractTerms(second)).length > 0
   );
 }

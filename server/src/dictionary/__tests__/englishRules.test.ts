@@ -17,6 +17,10 @@ describe('convertToIpa', () => {
     expect(convertToIpa(arpabet, 'en-US')).toBe(expected);
   });
 
+  it('writes the British vowel of "jury" as a diphthong', () => {
+    expect(convertToIpa('JH UH1 R IY0', 'en-GB')).toBe('ˈdʒʊəri');
+  });
+
   it('counts a British centring diphthong as one syllable', () => {
     expect(convertToIpa('N IH1 AH0', 'en-GB')).toBe('nɪə');
   });

@@ -1,6 +1,5 @@
 import { partOfSpeechSchema } from '@cuebird/domain/dictionary/word';
 import { createWordId } from '@cuebird/domain/dictionary/wordText';
-import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { readContentTable } from './contentFiles';
@@ -13,6 +12,7 @@ const rowSchema = z.object({
   en: z.string().min(1),
   zh: z.string().min(1).optional(),
   example: z.string().optional(),
+  exampleReading: z.string().optional(),
   exampleEn: z.string().optional(),
   exampleZh: z.string().optional(),
 });
@@ -29,39 +29,12 @@ export async function loadOwnList(
     partOfSpeech: row.partOfSpeech,
     meaning: { en: row.en, zh: row.zh },
     example: row.example
-      ? { text: row.example, translations: { en: row.exampleEn, zh: row.exampleZh } }
+      ? {
+          text: row.example,
+          reading: row.exampleReading,
+          translations: { en: row.exampleEn, zh: row.exampleZh },
+        }
       : undefined,
     forms: [],
   }));
-}
-
-/**
- * Returns ownEntries followed by the other dictionaryEntries. An own entry replaces the dictionary
- * entry of the same word, whichever spelling that has as its headword, and takes over its forms.
- */
-export function mergeOwnEntries(
-  ownEntries: DictionaryEntry[],
-  dictionaryEntries: DictionaryEntry[],
-): DictionaryEntry[] {
-  const entriesByHeadword = new Map(
-    ownEntries.map((entry, index) => [entry.headword, { ...entry, frequencyRank: index + 1 }]),
-  );
-  const otherEntries: DictionaryEntry[] = [];
-  const claimedEntries = new Set<DictionaryEntry>();
-  for (const entry of dictionaryEntries) {
-    const spellings = [entry.headword, ...entry.forms];
-    const forms = spellings.filter((spelling) => !entriesByHeadword.has(spelling));
-    const ownEntry = spellings
-      .flatMap((spelling) => entriesByHeadword.get(spelling) ?? [])
-      .find((own) => own.phonetic === entry.phonetic && !claimedEntries.has(own));
-    if (ownEntry) {
-      ownEntry.forms = forms;
-      claimedEntries.add(ownEntry);
-    } else if (!entriesByHeadword.has(entry.headword)) {
-      const frequencyRank = ownEntries.length + otherEntries.length + 1;
-      otherEntries.push({ ...entry, frequencyRank, forms: forms.slice(1) });
-    }
-  }
-  // NFKC gives a compatibility character, such as 〸, the id of an ordinary one.
-  return uniqBy([...entriesByHeadword.values(), ...otherEntries], (entry) => entry.id);
 }

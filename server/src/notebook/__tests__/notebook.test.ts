@@ -13,6 +13,7 @@ import { range } from 'es-toolkit';
 import { beforeEach, expect, it } from 'vitest';
 
 import { clips } from '../../clips/tables';
+import { notebookEntries } from '../tables';
 
 const server = await setUpTestServer();
 let learner: TestLearner;
@@ -63,6 +64,13 @@ it('keeps a word that the dictionary lacks', async () => {
   await addToNotebook(learner, ['Zzyzx']);
 
   expect((await getNotebook()).items).toMatchObject([{ text: 'Zzyzx', word: null }]);
+});
+
+it('gives an entry the meaning that the dictionary gained after it was added', async () => {
+  await addToNotebook(learner, ['ferry']);
+  await server.context.database.update(notebookEntries).set({ wordId: null });
+
+  expect((await getNotebook()).items[0].word?.headword).toBe('ferry');
 });
 
 it('keeps the dictionary word that the device named', async () => {

@@ -4,10 +4,13 @@ import path from 'node:path';
 
 import { setUpTestServer } from '@cuebird/dev/server/testing/setUpTestServer';
 import { listBookWordsEndpoint } from '@cuebird/domain/word-books/endpoints';
+import { eq } from 'drizzle-orm';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 
 import { importWordBook, type BookOptions } from '../importWordBook';
+import { refreshImportedBooks } from '../saveBook';
+import { bookWords } from '../tables';
 
 const server = await setUpTestServer();
 const learner = await server.createLearner({ learnLang: 'en-US' });
@@ -82,6 +85,18 @@ it('replaces an imported book with the same id', async () => {
   await importFile('word\nbudget', { id: 'office' });
 
   expect((await importFile('word\ninvoice', { id: 'office' })).headwords).toEqual(['invoice']);
+});
+
+it('makes a book from version 1.0.0 searchable, in its order, after a dictionary import', async () => {
+  const { database } = server.context;
+  await importFile('word\nsupport\nreport\nbudget', { id: 'released' });
+  await database.update(bookWords).set({ searchText: '' }).where(eq(bookWords.bookId, 'released'));
+
+  await refreshImportedBooks(database, 'en');
+
+  const request = { params: { id: 'released' }, query: { search: 'port' } };
+  const { items } = await learner.call(listBookWordsEndpoint, request);
+  expect(items.map((word) => word.headword)).toEqual(['support', 'report']);
 });
 
 it('does not replace a built-in book', async () => {

@@ -8,7 +8,8 @@ import { eq, ne } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { setClipStatus } from '../../clips/clipChanges';
-import { clips } from '../../clips/tables';
+import { clipLines, clips } from '../../clips/tables';
+import { deleteScenes, indexClipsWithoutScenes } from '../../dictionary/sceneIndex';
 import { words, wordScenes } from '../../dictionary/tables';
 import { findWordIds } from '../../dictionary/wordLookup';
 import { mergeWordEvents } from '../../word-plan/wordEvents';
@@ -101,6 +102,7 @@ describe('a word', () => {
   it.each([
     ['en:record', 'noun', 'ˈrekərd'],
     ['en:produce', 'verb', 'prəˈduːs'],
+    ['en:emotion', 'noun', 'ɪˈmoʊʃən'],
   ])('%s has the stress of a %s', async (id, partOfSpeech, phonetic) => {
     expect(await getWord(american, id)).toMatchObject({ partOfSpeech, phonetic });
   });
@@ -108,22 +110,49 @@ describe('a word', () => {
   it.each([
     ['en', 'Harbours,', 'en:harbor'],
     ['en', 'went', 'en:go'],
+    ['en', 'canceled', 'en:cancel'],
     ['en', 'saw', 'en:see'],
     ['en', 'evening', 'en:evening'],
     ['en', 'captain’s', 'en:captain'],
     ['ja', 'わかる', 'ja:分かる'],
     ['ja', 'は', 'ja:は'],
+    ['ja', '限り', 'ja:限り'],
     ['zh', '學習', 'zh:学习'],
   ] as const)('is found from the %s text %j', async (lang, text, wordId) => {
     expect(await findWordIds(database, lang, [text])).toEqual([wordId]);
   });
 
-  it('is found from a Mandarin character only with its own reading', async () => {
-    expect(await findWordIds(database, 'zh', ['只', '只'], ['zhǐ', 'zhī'])).toEqual([
-      'zh:只',
-      undefined,
-    ]);
+  it.each([
+    ['只', 'zhǐ', 'only'],
+    ['只', 'zhī', 'animals'],
+    ['行', 'háng', 'row'],
+  ])('is found from %s by its reading %s', async (text, reading, meaning) => {
+    const [wordId] = await findWordIds(database, 'zh', [text], [reading]);
+
+    expect((await getWord(american, String(wordId))).meaning.en).toContain(meaning);
   });
+
+  it('is not found from a reading that its character does not have', async () => {
+    expect(await findWordIds(database, 'zh', ['只'], ['mā'])).toEqual([undefined]);
+  });
+
+  it.each(['ja', 'zh'] as const)(
+    'exists for every word of the starter clips in %s',
+    async (lang) => {
+      const lines = await database
+        .select({ words: clipLines.words })
+        .from(clipLines)
+        .innerJoin(clips, eq(clips.id, clipLines.clipId))
+        .where(eq(clips.lang, lang));
+      const lineWords = lines.flatMap((line) => line.words);
+      const baseForms = lineWords.map((word) => word.baseForm);
+      const readings = lineWords.map((word) => word.reading);
+
+      const wordIds = await findWordIds(database, lang, baseForms, readings);
+
+      expect(baseForms.filter((_baseForm, index) => !wordIds[index])).toEqual([]);
+    },
+  );
 });
 
 describe('scenes', () => {
@@ -141,6 +170,15 @@ describe('scenes', () => {
     expect(scene?.clipId).toMatch(/^en-us-/);
   });
 
+  it('give the pinyin of a Mandarin line, as the example does', async () => {
+    const learner = await server.createLearner({ learnLang: 'zh' });
+
+    const { scene, example } = await getWord(learner, 'zh:我');
+
+    expect(scene?.reading).toContain('wǒ');
+    expect(example?.reading).toMatch(/^wǒ shì xué/);
+  });
+
   it('come from no members-only clip', async () => {
     const lockedScenes = await database
       .select()
@@ -151,7 +189,16 @@ describe('scenes', () => {
     expect(lockedScenes).toEqual([]);
   });
 
-  it('leave with a clip that is taken down', async () => {
+  it('are rebuilt after a dictionary import has deleted them', async () => {
+    const expectedCount = await database.$count(wordScenes);
+    await deleteScenes(database, 'ja');
+
+    await indexClipsWithoutScenes(database);
+
+    expect(await database.$count(wordScenes)).toBe(expectedCount);
+  });
+
+  it('are removed with a clip that is taken down', async () => {
     const clipId = String((await getWord(british, 'en:coffee')).scene?.clipId);
 
     await setClipStatus(server.context, database, [clipId], 'rejected');
@@ -189,6 +236,14 @@ describe("a book's words", async () => {
     expect((await listHeadwords(learner, 'cet-4', { search: 'Port' }))[0]).toBe('port');
   });
 
+  it.each([
+    ['ielts', '图书', 'library'],
+    ['ielts', 'went', 'go'],
+    ['japanese-n5', 'のみました', '飲む'],
+  ])('of %s are found by %j', async (bookId, search, headword) => {
+    expect(await listHeadwords(learner, bookId, { search })).toContain(headword);
+  });
+
   it('continue a search on the next page without a gap', async () => {
     const request = { params: { id: 'cet-4' }, query: { search: 'port', limit: 5 } };
     const { nextCursor } = await learner.call(listBookWordsEndpoint, request);
@@ -211,6 +266,9 @@ describe('dictionary search', () => {
     ['en-US', 'bought', 'buy'],
     ['en-US', '图书馆', 'library'],
     ['ja', 'taberu', '食べる'],
+    ['ja', '食べました', '食べる'],
+    ['ja', 'yomimasen', '読む'],
+    ['ja', '高かった', '高い'],
     ['ja', 'cat', '猫'],
     ['zh', 'pengyou', '朋友'],
     ['zh', 'to eat', '吃'],

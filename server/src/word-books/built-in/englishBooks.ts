@@ -57,7 +57,7 @@ async function selectByTags(
     z.object({ listed: z.string(), headword: z.string() }),
   );
   const entries = new Set<DictionaryEntry>();
-  for (const row of dictionary.rows.filter((each) => matchesTags(each, selection))) {
+  for (const row of dictionary.examRows.filter((each) => matchesTags(each, selection))) {
     const replacement = replacements.find(({ listed }) => listed === row.headword);
     const entry =
       dictionary.entriesByRow.get(row) ?? getEntry(dictionary, (replacement ?? row).headword);

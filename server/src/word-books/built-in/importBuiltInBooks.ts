@@ -5,83 +5,93 @@ import path from 'node:path';
 import {
   loadBookDefinitions,
   WORD_BOOKS_DIRECTORY,
-  type BookDefinition,
 } from '@cuebird/content/word-books/bookDefinitions';
 import type { StudyLanguage } from '@cuebird/domain/languages';
 import { eq, sql } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { limitAsync, omit } from 'es-toolkit';
 import { Piscina } from 'piscina';
 
 import type { ServerContext } from '../../context';
-import type { Database } from '../../database/connection';
 import { saveWords } from '../../dictionary/saveWords';
+import { deleteScenes } from '../../dictionary/sceneIndex';
 import { words } from '../../dictionary/tables';
-import { saveBook } from '../saveBook';
+import { refreshImportedBooks, saveBook } from '../saveBook';
 import { bookWords, wordBooks } from '../tables';
-import type { ContentRequest, LanguageContent } from './languageContent';
+import type { ContentRequest, SerializedContent } from './languageContent';
 
 /** Increase this after changing a rule in dictionary/sources or upgrading a dictionary package. */
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 
-/** With the default size, garbage collection takes a fifth of the threads' time. */
-const YOUNG_GENERATION_SIZE_MB = 192;
+/** With the default size, garbage collection takes a fifth of a thread's time. */
+const YOUNG_GENERATION_SIZE_MB = 96;
 
-/** One thread for each group. Mandarin and English share CC-CEDICT, which takes seconds to load. */
-const LANGUAGE_GROUPS: StudyLanguage[][] = [['zh', 'en'], ['ja']];
+const CONTENT_DIRECTORIES = { en: 'english', ja: 'japanese', zh: 'mandarin' };
 
-async function calculateContentHash(): Promise<string> {
-  const hash = createHash('sha256').update(String(RULES_VERSION));
-  const relativePaths = await readdir(WORD_BOOKS_DIRECTORY, { recursive: true });
-  for (const relativePath of relativePaths.filter((each) => path.extname(each) !== '').sort()) {
-    hash.update(await readFile(path.join(WORD_BOOKS_DIRECTORY, relativePath)));
+/** The groups take about equally long and run concurrently. Two threads bound the memory. */
+const LANGUAGE_GROUPS: StudyLanguage[][] = [['en'], ['zh', 'ja']];
+
+async function calculateContentHash({ studyLanguage, books }: ContentRequest): Promise<string> {
+  const hash = createHash('sha256').update(JSON.stringify([RULES_VERSION, books]));
+  const directory = path.join(WORD_BOOKS_DIRECTORY, CONTENT_DIRECTORIES[studyLanguage]);
+  for (const fileName of (await readdir(directory)).sort()) {
+    hash.update(await readFile(path.join(directory, fileName)));
   }
   return hash.digest('hex');
 }
 
-/** The dictionaries take about a gigabyte, so they are read in a thread that then exits. */
-async function importLanguages(
-  transaction: Database,
-  studyLanguages: StudyLanguage[],
-  definitions: BookDefinition[],
-  contentHash: string,
-): Promise<void> {
-  const pool = new Piscina<ContentRequest, LanguageContent>({
+/** The source dictionaries take hundreds of megabytes, so a thread reads them and then exits. */
+async function buildContentInThread(request: ContentRequest): Promise<SerializedContent> {
+  const pool = new Piscina<ContentRequest, SerializedContent>({
     filename: new URL('./contentThreadEntry.mjs', import.meta.url).href,
     maxThreads: 1,
     resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
   });
-
-  async function importLanguage(studyLanguage: StudyLanguage): Promise<void> {
-    const books = definitions.filter((book) => book.lang === studyLanguage);
-    const { entries, bookWordIds } = await pool.run({ studyLanguage, books });
-    await saveWords(transaction, studyLanguage, entries);
-    for (const [index, book] of books.entries()) {
-      const sortOrder = definitions.indexOf(book);
-      const columns = { ...omit(book, ['words']), sortOrder, contentHash };
-      await saveBook(transaction, columns, bookWordIds[index]);
-    }
-  }
-
   try {
-    await Promise.all(studyLanguages.map(importLanguage));
+    return await pool.run(request);
   } finally {
     await pool.destroy();
   }
 }
 
-/** Loads the dictionary and the built-in books, unless the stored ones are current. */
-export async function importBuiltInBooks({ database, logger }: ServerContext): Promise<void> {
-  const definitions = await loadBookDefinitions();
-  const contentHash = await calculateContentHash();
+async function importLanguage(
+  { database, logger }: ServerContext,
+  request: ContentRequest,
+  buildContent: typeof buildContentInThread,
+): Promise<'current' | 'imported'> {
+  const { studyLanguage, books } = request;
+  const contentHash = await calculateContentHash(request);
   const currentBookCount = await database.$count(wordBooks, eq(wordBooks.contentHash, contentHash));
-  if (currentBookCount === definitions.length) return;
+  if (currentBookCount === books.length) return 'current';
 
-  logger.info('Importing the dictionary and the word books');
+  logger.info({ studyLanguage }, 'Importing the dictionary and the word books');
+  const { wordBatches, bookWordIds } = await buildContent(request);
   await database.transaction(async (transaction) => {
-    await Promise.all(
-      LANGUAGE_GROUPS.map((group) => importLanguages(transaction, group, definitions, contentHash)),
-    );
+    await saveWords(transaction, wordBatches);
+    for (const [sortOrder, book] of books.entries()) {
+      const columns = { ...omit(book, ['words']), sortOrder, contentHash };
+      await saveBook(transaction, columns, bookWordIds[sortOrder]);
+    }
+    await refreshImportedBooks(transaction, studyLanguage);
+    await deleteScenes(transaction, studyLanguage);
   });
+  return 'imported';
+}
+
+/**
+ * Loads the dictionary and the built-in books of each language whose stored ones are outdated.
+ * That language then has no scenes until indexClipsWithoutScenes runs.
+ */
+export async function importBuiltInBooks(context: ServerContext): Promise<void> {
+  const definitions = await loadBookDefinitions();
+  const imports = LANGUAGE_GROUPS.flatMap((group) => {
+    const buildContent = limitAsync(buildContentInThread, 1);
+    return group.map((studyLanguage) => {
+      const books = definitions.filter((book) => book.lang === studyLanguage);
+      return importLanguage(context, { studyLanguage, books }, buildContent);
+    });
+  });
+  const outcomes = await Promise.all(imports).finally(() => Promise.allSettled(imports));
+  if (!outcomes.includes('imported')) return;
   // Queries are slow until the planner has statistics and the GIN indexes merge their pending lists.
-  await database.execute(sql`vacuum analyze ${words}, ${bookWords}`);
+  await context.database.execute(sql`vacuum analyze ${words}, ${bookWords}`);
 }

@@ -1,8 +1,10 @@
 import type { BookDefinition } from '@cuebird/content/word-books/bookDefinitions';
 import type { StudyLanguage } from '@cuebird/domain/languages';
 
+import { serializeWords } from '../../dictionary/serializeWords';
 import type { DictionaryEntry } from '../../dictionary/sources/entry';
-import { loadOwnList, mergeOwnEntries } from '../../dictionary/sources/ownLists';
+import { mergeEntries } from '../../dictionary/sources/mergeEntries';
+import { loadOwnList } from '../../dictionary/sources/ownLists';
 
 export interface ContentRequest {
   studyLanguage: StudyLanguage;
@@ -13,6 +15,10 @@ export interface LanguageContent {
   entries: DictionaryEntry[];
   /** The words of each requested book, the most frequent first. */
   bookWordIds: string[][];
+}
+
+export interface SerializedContent extends Omit<LanguageContent, 'entries'> {
+  wordBatches: string[];
 }
 
 const SUPPLEMENT_PATHS = { ja: 'japanese/supplement.tsv', zh: 'mandarin/supplement.tsv' };
@@ -30,13 +36,13 @@ async function buildFromOwnLists(
   );
   const supplement = await loadOwnList(studyLanguage, SUPPLEMENT_PATHS[studyLanguage]);
   return {
-    entries: mergeOwnEntries([...bookEntries.flat(), ...supplement], dictionaryEntries),
+    entries: mergeEntries(studyLanguage, [...bookEntries.flat(), ...supplement], dictionaryEntries),
     bookWordIds: bookEntries.map((entries) => entries.map((entry) => entry.id)),
   };
 }
 
 /** The imports are dynamic so that each thread loads only the dictionaries that it needs. */
-export async function buildLanguageContent({
+async function buildLanguageContent({
   studyLanguage,
   books,
 }: ContentRequest): Promise<LanguageContent> {
@@ -56,4 +62,9 @@ export async function buildLanguageContent({
       return buildFromOwnLists('zh', books, loadMandarinDictionary());
     }
   }
+}
+
+export async function buildSerializedContent(request: ContentRequest): Promise<SerializedContent> {
+  const { entries, bookWordIds } = await buildLanguageContent(request);
+  return { wordBatches: serializeWords(request.studyLanguage, entries), bookWordIds };
 }

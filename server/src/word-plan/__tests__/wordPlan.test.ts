@@ -107,6 +107,15 @@ describe('PATCH /plans/words', () => {
     expect(plan).toMatchObject({ pausedDate: null, targetFinishDate: '2027-03-14' });
   });
 
+  it('keeps the dates of a pause that has ended', async () => {
+    await savePlan({ dailyCount: 50 });
+    await setPaused(true, '2027-01-10');
+
+    const { pastPauses } = await setPaused(false, '2027-01-15');
+
+    expect(pastPauses).toEqual([{ pausedDate: '2027-01-10', resumedDate: '2027-01-15' }]);
+  });
+
   it('refuses without a plan', async () => {
     await expect(setPaused(true, TODAY)).rejects.toMatchObject({ errorCode: 'wordPlanMissing' });
   });

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { evaluateQuickCheck } from '../quickCheck';
+import { evaluateQuickCheck, isQuickCheckAdvised } from '../quickCheck';
 
 const check = {
   bandWordCount: 300,
@@ -32,5 +32,16 @@ describe('evaluateQuickCheck', () => {
       isFinished: true,
       passedWordCount: 2400,
     });
+  });
+});
+
+describe('isQuickCheckAdvised', () => {
+  it.each([
+    ['B1', 3000, true],
+    ['A2', 3000, false],
+    [null, 3000, false],
+    ['C1', 99, false],
+  ])('at level %s with %i words left is %s', (level, remainingWordCount, expected) => {
+    expect(isQuickCheckAdvised(level, remainingWordCount)).toBe(expected);
   });
 });

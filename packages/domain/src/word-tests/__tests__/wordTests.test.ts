@@ -147,6 +147,12 @@ describe('distractors', () => {
     expect(listHeadwords(huge, [vast])).toEqual([]);
   });
 
+  it('leaves out a word whose whole gloss is the same common word', () => {
+    const candidate = createWord('或者', 'or (in a statement)');
+
+    expect(listHeadwords(createWord('还是', 'or'), [candidate])).toEqual([]);
+  });
+
   it('leaves out a homophone', () => {
     const sea = createWord('sea', 'ocean', { phonetic: 'siː' });
 

@@ -21,21 +21,22 @@ const CSV_PATH = createRequire(import.meta.url).resolve('ecdict/assets/ecdict.cs
 /** The tag, bnc and frq fields of the 710,000 rows that have no exam tag and no rank. */
 const UNRANKED_FIELDS = ',,0,0,';
 /** Past, past participle, -ing, third person, comparative, superlative and plural. */
-const INFLECTION_PATTERN = /(?:^|\/)[pdi3rts]:([^/]+)/g;
+const INFLECTION_PATTERN = /(?<=(?:^|\/)[pdi3rts]:)[^/]+/g;
 const LEMMA_PATTERN = /(?:^|\/)0:([^/]+)/;
 
 /** Returns the rows that have an exam tag or a frequency rank. */
 export async function loadEcdictRows(): Promise<EcdictRow[]> {
-  const lines = (await readFile(CSV_PATH, 'utf8')).split('\n');
+  // latin1 keeps the bytes as they are, so only the rows that remain are decoded as UTF-8.
+  const lines = (await readFile(CSV_PATH)).toString('latin1').split('\n');
   const rankedLines = lines.filter((line) => !line.includes(UNRANKED_FIELDS));
-  return parse(rankedLines.join('\n'), { from_line: 2 }).map(
+  return parse(Buffer.from(rankedLines.join('\n'), 'latin1'), { from_line: 2 }).map(
     ([headword, , , translation, , , , tag, bnc, frq, exchange]) => ({
       headword,
       translation: translation.replace(/(\\r)?\\n/g, '\n'),
       examTags: tag.split(' ').filter(Boolean),
       britishRank: Number(bnc) || Infinity,
       americanRank: Number(frq) || Infinity,
-      inflections: uniq([...exchange.matchAll(INFLECTION_PATTERN)].map(([, form]) => form)),
+      inflections: uniq(exchange.match(INFLECTION_PATTERN) ?? []),
       lemma: LEMMA_PATTERN.exec(exchange)?.[1],
     }),
   );

@@ -1,5 +1,4 @@
 import { createWordId } from '@cuebird/domain/dictionary/wordText';
-import { sortBy } from 'es-toolkit';
 
 import { VARIANT_ID_SUFFIX, type DictionaryEntry } from '../entry';
 import { combineRanks, loadEcdictRows, type EcdictRow } from './ecdict';
@@ -30,19 +29,26 @@ export interface EnglishDictionary {
   entriesById: Map<string, DictionaryEntry>;
   /** The rows of both spellings of a word lead to one entry. */
   entriesByRow: Map<EcdictRow, DictionaryEntry>;
-  rows: EcdictRow[];
+  /** The rows that have an exam tag. */
+  examRows: EcdictRow[];
+}
+
+/** ECDICT lists only the British "cancelled", not the American "canceled". */
+function listInflections({ headword, inflections }: EcdictRow): string[] {
+  if (!/[aeiou].+[ae]l$/.test(headword)) return inflections;
+  return inflections.flatMap((form) => [form, form.replace(/ll(?=ed$|ing$)/, 'l')]);
 }
 
 function createEntry(description: Description, rows: EcdictRow[]): DictionaryEntry {
   const [row, britishRow] = [rows.at(0), rows.at(1)];
   return {
-    ...description,
     id: createWordId('en', description.headword),
     phonetic: '',
     britishHeadword: britishRow?.headword,
     frequencyRank:
       row && combineRanks(row.americanRank, Math.min(...rows.map((each) => each.britishRank))),
-    forms: rows.flatMap((each) => each.inflections).concat(britishRow?.headword ?? []),
+    forms: rows.flatMap(listInflections).concat(britishRow?.headword ?? []),
+    ...description,
   };
 }
 
@@ -82,10 +88,11 @@ export async function buildEnglishDictionary(): Promise<EnglishDictionary> {
 
   const entriesById = new Map<string, DictionaryEntry>();
   const entriesByRow = new Map<EcdictRow, DictionaryEntry>();
-  for (const row of sortBy(rows, ['americanRank'])) {
+  for (const row of rows.toSorted((first, second) => first.americanRank - second.americanRank)) {
     const description = britishRowSet.has(row) ? undefined : describeRow(row);
     if (!description) continue;
-    const entryRows = [row, britishRows.get(row.headword) ?? []].flat();
+    const britishRow = britishRows.get(row.headword);
+    const entryRows = britishRow ? [row, britishRow] : [row];
     const entry = createEntry(description, entryRows);
     // Headwords such as "no" and "no." differ only in punctuation.
     if (entriesById.has(entry.id)) entry.id += VARIANT_ID_SUFFIX;
@@ -99,8 +106,9 @@ export async function buildEnglishDictionary(): Promise<EnglishDictionary> {
   for (const entry of entriesById.values()) {
     entry.forms = entry.forms.filter((text) => {
       const form = entriesById.get(createWordId('en', text));
-      return !form || !isIndependentForm(form, entry, ownDescriptions.has(text));
+      // "aids" is a form of "aid", not the word "AIDS".
+      return form?.headword !== text || !isIndependentForm(form, entry, ownDescriptions.has(text));
     });
   }
-  return { entriesById, entriesByRow, rows };
+  return { entriesById, entriesByRow, examRows: rows.filter((row) => row.examTags.length > 0) };
 }

@@ -1,4 +1,3 @@
-import type { PartOfSpeech } from '@cuebird/domain/dictionary/word';
 import type { EnglishAccent } from '@cuebird/scorer/text/english/arpabet';
 import { listPronunciations } from '@cuebird/scorer/text/english/lexicon';
 
@@ -10,10 +9,11 @@ import {
   transcribeHeadword,
   type Phonetics,
   type Pronunciation,
+  type VerbUse,
 } from './pronunciation';
 
 /** Stressed vowels that the rules may miss, as "derived vowel>British vowel". */
-const REGULAR_VOWEL_CHANGES = ['AA>AO', 'AA>OH', 'AO>OH', 'OH>AO', 'OH>AA', 'EH>AE', 'IY>IH'];
+const REGULAR_VOWEL_CHANGES = 'AA>AO AA>OH AO>OH OH>AO OH>AA EH>AE IY>IH AE>AA'.split(' ');
 
 function getStressedVowel(arpabet: string): string | undefined {
   return /(\w+)1(?!.*1)/.exec(arpabet)?.[1];
@@ -42,11 +42,8 @@ async function guessArpabet(word: string, accent: EnglishAccent): Promise<string
   return (await listPronunciations(word, accent))[0].join(' ');
 }
 
-async function pronounceWithEspeak(
-  word: string,
-  partOfSpeech: PartOfSpeech | null,
-): Promise<Pronunciation> {
-  const known = await pronounceFromDictionary(word, partOfSpeech);
+async function pronounceWithEspeak(word: string, verbUse: VerbUse): Promise<Pronunciation> {
+  const known = await pronounceFromDictionary(word, verbUse);
   const british = await guessArpabet(word, 'en-GB');
   if (!known) return { 'en-US': await guessArpabet(word, 'en-US'), 'en-GB': british };
   return isRegularDifference(known['en-GB'], british) ? { ...known, 'en-GB': british } : known;

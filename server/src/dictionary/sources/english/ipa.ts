@@ -23,10 +23,15 @@ function countOnsetSymbols(precedingSymbols: string[]): number {
   return ONSET_PATTERN.exec(precedingSymbols.join(' '))?.[1].split(' ').length ?? 0;
 }
 
+/** British "tourist" and "security" have /ʊə/ where American has /ʊ/. */
+function addBritishGlides(arpabet: string, accent: EnglishAccent): string {
+  return accent === 'en-GB' ? arpabet.replace(/(UH[12]) R/g, '$1 AH0 R') : arpabet;
+}
+
 /** Converts the ARPAbet of one word to IPA, with stress marks at the start of their syllables. */
 export function convertToIpa(arpabet: string, accent: EnglishAccent): string {
   // The r of "around" begins the next syllable. CMUdict stresses "-y" and "im-" more than we do.
-  const symbols = arpabet
+  const symbols = addBritishGlides(arpabet, accent)
     .replace(/ER0(?= [AEIOU])/g, 'AH0 R')
     .replace(/IY2$/, 'IY0')
     .replace(/^(IH2|EH[02])(?=\D+1)/, 'IH0')

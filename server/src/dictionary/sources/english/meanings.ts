@@ -75,8 +75,9 @@ export function describeFromDictionaries(
   );
   const example = selectExample(first.source, [row.headword, ...row.inflections]);
   return {
-    ...pick(first, ['partOfSpeech', 'meaning']),
     headword: correctCapitals(row.headword, first),
+    partOfSpeech: first.partOfSpeech,
+    meaning: first.meaning,
     secondSense: second && pick(second, ['partOfSpeech', 'meaning']),
     example: example ? { text: example, translations: {} } : undefined,
   };

@@ -1,4 +1,3 @@
-import type { PartOfSpeech } from '@cuebird/domain/dictionary/word';
 import type { EnglishAccent } from '@cuebird/scorer/text/english/arpabet';
 import { convertToBritish } from '@cuebird/scorer/text/english/britishRules';
 import { isInDictionary, listPronunciations } from '@cuebird/scorer/text/english/lexicon';
@@ -21,10 +20,14 @@ export type Phonetics = Omit<z.infer<typeof phoneticsRowSchema>, 'headword'>;
 
 /** The ARPAbet of one word in each accent. */
 export type Pronunciation = Record<EnglishAccent, string>;
-type Pronouncer = (
-  word: string,
-  partOfSpeech: PartOfSpeech | null,
-) => Promise<Pronunciation | undefined>;
+/** How an entry uses a word that can be a verb; null when the word is never one. */
+export type VerbUse = 'verb' | 'nonVerb' | null;
+type Pronouncer = (word: string, verbUse: VerbUse) => Promise<Pronunciation | undefined>;
+
+function getVerbUse({ partOfSpeech, forms }: DictionaryEntry): VerbUse {
+  if (partOfSpeech === 'verb') return 'verb';
+  return forms.some((form) => /(ed|ing)$/.test(form)) ? 'nonVerb' : null;
+}
 
 export function getStressIndex(arpabet: string): number {
   return arpabet.replace(/\D/g, '').lastIndexOf('1');
@@ -36,32 +39,33 @@ export function hasVerbEnding(arpabet: string): boolean {
 }
 
 /** A verb takes the later stress, as in "record", and the full vowel of -ate. */
-function selectVariant(variants: string[], isVerb: boolean): string {
+function selectVariant(variants: string[], verbUse: VerbUse): string {
+  const isVerb = verbUse === 'verb';
   const selectedVariant =
-    uniq(variants.map(getStressIndex)).length > 1
+    verbUse && uniq(variants.map(getStressIndex)).length > 1
       ? (isVerb ? maxBy : minBy)(variants, getStressIndex)
       : variants.find((variant) => hasVerbEnding(variant) === isVerb);
   return selectedVariant ?? variants[0];
 }
 
 /** Looks word up in CMUdict and derives the British pronunciation by rule. */
-export const pronounceFromDictionary: Pronouncer = async (word, partOfSpeech) => {
+export const pronounceFromDictionary: Pronouncer = async (word, verbUse) => {
   if (!isInDictionary(word)) return undefined;
   const allVariants = (await listPronunciations(word, 'en-US')).map((symbols) => symbols.join(' '));
   const stressedVariants = allVariants.filter((variant) => variant.includes('1'));
   const variants = stressedVariants.length > 0 ? stressedVariants : allVariants;
-  const american = selectVariant(variants, partOfSpeech === 'verb');
+  const american = selectVariant(variants, verbUse);
   return { 'en-US': american, 'en-GB': convertToBritish(word.toLowerCase(), american) };
 };
 
 /** Returns the IPA of a headword in each accent; empty when pronounce lacks one of its words. */
 export async function transcribeHeadword(
-  { headword, partOfSpeech }: Pick<DictionaryEntry, 'headword' | 'partOfSpeech'>,
+  entry: DictionaryEntry,
   pronounce: Pronouncer,
 ): Promise<Phonetics> {
   const pronunciations: Pronunciation[] = [];
-  for (const word of headword.split(/[ -]/)) {
-    const pronunciation = await pronounce(word, partOfSpeech);
+  for (const word of entry.headword.split(/[ -]/)) {
+    const pronunciation = await pronounce(word, getVerbUse(entry));
     if (!pronunciation) return { american: '', british: '' };
     pronunciations.push(pronunciation);
   }

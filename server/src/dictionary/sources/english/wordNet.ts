@@ -35,7 +35,11 @@ const SYNSET_TYPES: Record<string, { fileKey: FileKey; partOfSpeech: PartOfSpeec
   4: { fileKey: 'r', partOfSpeech: 'adverb' },
   5: { fileKey: 'a', partOfSpeech: 'adjective' },
 };
-const SENSE_LINE_PATTERN = /^(.+?)%(\d)\S* (\d+) (\d+) (\d+)/gm;
+/** The adjacent lines of index.sense that share a lemma. */
+const LEMMA_LINES_PATTERN = /^([^%\n]+)%.*(?:\n\1%.*)*/gm;
+const HYPERNYM_OFFSET_PATTERN = /(?<= @ )\d{8}/g;
+const SIMILAR_OFFSET_PATTERN = /(?<= & )\d{8}/g;
+const USAGE_OFFSET_PATTERN = /(?<= ;u )\d{8}(?= n)/g;
 /** Numbers of lexicographer files, listed in lexnames(5). */
 const CONCRETE_FILE_PATTERN = /^\d+ (05|06|08|13|17|20|27) /;
 const FIRST_WORD_FIELD_INDEX = 4;
@@ -57,9 +61,9 @@ function parseSynonyms(synsetLine: string): string[] {
     .map((word) => word.replace(/\(\w+\)$/, '').replaceAll('_', ' '));
 }
 
-/** Returns the words of the synsets in fileText that the matching pointers lead to. */
-function followPointers(synsetLine: string, pointerPattern: RegExp, fileText: string): string[] {
-  return [...synsetLine.matchAll(pointerPattern)].flatMap(([, offset = '']) =>
+/** Returns the words of the synsets in fileText at the offsets that offsetPattern matches. */
+function followPointers(synsetLine: string, offsetPattern: RegExp, fileText: string): string[] {
+  return (synsetLine.match(offsetPattern) ?? []).flatMap((offset) =>
     parseSynonyms(getLineAt(fileText, offset)),
   );
 }
@@ -81,34 +85,37 @@ export async function loadWordNet(): Promise<WordNet> {
     a: await readWordNetFile('data.adj'),
     r: await readWordNetFile('data.adv'),
   };
-  const senseLinesByLemma = new Map<string, string[][]>();
-  const senseIndex = await readWordNetFile('index.sense');
-  for (const [, lemma = '', ...fields] of senseIndex.matchAll(SENSE_LINE_PATTERN)) {
-    senseLinesByLemma.set(lemma, [...(senseLinesByLemma.get(lemma) ?? []), fields]);
+  const senseLinesByLemma = new Map<string, string>();
+  for (const lines of (await readWordNetFile('index.sense')).match(LEMMA_LINES_PATTERN) ?? []) {
+    senseLinesByLemma.set(lines.slice(0, lines.indexOf('%')), lines);
   }
 
-  function parseSense([type = '', offset = '', senseNumber, tagCount]: string[]): WordNetSense[] {
-    const synsetType = SYNSET_TYPES[type];
-    if (!synsetType) return [];
-    const fileText = files[synsetType.fileKey];
-    const line = getLineAt(fileText, offset);
-    return [
-      {
-        partOfSpeech: synsetType.partOfSpeech,
-        senseNumber: Number(senseNumber),
-        tagCount: Number(tagCount),
-        isConcrete: CONCRETE_FILE_PATTERN.test(line),
-        synonyms: parseSynonyms(line),
-        listRelatedWords: () =>
-          followPointers(line, type === '5' ? / & (\d{8})/g : / @ (\d{8})/g, fileText),
-        usageLabels: followPointers(line, / ;u (\d{8}) n/g, files.n),
-        ...parseGloss(line),
+  function parseSense(senseLine: string): WordNetSense {
+    const [senseKey, offset, senseNumber, tagCount] = senseLine.split(' ');
+    const type = senseKey[senseKey.indexOf('%') + 1];
+    const { fileKey, partOfSpeech } = SYNSET_TYPES[type];
+    const line = getLineAt(files[fileKey], offset);
+    const relatedPattern = type === '5' ? SIMILAR_OFFSET_PATTERN : HYPERNYM_OFFSET_PATTERN;
+    const { definition, examples } = parseGloss(line);
+    return {
+      partOfSpeech,
+      senseNumber: Number(senseNumber),
+      tagCount: Number(tagCount),
+      isConcrete: CONCRETE_FILE_PATTERN.test(line),
+      synonyms: parseSynonyms(line),
+      listRelatedWords() {
+        return followPointers(line, relatedPattern, files[fileKey]);
       },
-    ];
+      usageLabels: line.includes(';u') ? followPointers(line, USAGE_OFFSET_PATTERN, files.n) : [],
+      definition,
+      examples,
+    };
   }
 
   return {
-    listSenses: (lemma) =>
-      (senseLinesByLemma.get(lemma.toLowerCase().replaceAll(' ', '_')) ?? []).flatMap(parseSense),
+    listSenses(lemma) {
+      const senseLines = senseLinesByLemma.get(lemma.toLowerCase().replaceAll(' ', '_'));
+      return senseLines?.split('\n').map(parseSense) ?? [];
+    },
   };
 }
