@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '@cuebird/domain/localDate';
 import { getDeckEndpoint } from '@cuebird/domain/word-plan/endpoints';
+import { saveLevel } from '@cuebird/server/accounts/learners';
 
 import { disconnectFromApi, reconnectToApi } from '../support/device';
 import { blockVideos } from '../support/feed';
@@ -52,6 +53,15 @@ test('setup derives the count from days and the book from both', async ({ openAp
   await expect(getCountField(page)).toHaveValue('122');
 });
 
+test('a preset works straight after an invalid number', async ({ openApp, server }) => {
+  const page = await openApp({ learner: await server.createLearner(), path: '/words/plan/setup' });
+  await getCountField(page).fill('-3');
+
+  await page.getByRole('radio', { name: '10', exact: true }).click();
+
+  await expect(getCountField(page)).toHaveValue('10');
+});
+
 test('Undo returns to the previous card and cancels its answer', async ({ openApp, server }) => {
   const learner = await createLearnerWithPlan(server);
   const page = await openApp({ learner, path: '/words/cards' });
@@ -101,4 +111,40 @@ test('a learner who is behind can keep the finish date', async ({ openApp, serve
   await pressButton(page, 'Keep my finish date: 60 a day');
 
   await expect(page.getByText('Right on track')).toBeVisible();
+});
+
+test('a plan that would end after its exam offers a pace in time', async ({ openApp, server }) => {
+  const learner = await createLearnerWithPlan(server, { examDate: addDays(today, 30) });
+  const page = await openApp({ learner, path: '/words/plan' });
+
+  await pressButton(page, 'Finish in time: 100 a day');
+
+  await expect(page.getByText('Right on track')).toBeVisible();
+});
+
+test('a B2 learner who starts a book is offered the quick check', async ({ openApp, server }) => {
+  const learner = await server.createLearner();
+  const owner = { userId: learner.id, studyLanguage: 'en' as const };
+  await saveLevel(server.context.database, { ...owner, level: 'B2', localDate: today });
+  const page = await openApp({ learner, path: '/words/plan/setup' });
+
+  await pressButton(page, 'Start this plan');
+  await pressButton(page, 'Keep every word');
+
+  await expect(page.getByText('Day 1 of 150')).toBeVisible();
+});
+
+test('a word that is marked as known in its book can be learned again', async ({
+  openApp,
+  server,
+}) => {
+  const learner = await createLearnerWithPlan(server);
+  const page = await openApp({ learner, path: '/word-books/everyday-english' });
+  await page.getByRole('button', { name: /^the, / }).click();
+  await pressButton(page, 'I know it');
+  await expect(page.getByText('Mastered 1')).toBeVisible();
+
+  await pressButton(page, 'Learn again');
+
+  await expect(page.getByText('Mastered 0')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { Line, LineWord } from '@cuebird/domain/clips/clip';
-import { trimPunctuation } from '@cuebird/domain/dictionary/wordText';
+import { joinReadings, trimPunctuation } from '@cuebird/domain/dictionary/wordText';
 import { getStudyLanguage, type LearningLanguage } from '@cuebird/domain/languages';
 import { entrySourceSchema, entryTextSchema } from '@cuebird/domain/notebook/notebookEntry';
 import { useCallback } from 'react';
@@ -34,6 +34,7 @@ export function useAddToNotebook(): (word: LineWord, source: WordSource) => void
         kind: clipId ? 'clip' : 'episode',
         id: clipId ?? episodeId,
         lineIndex: line.index,
+        reading: joinReadings(line.words.map((word) => word.reading)),
         lineWord,
       });
       const studyLanguage = getStudyLanguage(lang);

@@ -1,3 +1,4 @@
+import { searchWordsEndpoint } from '@cuebird/domain/dictionary/endpoints';
 import type { LearningLanguage } from '@cuebird/domain/languages';
 import { getLocalDate } from '@cuebird/domain/localDate';
 import { STUDY_PROGRESS_ENDPOINTS } from '@cuebird/domain/study-plan/endpoints';
@@ -15,6 +16,13 @@ import { deckChangesStore, downloadedDeckStore } from '@/storage/deckStores';
 import type { Account } from './account';
 import { wordPlanEvent } from './sync/events/wordPlanEvents';
 import { selectPendingEvents } from './sync/outbox';
+
+const WORD_PROGRESS_ENDPOINTS = [
+  listWordBooksEndpoint,
+  listBookWordsEndpoint,
+  searchWordsEndpoint,
+  ...STUDY_PROGRESS_ENDPOINTS,
+];
 
 export type CardAnswer = Exclude<CardEvent['kind'], 'undo'>;
 
@@ -93,8 +101,7 @@ export async function downloadDeck(
   // Another device's answers, or a lower dailyCount, can complete the day.
   recordDayIfComplete(account);
   if (Object.keys(sentChanges.progressByWordId).length > 0) {
-    const endpoints = [listWordBooksEndpoint, listBookWordsEndpoint, ...STUDY_PROGRESS_ENDPOINTS];
-    void invalidateEndpoints(account.queryClient, endpoints);
+    void invalidateEndpoints(account.queryClient, WORD_PROGRESS_ENDPOINTS);
   }
 }
 

@@ -2,7 +2,7 @@ import type { Word } from '@cuebird/domain/dictionary/word';
 import type { Grade } from '@cuebird/domain/word-plan/memoryModel';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -58,6 +58,11 @@ export function CardView({
     onAnswer(answer);
   }
 
+  /** On a short screen, the meaning pushes the card's actions below the footer. */
+  function scrollToActions(): void {
+    if (isRevealed) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <Screen
       headerKind="close"
@@ -95,7 +100,14 @@ export function CardView({
         )
       }
     >
-      <WordCard key={`${word.id} ${answerCount}`} word={word} kind={kind} isRevealed={isRevealed} />
+      <View onLayout={scrollToActions}>
+        <WordCard
+          key={`${word.id} ${answerCount}`}
+          word={word}
+          kind={kind}
+          isRevealed={isRevealed}
+        />
+      </View>
       <Row gap="md" justify="space-between">
         <Button
           label={t('common:undo')}

@@ -19,6 +19,9 @@ export function DayResult({ planDay }: { planDay: PlanDay }): ReactElement {
   const { isShort } = useLayout();
   const streak = useStudyStatusQuery().data?.streak ?? 0;
   const { queue, schedule } = planDay;
+  const knownCount = queue.answeredCards.filter(
+    ({ progress }) => progress.dueDate === null && progress.learnedDate === null,
+  ).length;
 
   return (
     <>
@@ -37,6 +40,11 @@ export function DayResult({ planDay }: { planDay: PlanDay }): ReactElement {
           <StatTile value={queue.reviewedCount} label={t('summary.reviewed')} />
           <StatTile value={streak} label={t('summary.streak')} />
         </Row>
+        {knownCount > 0 && (
+          <Text variant="caption" color="muted" align="center">
+            {t('summary.known', { count: knownCount })}
+          </Text>
+        )}
         <WeekStrip planDay={planDay} />
       </Card>
     </>

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useOpenTestBuilder } from '@/components/word-tests/useOpenTestBuilder';
 import { useFormat } from '@/i18n/useFormat';
 
 import { BookResult } from './BookResult';
@@ -32,6 +33,7 @@ export function DaySummary({ planDay, extraWordCount, onLearnMore, onUndo }: Pro
   const { t } = useTranslation(['cards', 'common']);
   const { language } = useFormat();
   const navigation = useNavigation();
+  const openTestBuilder = useOpenTestBuilder();
   const { deck, position, queue, status } = planDay;
   const nextQueue = buildDayQueue(deck, addDays(position.today, 1));
   const nextLoad = { newCount: nextQueue.newLeftCount, reviewCount: nextQueue.reviewCards.length };
@@ -87,7 +89,7 @@ export function DaySummary({ planDay, extraWordCount, onLearnMore, onUndo }: Pro
           icon="timer-outline"
           tint="teal"
           title={t('summary.test')}
-          onPress={() => navigation.navigate('TestBuilder')}
+          onPress={() => openTestBuilder({ rangeKind: 'plan' })}
         />
       </ListCard>
       {forgottenCards.length > 0 && (

@@ -1,11 +1,13 @@
+import { findHeadwordRange } from '@cuebird/domain/dictionary/headwordRange';
 import type { Word } from '@cuebird/domain/dictionary/word';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HighlightedSentence } from '@/components/dictionary/HighlightedSentence';
 import { Mascot } from '@/components/ui/Mascot';
 import { Row } from '@/components/ui/Row';
-import { HighlightedSentence } from '@/components/word-plan/HighlightedSentence';
+import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
 import { useWordAudio } from '@/hooks/useWordAudio';
 import { createStylesHook } from '@/theme/theme';
@@ -16,18 +18,14 @@ interface Props {
   playsOnMount: boolean;
 }
 
-/** Takes the video's place when there is no scene or no connection: the mascot says a sentence. */
+/** Replaces the video when there is no scene or no connection: the mascot says a sentence. */
 export function SentenceBubble({ word, playsOnMount }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('cards');
   const { isShort, isTablet } = useLayout();
   const { hasVoice, playWord } = useWordAudio();
-  const sentence = (word.scene ?? word.example)?.text;
-  const startOffset = sentence?.toLowerCase().indexOf(word.headword.toLowerCase()) ?? -1;
-  const highlight = word.scene?.lineWord ?? {
-    startOffset,
-    endOffset: startOffset + word.headword.length,
-  };
+  const sentence = word.scene ?? word.example;
+  const highlight = word.scene?.lineWord ?? findHeadwordRange(sentence?.text ?? '', word.headword);
 
   const handleVoiceReady = useEffectEvent(() => playsOnMount && playWord(word));
   useEffect(() => {
@@ -42,8 +40,9 @@ export function SentenceBubble({ word, playsOnMount }: Props): ReactElement {
     >
       <Mascot size={isTablet ? 200 : 112} />
       <View style={styles.bubble}>
+        {sentence?.reading ? <Text color="muted">{sentence.reading}</Text> : null}
         <HighlightedSentence
-          text={sentence ?? t('noExample')}
+          text={sentence?.text ?? t('noExample')}
           highlight={highlight}
           highlightColor="primary"
           variant={isTablet ? 'section' : 'row'}

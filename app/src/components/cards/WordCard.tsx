@@ -1,20 +1,16 @@
 import type { Word } from '@cuebird/domain/dictionary/word';
-import { getStudyLanguage } from '@cuebird/domain/languages';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PracticeButtons } from '@/components/dictionary/PracticeButtons';
+import { SayItSheet } from '@/components/dictionary/SayItSheet';
 import { WordHeading } from '@/components/dictionary/WordHeading';
 import { WordMeaning } from '@/components/dictionary/WordMeaning';
-import { SayItPanel } from '@/components/scoring/SayItPanel';
-import { Button } from '@/components/ui/Button';
+import { WordSceneVideo } from '@/components/dictionary/WordSceneVideo';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { WordSceneVideo } from '@/components/word-plan/WordSceneVideo';
-import { useProfile } from '@/data/profile';
 import { useAccountStore } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
@@ -37,9 +33,7 @@ export function WordCard({ word, kind, isRevealed }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('cards');
   const { selectTranslation } = useFormat();
-  const navigation = useNavigation();
   const { isSplit } = useLayout();
-  const { learnLang } = useProfile();
   const isAutoplayOn = useAccountStore(studySettingsStore, (settings) => settings.isCardAutoplayOn);
   const [isSayItVisible, setIsSayItVisible] = useState(false);
   const { scene } = word;
@@ -74,40 +68,14 @@ export function WordCard({ word, kind, isRevealed }: Props): ReactElement {
               </Text>
             ) : null}
             <Row gap="sm" wrap>
-              <Button
-                label={t('sayIt')}
-                icon="mic"
-                variant="soft"
-                size="small"
-                onPress={() => setIsSayItVisible(true)}
-              />
-              {scene && (
-                <Button
-                  label={t('dubScene')}
-                  icon="film"
-                  variant="soft"
-                  size="small"
-                  onPress={() =>
-                    navigation.navigate('Studio', {
-                      clipId: scene.clipId,
-                      lineIndex: scene.lineIndex,
-                    })
-                  }
-                />
-              )}
+              <PracticeButtons word={word} onSayIt={() => setIsSayItVisible(true)} />
             </Row>
           </>
         ) : (
           <Text color="muted">{t(kind === 'new' ? 'recallNew' : 'recall')}</Text>
         )}
       </Column>
-      <Sheet isVisible={isSayItVisible} title={t('sayIt')} onClose={() => setIsSayItVisible(false)}>
-        <SayItPanel
-          lang={learnLang}
-          text={word.headword}
-          reading={getStudyLanguage(learnLang) === 'en' ? undefined : word.phonetic || undefined}
-        />
-      </Sheet>
+      {isSayItVisible && <SayItSheet word={word} onClose={() => setIsSayItVisible(false)} />}
     </View>
   );
 }

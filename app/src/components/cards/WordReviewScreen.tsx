@@ -1,6 +1,7 @@
 import type { Word } from '@cuebird/domain/dictionary/word';
-import { RETRY_GAP_CARD_COUNT } from '@cuebird/domain/word-plan/dayQueue';
+import { findWordEntry } from '@cuebird/domain/notebook/entryWords';
 import type { NotebookEntry } from '@cuebird/domain/notebook/notebookEntry';
+import { RETRY_GAP_CARD_COUNT } from '@cuebird/domain/word-plan/dayQueue';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +27,7 @@ interface ReviewStep {
 export function WordReviewScreen({ navigation, route }: ScreenProps<'WordReview'>): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
   const account = useAccount();
-  const entries = useNotebookQuery().data?.entries;
+  const entries = useNotebookQuery().data?.entries ?? [];
   const { setMastered } = useNotebookActions();
   const { words } = route.params;
   const [steps, setSteps] = useState<ReviewStep[]>([]);
@@ -35,7 +36,7 @@ export function WordReviewScreen({ navigation, route }: ScreenProps<'WordReview'
 
   function answerWord(answer: CardAnswer): void {
     if (answer === 'forgot') laterWords.splice(RETRY_GAP_CARD_COUNT, 0, word);
-    const entry = entries?.find(({ wordId, text }) => wordId === word.id || text === word.headword);
+    const entry = findWordEntry(entries, word);
     const masteredEntry = answer === 'known' && !entry?.isMastered ? entry : undefined;
     if (masteredEntry) setMastered(masteredEntry, true);
     const recordedAnswer = recordAnswer(account, word.id, answer);

@@ -1,4 +1,5 @@
-import type { Translations } from '@cuebird/domain/languages';
+import type { TextRange } from '@cuebird/domain/dictionary/headwordRange';
+import type { Example } from '@cuebird/domain/dictionary/word';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Column } from '@/components/ui/Column';
@@ -8,24 +9,31 @@ import { useFormat } from '@/i18n/useFormat';
 import { createStylesHook } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
+import { HighlightedSentence } from './HighlightedSentence';
+
 interface Props {
   label: string;
-  children: ReactNode;
-  translations: Translations;
+  sentence: Example;
+  highlight: TextRange | null;
   trailing?: ReactNode;
 }
 
-/** A sentence that uses a word, with its translation. */
-export function Quotation({ label, children, translations, trailing }: Props): ReactElement {
+/** A sentence that uses a word, with its reading and translation. */
+export function Quotation({ label, sentence, highlight, trailing }: Props): ReactElement {
   const styles = useStyles();
-  const translation = useFormat().selectTranslation(translations);
+  const translation = useFormat().selectTranslation(sentence.translations);
   return (
     <Row gap="sm" style={styles.quotation}>
       <Column fill gap="xs">
         <Text variant="label" color="muted" numberOfLines={1}>
           {label}
         </Text>
-        <Text>{children}</Text>
+        {sentence.reading ? (
+          <Text variant="caption" color="muted">
+            {sentence.reading}
+          </Text>
+        ) : null}
+        <HighlightedSentence text={sentence.text} highlight={highlight} highlightColor="accent" />
         {translation ? (
           <Text variant="caption" color="muted">
             {translation}

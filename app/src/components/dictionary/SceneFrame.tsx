@@ -2,8 +2,9 @@ import type { WordScene } from '@cuebird/domain/dictionary/word';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WordSceneVideo } from '@/components/word-plan/WordSceneVideo';
 import { RADIUS } from '@/theme/tokens';
+
+import { WordSceneVideo } from './WordSceneVideo';
 
 export function SceneFrame({ scene }: { scene: WordScene }): ReactElement {
   return (

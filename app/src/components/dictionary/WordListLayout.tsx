@@ -1,13 +1,20 @@
+import type { WordSummary } from '@cuebird/domain/dictionary/word';
 import { useIsFocused } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { noop } from 'es-toolkit';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { PanePlaceholder } from '@/components/ui/PanePlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { DetailPaneContext, SplitView } from '@/components/ui/SplitView';
 import { useLayout } from '@/hooks/useLayout';
+
+import { SayItSheet } from './SayItSheet';
+
+/** The layout owns this sheet, so that a rotation, which moves the word, keeps a running take. */
+export const OpenSayItContext = createContext<(word: WordSummary) => void>(noop);
 
 interface Props {
   /** The screen that holds the list. */
@@ -28,21 +35,26 @@ export function WordListLayout({ children, detail, onCloseDetail }: Props): Reac
   const isFocused = useIsFocused();
   const isInDetailPane = use(DetailPaneContext);
   const hasPane = useHasWordPane();
+  const [sayItWord, setSayItWord] = useState<WordSummary | null>(null);
   const pane = hasPane && (
     <Screen>
       {detail ? (
         <Card>{detail}</Card>
       ) : (
-        <EmptyState pose="reading" title={t('word.choose')} message={t('word.chooseMessage')} />
+        <PanePlaceholder icon="book-outline" message={t('word.choose')} />
       )}
     </Screen>
   );
   return (
-    <>
+    <OpenSayItContext value={setSayItWord}>
       {isInDetailPane ? children : <SplitView list={children} detail={pane} />}
-      <Sheet isVisible={isFocused && !hasPane && Boolean(detail)} onClose={onCloseDetail}>
+      <Sheet
+        isVisible={isFocused && !hasPane && !sayItWord && Boolean(detail)}
+        onClose={onCloseDetail}
+      >
         {detail}
       </Sheet>
-    </>
+      {sayItWord && <SayItSheet word={sayItWord} onClose={() => setSayItWord(null)} />}
+    </OpenSayItContext>
   );
 }

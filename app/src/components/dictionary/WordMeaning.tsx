@@ -1,3 +1,4 @@
+import { findHeadwordRange } from '@cuebird/domain/dictionary/headwordRange';
 import type { Word } from '@cuebird/domain/dictionary/word';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +17,11 @@ export function WordMeaning({ word }: { word: Omit<Word, 'scene'> }): ReactEleme
       {hasMeaning ? <SenseView sense={word} /> : <Text color="muted">{t('word.noMeaning')}</Text>}
       {word.secondSense && <SenseView sense={word.secondSense} />}
       {word.example && (
-        <Quotation label={t('word.example')} translations={word.example.translations}>
-          {word.example.text}
-        </Quotation>
+        <Quotation
+          label={t('word.example')}
+          sentence={word.example}
+          highlight={findHeadwordRange(word.example.text, word.headword)}
+        />
       )}
     </Column>
   );

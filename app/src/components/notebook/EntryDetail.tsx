@@ -1,19 +1,19 @@
 import { convertEntryToWord, findSourceMedia } from '@cuebird/domain/notebook/entryWords';
 import type { NotebookEntry } from '@cuebird/domain/notebook/notebookEntry';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DubSceneButton } from '@/components/dictionary/DubSceneButton';
+import { PracticeButtons } from '@/components/dictionary/PracticeButtons';
 import { Quotation } from '@/components/dictionary/Quotation';
 import { SceneFrame } from '@/components/dictionary/SceneFrame';
 import { WordHeading } from '@/components/dictionary/WordHeading';
+import { OpenSayItContext } from '@/components/dictionary/WordListLayout';
 import { WordMeaning } from '@/components/dictionary/WordMeaning';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { HighlightedSentence } from '@/components/word-plan/HighlightedSentence';
 import { useNotebookActions, type NotebookContent } from '@/data/notebook';
 import { useAccount } from '@/hooks/useAccount';
 import { useAudioClipPlayer } from '@/hooks/useAudioClipPlayer';
@@ -27,6 +27,7 @@ interface Props {
 export function EntryDetail({ entry, notebook, onDeleted }: Props): ReactElement {
   const { t } = useTranslation(['notebook', 'common']);
   const { api } = useAccount();
+  const openSayIt = use(OpenSayItContext);
   const { removeEntry, setMastered } = useNotebookActions();
   const { isPlaying, playAudio, stopAudio } = useAudioClipPlayer();
   const { source, isMastered } = entry;
@@ -62,15 +63,10 @@ export function EntryDetail({ entry, notebook, onDeleted }: Props): ReactElement
           {word.scene && <SceneFrame scene={word.scene} />}
           <Quotation
             label={media ? t('sourceTitle', { title: media.title }) : t('sourceLine')}
-            translations={source.translations}
+            sentence={source}
+            highlight={source.lineWord}
             trailing={replayButton}
-          >
-            <HighlightedSentence
-              text={source.text}
-              highlight={source.lineWord}
-              highlightColor="accent"
-            />
-          </Quotation>
+          />
         </Column>
       )}
       <Row gap="sm" align="flex-start">
@@ -82,7 +78,7 @@ export function EntryDetail({ entry, notebook, onDeleted }: Props): ReactElement
             size="small"
             onPress={() => setMastered(entry, !isMastered)}
           />
-          {word.scene && <DubSceneButton scene={word.scene} />}
+          <PracticeButtons word={word} onSayIt={openSayIt} />
         </Row>
         <IconButton
           label={t('common:delete')}

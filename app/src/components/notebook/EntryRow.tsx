@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { HighlightedSentence } from '@/components/dictionary/HighlightedSentence';
 import { WordTitle } from '@/components/dictionary/WordTitle';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +13,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { HighlightedSentence } from '@/components/word-plan/HighlightedSentence';
 import { useNotebookActions, type NotebookContent } from '@/data/notebook';
 import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';

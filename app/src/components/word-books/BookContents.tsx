@@ -1,5 +1,6 @@
 import { WORD_STATES, type ListedWord, type WordState } from '@cuebird/domain/dictionary/word';
 import type { WordBook } from '@cuebird/domain/word-books/wordBook';
+import { countRemainingWords } from '@cuebird/domain/word-plan/deck';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -38,7 +39,7 @@ export function BookContents({ book }: { book: WordBook }): ReactElement {
   const selectedWord = chosenWord ?? defaultWord;
 
   const stateCounts: Record<WordState, number> = {
-    new: book.wordCount - book.learningCount - book.masteredCount,
+    new: countRemainingWords(book),
     learning: book.learningCount,
     mastered: book.masteredCount,
   };

@@ -40,7 +40,10 @@ export function CountStepper({
   const { colors, scheme } = useTheme();
   const [edit, setEdit] = useState<{ text: string; initialValue: number } | null>(null);
   const text = edit?.text ?? String(value);
-  const status = edit ? parseTypedCount(edit.text).status : 'valid';
+  // The message outlasts the focus: removing it on blur would move the control being pressed.
+  const [lastEdit, setLastEdit] = useState<{ text: string; value: number } | null>(null);
+  if (lastEdit && lastEdit.value !== value) setLastEdit(null);
+  const { status } = parseTypedCount((edit ?? lastEdit)?.text ?? text);
   const width = clamp(text.length, 2, 5) * TEXT_VARIANTS.display.fontSize * DIGIT_WIDTH_EM;
 
   function handleChangeText(nextText: string): void {
@@ -48,6 +51,11 @@ export function CountStepper({
     const typedCount = parseTypedCount(nextText);
     setEdit({ text: nextText, initialValue });
     onChange('value' in typedCount ? typedCount.value : initialValue);
+  }
+
+  function handleBlur(): void {
+    setLastEdit(edit && { text: edit.text, value });
+    setEdit(null);
   }
 
   function renderStepButton(
@@ -84,7 +92,7 @@ export function CountStepper({
             keyboardAppearance={scheme}
             cursorColor={colors.primary}
             onChangeText={handleChangeText}
-            onBlur={() => setEdit(null)}
+            onBlur={handleBlur}
             style={[styles.input, { width }]}
           />
           <Text variant="caption" color="muted" style={styles.unit}>

@@ -1,14 +1,16 @@
 import type { LocalDate } from '@cuebird/domain/localDate';
 import type { WordBook } from '@cuebird/domain/word-books/wordBook';
 import { countRemainingWords } from '@cuebird/domain/word-plan/deck';
-import { saveWordPlanEndpoint } from '@cuebird/domain/word-plan/endpoints';
 import { forecastLoad } from '@cuebird/domain/word-plan/forecast';
 import type { PlanDay } from '@cuebird/domain/word-plan/planDay';
+import { isQuickCheckAdvised } from '@cuebird/domain/word-plan/quickCheck';
 import {
   calculateFinishDate,
   derivePaceForGoal,
   type PlanGoal,
 } from '@cuebird/domain/word-plan/schedule';
+import { useNavigation } from '@react-navigation/native';
+import { attemptAsync } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +20,9 @@ import { Button } from '@/components/ui/Button';
 import { ColumnPair } from '@/components/ui/ColumnPair';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useWordPlanMutation } from '@/data/wordPlan';
+import { useProfile } from '@/data/profile';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
-import { showToast } from '@/services/toasts';
 
 import { BookField } from './BookField';
 import { DailyCountCard } from './DailyCountCard';
@@ -29,6 +30,7 @@ import { DaysCard } from './DaysCard';
 import { ExamDateField } from './ExamDateField';
 import { ForecastCard } from './ForecastCard';
 import { PlanOutcome } from './PlanOutcome';
+import { useSavePlanMutation } from './useSavePlanMutation';
 
 const DEFAULT_DAILY_COUNT = 20;
 
@@ -49,6 +51,8 @@ interface Props {
 export function PlanForm({ books, planDay, initialBookId, onSaved }: Props): ReactElement {
   const { t } = useTranslation('wordPlan');
   const { isTablet } = useLayout();
+  const navigation = useNavigation();
+  const { cefrLevel } = useProfile();
   const today = useToday();
   const plan = planDay?.deck.plan;
   const savedExamDate = plan?.examDate && plan.examDate > today ? plan.examDate : null;
@@ -59,9 +63,7 @@ export function PlanForm({ books, planDay, initialBookId, onSaved }: Props): Rea
       examDate: savedExamDate,
     },
   });
-  const saveMutation = useWordPlanMutation(saveWordPlanEndpoint, () =>
-    showToast({ message: t('setup.saved') }),
-  );
+  const saveMutation = useSavePlanMutation();
 
   const [bookId, goal, examDate] = useWatch({ control, name: ['bookId', 'goal', 'examDate'] });
   const currentPlanDay = plan?.bookId === bookId ? planDay : null;
@@ -90,10 +92,16 @@ export function PlanForm({ books, planDay, initialBookId, onSaved }: Props): Rea
     if (nextGoal) changeGoal(nextGoal);
   }
 
-  function savePlan(): void {
+  async function savePlan(): Promise<void> {
     Keyboard.dismiss();
     const body = { bookId: book.id, dailyCount, examDate, localDate: today };
-    saveMutation.mutate({ body }, { onSuccess: () => onSaved?.() });
+    // A tablet replaces this form with the saved plan's, which would drop a callback of mutate.
+    const [error] = await attemptAsync(() => saveMutation.mutateAsync({ body }));
+    if (error || !navigation.isFocused()) return;
+    onSaved?.();
+    if (!currentPlanDay && isQuickCheckAdvised(cefrLevel, remainingWordCount)) {
+      navigation.navigate('QuickCheck');
+    }
   }
 
   return (

@@ -7,11 +7,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useDrawQuickCheckMutation } from '@/data/wordPlan';
 import { useActivityTimer } from '@/hooks/useActivityTimer';
+import type { ScreenProps } from '@/navigation/routes';
 
 import { QuickCheckOutcome } from './QuickCheckOutcome';
 import { QuickCheckQuestion } from './QuickCheckQuestion';
 
-export function QuickCheckScreen(): ReactElement {
+export function QuickCheckScreen({ navigation }: ScreenProps<'QuickCheck'>): ReactElement {
   const { t } = useTranslation('wordPlan');
   const { data: check, isPending, mutate: drawCheck } = useDrawQuickCheckMutation();
   const [answers, setAnswers] = useState<boolean[]>([]);
@@ -22,7 +23,12 @@ export function QuickCheckScreen(): ReactElement {
       <Screen
         headerKind="close"
         contentWidth="narrow"
-        footer={<Button label={t('quickCheck.start')} isLoading={isPending} onPress={drawCheck} />}
+        footer={
+          <>
+            <Button label={t('quickCheck.start')} isLoading={isPending} onPress={drawCheck} />
+            <Button label={t('quickCheck.keep')} variant="soft" onPress={navigation.goBack} />
+          </>
+        }
       >
         <EmptyState
           pose="reading"

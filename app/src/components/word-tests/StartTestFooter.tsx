@@ -46,6 +46,10 @@ export function StartTestFooter({
 
   function renderStatus(): ReactElement {
     if (types.length === 0) return <Notice tint="fair" message={t('builder.noType')} />;
+    if (usableCount < MIN_QUESTION_COUNT) {
+      const counts = { minCount: MIN_QUESTION_COUNT, count: MIN_QUESTION_COUNT - usableCount };
+      return <Notice tint="fair" message={t('builder.belowMinimum', counts)} />;
+    }
     if (missingCount > 0) {
       const askAll = {
         label: t('builder.askAll', { count: usableCount }),
@@ -55,7 +59,7 @@ export function StartTestFooter({
         <Notice
           tint="fair"
           message={t('builder.tooFew', { questionCount, count: missingCount })}
-          action={usableCount >= MIN_QUESTION_COUNT ? askAll : undefined}
+          action={askAll}
         />
       );
     }

@@ -6,14 +6,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { SplitView } from '@/components/ui/SplitView';
 import { useWordBooksQuery } from '@/data/wordBooks';
-import { useLayout } from '@/hooks/useLayout';
 
 import { TestBuilderForm } from './TestBuilderForm';
 import { TestHistoryScreen } from './TestHistoryScreen';
 
 export function TestBuilderScreen(): ReactElement {
   const { t } = useTranslation('wordTests');
-  const { isSplit } = useLayout();
   const { data, error, refetch } = useWordBooksQuery();
   const form = data ? (
     <TestBuilderForm books={data.items} />
@@ -26,5 +24,5 @@ export function TestBuilderScreen(): ReactElement {
       )}
     </Screen>
   );
-  return isSplit ? <SplitView list={<TestHistoryScreen />} detail={form} /> : form;
+  return <SplitView primaryPane="detail" list={<TestHistoryScreen />} detail={form} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShortcutTile } from '@/components/word-books/ShortcutTile';
+import { ShortcutTile } from '@/components/words/ShortcutTile';
 import { useWordTestPages } from '@/data/wordTests';
 
 export function WordTestTile(): ReactElement {

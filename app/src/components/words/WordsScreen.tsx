@@ -19,6 +19,7 @@ import { PlanSetup } from '@/components/word-plan/PlanSetup';
 import { QuickCheckRow } from '@/components/word-plan/QuickCheckRow';
 import { WordPlanCalendar } from '@/components/word-plan/WordPlanCalendar';
 import { WordTestTile } from '@/components/word-tests/WordTestTile';
+import { useProfile } from '@/data/profile';
 import { useWordBooksQuery } from '@/data/wordBooks';
 import { useWordPlanQuery } from '@/data/wordPlan';
 import { useLayout } from '@/hooks/useLayout';
@@ -27,6 +28,7 @@ export function WordsScreen(): ReactElement {
   const { t } = useTranslation(['wordPlan', 'common']);
   const navigation = useNavigation();
   const { isTablet, isSplit } = useLayout();
+  const { learnLang } = useProfile();
   const planQuery = useWordPlanQuery();
   const booksQuery = useWordBooksQuery();
   const planDay = planQuery.data;
@@ -41,6 +43,7 @@ export function WordsScreen(): ReactElement {
       list={
         <Screen
           headerKind="large"
+          eyebrow={t(`common:languages.${learnLang}`)}
           title={t('common:tabs.Words')}
           headerRight={
             <IconButton

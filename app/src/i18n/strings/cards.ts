@@ -25,8 +25,6 @@ export const cards = {
     tomorrow: { en: 'tomorrow', zh: '明天' },
     days: { en: 'in {{dayCount}} days', zh: '{{dayCount}} 天后' },
   },
-  sayIt: { en: 'Say it', zh: '读一读' },
-  dubScene: { en: 'Dub this scene', zh: '给这段配音' },
   playScene: { en: 'Play the scene', zh: '播放场景' },
   alreadyKnown: { en: 'I already know this word', zh: '这个词我已经会了' },
   autoplayOff: { en: 'Turn autoplay off', zh: '关闭自动播放' },
@@ -44,6 +42,11 @@ export const cards = {
     learned: { en: 'learned', zh: '新学' },
     reviewed: { en: 'reviewed', zh: '复习' },
     streak: { en: 'day streak', zh: '连续天数' },
+    known_one: { en: 'You also skipped 1 word you knew.', zh: '另外跳过了 1 个已经会的词。' },
+    known_other: {
+      en: 'You also skipped {{count}} words you knew.',
+      zh: '另外跳过了 {{count}} 个已经会的词。',
+    },
     tomorrow: { en: 'Tomorrow', zh: '明天' },
     nothingDue: { en: 'Nothing is due', zh: '没有到期的单词' },
     load: {

@@ -69,11 +69,9 @@ export const wordBooks = {
     clear: { en: 'Clear the search', zh: '清除搜索' },
   },
   word: {
-    title: { en: 'Word', zh: '单词' },
-    choose: { en: 'Choose a word', zh: '选择一个单词' },
-    chooseMessage: {
-      en: 'Its meaning, sound and scene will appear here.',
-      zh: '这里会显示它的释义、发音和场景。',
+    choose: {
+      en: 'Choose a word to see its meaning, sound and scene.',
+      zh: '选择一个单词，查看它的释义、发音和场景。',
     },
     play: { en: 'Hear {{headword}}', zh: '播放 {{headword}} 的发音' },
     noVoice: {
@@ -82,7 +80,16 @@ export const wordBooks = {
     },
     noMeaning: { en: "Our dictionary doesn't have this word.", zh: '词典里还没有这个词。' },
     example: { en: 'Example', zh: '例句' },
-    dubScene: { en: 'Dub this scene', zh: '为这一幕配音' },
+    sayIt: { en: 'Say it', zh: '读一读' },
+    dubScene: { en: 'Dub this scene', zh: '给这段配音' },
+    actions: {
+      known: { en: 'I know it', zh: '已经会了' },
+      reset: { en: 'Learn again', zh: '重新学习' },
+    },
+    results: {
+      known: { en: '“{{headword}}” is marked as mastered', zh: '已将“{{headword}}”标为已掌握' },
+      reset: { en: '“{{headword}}” is a new word again', zh: '“{{headword}}”已恢复为未学' },
+    },
   },
   partsOfSpeech: {
     noun: { en: 'noun', zh: '名词' },

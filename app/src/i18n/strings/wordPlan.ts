@@ -170,9 +170,14 @@ export const wordPlan = {
       en: 'Nothing piles up: your finish moved from {{targetDate}} to {{date}}.',
       zh: '任务不会堆积：完成日期从{{targetDate}}顺延到{{date}}。',
     },
-    afterExam: {
-      en: 'That is too late for your exam on {{date}}.',
-      zh: '这样赶不上{{date}}的考试。',
+    afterExam: { en: 'Too slow for your exam on {{date}}', zh: '赶不上{{date}}的考试' },
+    examUnreachable: {
+      en: 'No pace finishes this book in time. You will meet its commonest words first.',
+      zh: '考前已无法学完整本词书，你会先学到最常用的词。',
+    },
+    meetExam: {
+      en: 'Finish in time: {{dailyCount}} a day',
+      zh: '考前学完：每天 {{dailyCount}} 词',
     },
     acceptDate: { en: '{{date}} is fine', zh: '就在{{date}}完成' },
     keepDate: {

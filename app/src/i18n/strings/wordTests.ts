@@ -21,6 +21,10 @@ export const wordTests = {
       zh: '共 {{questionCount}} 题 · 最多 {{minuteCount}} 分钟',
     },
     noType: { en: 'Choose at least one question type.', zh: '请至少选择一种题型。' },
+    belowMinimum: {
+      en: 'A test takes at least {{minCount}} words, so you need {{count}} more.',
+      zh: '测试至少需要 {{minCount}} 个词，还差 {{count}} 个。',
+    },
     tooFew_one: {
       en: '{{questionCount}} questions need 1 more word.',
       zh: '出 {{questionCount}} 道题还差 1 个词。',

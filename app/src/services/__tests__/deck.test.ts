@@ -1,5 +1,6 @@
 import { applyDeckChanges } from '@cuebird/domain/word-plan/deck';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { omit } from 'es-toolkit';
 
 import { openTestAccount } from '@/__tests__/support/testAccount';
 import { deckChangesStore, downloadedDeckStore } from '@/storage/deckStores';
@@ -16,6 +17,7 @@ const DECK = {
     targetFinishDate: '2027-01-09',
     examDate: null,
     pausedDate: null,
+    pastPauses: [],
   },
   book: {
     id: 'sea',
@@ -68,6 +70,12 @@ beforeEach(async () => {
   await download();
 });
 afterEach(() => account.close());
+
+it('opens a deck that version 1.0.0 stored without pastPauses', () => {
+  const storedState = { lang: 'en-GB', deck: { ...DECK, plan: omit(DECK.plan, ['pastPauses']) } };
+
+  expect(downloadedDeckStore.schema.parse(storedState).deck).toEqual(DECK);
+});
 
 it('keeps an answer that is given while the deck downloads', async () => {
   respondWithDeck = () => {

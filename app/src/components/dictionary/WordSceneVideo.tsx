@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ClipVideo } from '@/components/lines/ClipVideo';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useClipPlayer, useClipPlayerState } from '@/hooks/useClipPlayer';
@@ -48,6 +49,11 @@ export function WordSceneVideo({ scene, playsOnMount = true, fallback }: Props):
           <Icon name="play" color="onMedia" size={18} />
         </View>
         <View style={styles.subtitle}>
+          {scene.reading ? (
+            <Text variant="caption" color="onMedia" align="center">
+              {scene.reading}
+            </Text>
+          ) : null}
           <HighlightedSentence
             text={scene.text}
             highlight={scene.lineWord}

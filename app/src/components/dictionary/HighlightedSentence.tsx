@@ -1,3 +1,4 @@
+import type { TextRange } from '@cuebird/domain/dictionary/headwordRange';
 import type { ReactElement } from 'react';
 
 import { Text, type TextProps } from '@/components/ui/Text';
@@ -5,18 +6,18 @@ import type { ColorName } from '@/theme/theme';
 
 interface Props extends TextProps {
   text: string;
-  /** UTF-16 offsets into text. A negative startOffset highlights nothing. */
-  highlight: { startOffset: number; endOffset: number };
+  highlight: TextRange | null;
   highlightColor: ColorName;
 }
 
 export function HighlightedSentence({
   text,
-  highlight: { startOffset, endOffset },
+  highlight,
   highlightColor,
   ...textProps
 }: Props): ReactElement {
-  if (startOffset < 0) return <Text {...textProps}>{text}</Text>;
+  if (!highlight) return <Text {...textProps}>{text}</Text>;
+  const { startOffset, endOffset } = highlight;
   return (
     <Text {...textProps}>
       {text.slice(0, startOffset)}
