@@ -3,7 +3,7 @@ import type { RenderedCatalogue } from '@cuebird/content/catalogue/renderedCatal
 
 import type { ServerContext } from '../context';
 import { runWithSetupLock } from '../database/migrate';
-import { indexScenes } from '../dictionary/sceneIndex';
+import { indexClipsWithoutScenes } from '../dictionary/sceneIndex';
 
 /** Loads all content concurrently. catalogueDirectory defaults to the starter catalogue. */
 export async function importContent(
@@ -16,8 +16,7 @@ export async function importContent(
     // The lock is held until every import has ended, also when one fails.
     await Promise.all(imports).finally(() => Promise.allSettled(imports));
     // Scenes join clips to words, which were imported side by side.
-    const clipIds = catalogue.clips.map((clip) => clip.id);
-    await context.database.transaction((transaction) => indexScenes(transaction, clipIds));
+    await indexClipsWithoutScenes(context.database);
   });
   return catalogue;
 }

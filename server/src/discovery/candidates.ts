@@ -25,7 +25,7 @@ import { clips } from '../clips/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { words, wordScenes } from '../dictionary/tables';
-import { equalsAny } from '../dictionary/wordQueries';
+import { equalsAny } from '../dictionary/equalsAny';
 import { wordProgress } from '../word-plan/tables';
 import {
   getLevelDistance,

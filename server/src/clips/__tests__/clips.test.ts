@@ -33,8 +33,13 @@ describe('listing clips', () => {
   it.each([
     ['ja', 'ぶちょう', 'ja-after-you'],
     ['zh', 'chi fan', 'zh-have-you-eaten'],
+    ['zh', 'chīfàn', 'zh-have-you-eaten'],
   ])('finds a %s clip by the reading %j', async (lang, search, expectedId) => {
     expect(await listClipIds({ lang, search })).toContain(expectedId);
+  });
+
+  it.each(['cafe', 'café'])('finds a title with an accent by the search %j', async (search) => {
+    expect(await listClipIds({ lang: 'en-US', search })).toContain('en-us-corner-cafe-1');
   });
 
   it.each(['%', '_', "' or 1=1 --"])('treats %j in a search as text', async (search) => {
