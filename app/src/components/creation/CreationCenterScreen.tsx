@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Column';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { PanePlaceholder } from '@/components/ui/PanePlaceholder';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -34,6 +35,11 @@ export function CreationCenterScreen({
   }
 
   const introduction = <EmptyState title={t('empty.title')} message={t('empty.message')} />;
+  const placeholder = uploadsQuery.data ? (
+    introduction
+  ) : (
+    <PanePlaceholder icon="cloud-upload-outline" message={t('empty.title')} />
+  );
   return (
     <SplitView
       list={
@@ -68,7 +74,7 @@ export function CreationCenterScreen({
         selectedUpload ? (
           <UploadDetail key={selectedUpload.id} uploadId={selectedUpload.id} />
         ) : (
-          introduction
+          placeholder
         )
       }
     />

@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useUploadQuery } from '@/data/uploads';
 
+import { LinesPreview } from './LinesPreview';
 import { SceneList } from './SceneList';
 import { UploadActions } from './UploadActions';
 import { UploadOverview } from './UploadOverview';
@@ -31,6 +32,7 @@ export function UploadDetail({ uploadId, onDeleted }: Props): ReactElement {
             <UploadOverview upload={upload} />
             <UploadActions upload={upload} onDeleted={onDeleted} />
             {upload.outputs.length > 1 && <SceneList outputs={upload.outputs} />}
+            {upload.type !== 'picturebook' && <LinesPreview upload={upload} />}
           </>
         )}
       </QueryView>

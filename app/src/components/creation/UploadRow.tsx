@@ -34,7 +34,7 @@ export function UploadRow({ upload, isSelected, onPress }: Props): ReactElement 
           <Row gap="md">
             <UploadCover upload={upload} aspectRatio={4 / 3} />
             <Column fill gap="xs">
-              <Text variant="row" numberOfLines={1}>
+              <Text variant="row" numberOfLines={2}>
                 {upload.title}
               </Text>
               <Text variant="caption" color="muted" numberOfLines={1}>

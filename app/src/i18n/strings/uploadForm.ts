@@ -62,7 +62,7 @@ export const uploadForm = {
       zh: '{{content}} · {{size}} · 审核通过前仅自己可见',
     },
     reviewedAgain: {
-      en: "After an edit it's private until a moderator approves it.",
+      en: "After an edit, it's private until approved.",
       zh: '修改后需重新审核，通过前仅自己可见。',
     },
     upload: { en: 'Upload', zh: '上传' },

@@ -71,7 +71,7 @@ export const uploads = {
     },
     failed: {
       en: "Cuebird couldn't prepare this upload. Your title and lines are saved.",
-      zh: '这次上传没能处理成功。标题和台词都已保留。',
+      zh: '处理没有成功，标题和台词都已保留。',
     },
     pending: {
       en: 'You can use it now. Other learners will see it once a moderator approves it.',
@@ -83,7 +83,7 @@ export const uploads = {
     },
     rejected: {
       en: 'Only you can use it. Edit it to send it for review again.',
-      zh: '目前只有你能使用。修改后会重新提交审核。',
+      zh: '目前只有你能使用，修改后会重新审核。',
     },
   },
   stages: {
