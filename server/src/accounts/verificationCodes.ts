@@ -28,7 +28,7 @@ const RECIPIENT_LIMIT: RateLimit = {
   errorCode: 'codeLimitReached',
 };
 // Several classrooms can share one address.
-const CLIENT_ADDRESS_LIMIT: RateLimit = {
+export const CLIENT_ADDRESS_LIMIT: RateLimit = {
   name: 'Requesting codes from one address',
   maxCount: 300,
   windowSec: 60 * 60,

@@ -9,11 +9,14 @@ import {
   updateProfileEndpoint,
   verifyCodeEndpoint,
 } from '@cuebird/domain/accounts/endpoints';
+import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { consumeRateLimit } from '../../rate-limits/rateLimits';
 import { sessions, verificationCodes } from '../tables';
+import { CLIENT_ADDRESS_LIMIT } from '../verificationCodes';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ environment: { TRUSTED_PROXIES: 'loopback' } });
 const { guest, clock } = server;
 
 let recipient;
@@ -35,6 +38,15 @@ function verifyCode(verificationCode, typedRecipient = recipient) {
 async function signIn(typedRecipient = recipient) {
   clock.advanceTime({ seconds: 30 });
   return verifyCode(await requestCode(typedRecipient), typedRecipient);
+}
+
+async function postCodeRequest(typedRecipient, headers = {}) {
+  const response = await guest.fetch(requestCodeEndpoint.path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify({ recipient: typedRecipient }),
+  });
+  return { statusCode: response.status, body: await response.text() };
 }
 
 function createWrongCode(code) {
@@ -73,6 +85,12 @@ describe('verification codes', () => {
       });
     },
   );
+
+  it('answers a code request alike with and without an account', async () => {
+    const learner = await server.createLearner();
+
+    expect(await postCodeRequest(recipient)).toEqual(await postCodeRequest(learner.recipient));
+  });
 
   it('refuses a wrong code', async () => {
     const code = await requestCode();
@@ -133,6 +151,30 @@ describe('verification codes', () => {
     const rows = await server.context.database.select().from(verificationCodes);
 
     expect(rows.map((row) => row.codeHash)).not.toContain(code);
+  });
+});
+
+describe('a client address at its limit, behind a trusted proxy', () => {
+  const CLIENT_ADDRESS = '203.0.113.7';
+
+  beforeEach(async () => {
+    await Promise.all(
+      range(CLIENT_ADDRESS_LIMIT.maxCount).map(() =>
+        consumeRateLimit(server.context, CLIENT_ADDRESS_LIMIT, CLIENT_ADDRESS),
+      ),
+    );
+  });
+
+  it('gets no further code', async () => {
+    const { statusCode } = await postCodeRequest(recipient, { 'x-forwarded-for': CLIENT_ADDRESS });
+
+    expect(statusCode).toBe(429);
+  });
+
+  it('does not limit other clients of the proxy', async () => {
+    const { statusCode } = await postCodeRequest(recipient, { 'x-forwarded-for': '203.0.113.8' });
+
+    expect(statusCode).toBe(204);
   });
 });
 
