@@ -22,13 +22,13 @@
       options: [很 | hěn, 是 | shì, 的 | de]
       en: It’s cold today.
     - text: 我___是中国人。 | wǒ ___ shì Zhōngguórén
-      options: [不 | bù, 没 | méi, 很 | hěn]
+      options: [不 | bú, 没 | méi, 很 | hěn]
       en: I’m not Chinese.
     - text: 这___我的书。 | zhè ___ wǒ de shū
       options: [是 | shì, 很 | hěn, 在 | zài]
       en: This is my book.
   sentences:
-    - parts: [她 | tā, 不 | bù, 是 | shì, 我的 | wǒ de, 老师 | lǎoshī]
+    - parts: [她 | tā, 不 | bú, 是 | shì, 我的 | wǒ de, 老师 | lǎoshī]
       en: She isn’t my teacher.
 
 - id: questions
