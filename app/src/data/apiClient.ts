@@ -6,7 +6,7 @@ import {
   type EndpointResponse,
   type UntypedRequest,
 } from '@cuebird/domain/api/endpoint';
-import { readEndpointResponse } from '@cuebird/domain/api/responses';
+import { ApiRefusal, readEndpointResponse } from '@cuebird/domain/api/responses';
 
 import type { AppServices } from '@/services/appServices';
 
@@ -16,6 +16,10 @@ const MULTIPART_TIMEOUT_MS = 45_000;
 
 /** The request got no answer: the device is offline, or the server is down or too slow. */
 export class ConnectionError extends Error {}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiRefusal && error.errorCode === 'notFound';
+}
 
 export interface ApiClient {
   /** Rejects with ConnectionError or ApiRefusal. */

@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';
 
 const REASON_ICONS: Record<RecommendationReason['kind'], IconName> = {
@@ -33,12 +34,13 @@ interface Props {
 
 export function ReasonCard({ recommendation, onRequestAnother }: Props): ReactElement {
   const { t } = useTranslation('discovery', { keyPrefix: 'recommendation' });
+  const { selectText } = useFormat();
 
   function describeReason(reason: RecommendationReason): string {
     switch (reason.kind) {
       case 'weakSound': {
-        const { notation } = getSoundGuide(recommendation.clip.lang, reason.soundId);
-        return t('weakSound', { notation, count: reason.occurrenceCount });
+        const { name } = getSoundGuide(recommendation.clip.lang, reason.soundId);
+        return t('weakSound', { sound: selectText(name), count: reason.occurrenceCount });
       }
       case 'dueWords':
         return t('dueWords', { words: reason.headwords.join(t('wordSeparator')) });

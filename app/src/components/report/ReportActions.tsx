@@ -1,5 +1,6 @@
 import type { Report } from '@cuebird/domain/works/report';
 import { useNavigation } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,7 @@ import { createDubAgainAction } from './dubAgain';
 export function ReportActions({ report: { work } }: { report: Report }): ReactElement {
   const { t } = useTranslation('report');
   const navigation = useNavigation();
-  const publication = usePublicationQuery(work.id, work.status !== 'scoring').data;
+  const { data: publication, isPending } = usePublicationQuery(work.id, work.status !== 'scoring');
 
   function renderItemButton(label: string, item: CommunityItem): ReactElement {
     // The Studio is usually opened from this item, so the learner returns to it.
@@ -28,6 +29,7 @@ export function ReportActions({ report: { work } }: { report: Report }): ReactEl
   }
 
   function renderPrimaryAction(): ReactElement {
+    if (isPending) return <Button fill isLoading label={t('preparing')} onPress={noop} />;
     if (publication?.jointDubId && work.partnerId)
       return renderItemButton(t('seeJointDub'), { kind: 'joint-dub', id: publication.jointDubId });
     if (publication?.state !== 'unavailable')

@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/i18n/useFormat';
 import { SPACING } from '@/theme/tokens';
 
 import { useExcerptPlayer } from './useExcerptPlayer';
@@ -25,13 +26,14 @@ interface Props {
 /** Opens the advice for a sound. Its button plays the weakest example: original, then take. */
 export function WeakPointRow({ report, weakPoint }: Props): ReactElement {
   const { t } = useTranslation('report', { keyPrefix: 'weakPoints' });
+  const { selectText } = useFormat();
   const playExcerpt = useExcerptPlayer();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { soundId, score, heardAs, occurrenceCount, examples } = weakPoint;
   const { lang } = report.work.clip;
-  const { notation } = getSoundGuide(lang, soundId);
+  const { notation, name } = getSoundGuide(lang, soundId);
   const diagnosis = heardAs
-    ? t('heardAs', { sound: getSoundGuide(lang, heardAs).notation })
+    ? t('heardAs', { sound: selectText(getSoundGuide(lang, heardAs).name) })
     : t('unclear');
   const summary = `${diagnosis} · ${t('times', { count: occurrenceCount })}`;
 
@@ -45,7 +47,7 @@ export function WeakPointRow({ report, weakPoint }: Props): ReactElement {
   return (
     <Row gap="md">
       <Touchable
-        label={t('rowLabel', { sound: notation, score })}
+        label={t('rowLabel', { sound: selectText(name), score })}
         style={styles.summary}
         onPress={() => setIsSheetVisible(true)}
       >

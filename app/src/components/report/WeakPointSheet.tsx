@@ -98,7 +98,10 @@ export function WeakPointSheet({ report, weakPoint, summary, onClose }: Props): 
           />
         ))}
       </Row>
-      <Button label={t('weakPoints.practise', { sound: guide.notation })} onPress={openLesson} />
+      <Button
+        label={t('weakPoints.practise', { sound: selectText(guide.name) })}
+        onPress={openLesson}
+      />
     </Sheet>
   );
 }

@@ -80,14 +80,14 @@ export function TakeTip({ lang, wordScores }: Props): ReactElement {
     );
   }
 
-  const { notation } = getSoundGuide(lang, sound.soundId);
+  const { notation, name } = getSoundGuide(lang, sound.soundId);
   const title = sound.heardAs
     ? t('tip.soundedLike', {
         word: sound.wordText,
-        sound: notation,
-        heard: getSoundGuide(lang, sound.heardAs).notation,
+        sound: selectText(name),
+        heard: selectText(getSoundGuide(lang, sound.heardAs).name),
       })
-    : t('tip.unclearSound', { word: sound.wordText, sound: notation });
+    : t('tip.unclearSound', { word: sound.wordText, sound: selectText(name) });
   return (
     <Card tint={getScoreGrade(sound.score)} gap="sm" style={styles.card}>
       <SoundTile notation={notation} score={sound.score} />

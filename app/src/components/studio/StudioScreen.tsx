@@ -4,9 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClipPlaceholder } from '@/components/clips/ClipPlaceholder';
+import { MissingClipScreen } from '@/components/clips/MissingClipScreen';
 import { ReportView } from '@/components/report/ReportView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { isNotFoundError } from '@/data/apiClient';
 import { useClipQuery } from '@/data/clips';
 import { useDrafts, useWorkQuery, type Draft } from '@/data/works';
 import { usePendingEvents } from '@/hooks/usePendingEvents';
@@ -74,6 +76,7 @@ export function StudioScreen({
   const { drafts, isLoading } = useDrafts();
   const clip = clipQuery.data;
 
+  if (isNotFoundError(clipQuery.error)) return <MissingClipScreen />;
   if (!clip || isLoading) return <ClipPlaceholder headerKind="close" query={clipQuery} />;
   if (!clip.mediaUrl) {
     const action = {

@@ -142,8 +142,8 @@ export const discovery = {
     another: { en: 'Another', zh: '换一个' },
     nextEpisode: { en: 'The next episode of your series', zh: '你正在配的剧集的下一集' },
     weakSound: {
-      en: '{{count}} chances to practise {{notation}}, one of your tricky sounds',
-      zh: '你的薄弱音 {{notation}} 出现了 {{count}} 次',
+      en: '{{count}} chances to practise {{sound}}, one of your tricky sounds',
+      zh: '你的薄弱音 {{sound}} 出现了 {{count}} 次',
     },
     dueWords: { en: 'Due for review: {{words}}', zh: '包含待复习的单词：{{words}}' },
     wordSeparator: { en: ', ', zh: '、' },

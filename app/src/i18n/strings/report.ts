@@ -18,6 +18,7 @@ export const report = {
   },
   omitted: { en: 'Not heard: {{words}}', zh: '漏读：{{words}}' },
   practiseSounds: { en: 'Practise sounds', zh: '专项练音' },
+  preparing: { en: 'One moment', zh: '请稍候' },
   seeContest: { en: 'See contest', zh: '查看比赛' },
   seeJointDub: { en: 'See joint dub', zh: '查看合配' },
   dubAgain: { en: 'Dub again', zh: '再配一次' },

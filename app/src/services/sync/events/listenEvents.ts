@@ -1,4 +1,3 @@
-import { ApiRefusal } from '@cuebird/domain/api/responses';
 import {
   listChannelsEndpoint,
   saveEpisodeProgressEndpoint,
@@ -6,6 +5,7 @@ import {
 import { episodeProgressSchema } from '@cuebird/domain/listen/progress';
 import { z } from 'zod';
 
+import { isNotFoundError } from '@/data/apiClient';
 import { invalidateEndpoints } from '@/data/endpointHooks';
 
 import type { EventType } from '../outboxEvent';
@@ -22,7 +22,7 @@ export const episodeProgressEvent: EventType<z.infer<typeof payloadSchema>> = {
       await api.call(saveEpisodeProgressEndpoint, { params, body: payload.progress });
     } catch (error) {
       // Progress in an episode that has been removed is of no further use.
-      if (!(error instanceof ApiRefusal && error.errorCode === 'notFound')) throw error;
+      if (!isNotFoundError(error)) throw error;
     }
     void invalidateEndpoints(queryClient, [listChannelsEndpoint]);
   },
