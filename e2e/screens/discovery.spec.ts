@@ -39,7 +39,7 @@ test('Home, recommendation and series', async ({ openApp, server }) => {
   await captureScreen(page, 'recommendation');
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('button', { name: 'Browse all clips' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Lessons: Phonics' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-scrolled');
 
   await seriesCard.click();

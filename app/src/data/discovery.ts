@@ -39,7 +39,7 @@ import { useProfile } from './profile';
 const FEED_PAGE_SIZE = 8;
 const NO_LIKES: ClipLike = { isLiked: false, likeCount: 0 };
 
-type ClipFilters = Pick<ClipListQuery, 'kind' | 'level' | 'search'>;
+type ClipFilters = Pick<ClipListQuery, 'lang' | 'kind' | 'level' | 'search'>;
 
 export function useHomeQuery(): UseQueryResult<Home> {
   const query = { lang: useProfile().learnLang };
@@ -53,7 +53,7 @@ export function useSeriesQuery(seriesId: string): UseQueryResult<Series> {
 }
 
 export function useClipPages(filters: ClipFilters): UseInfiniteQueryResult<ClipSummary[]> {
-  const query = { ...filters, lang: useProfile().learnLang };
+  const query = { lang: useProfile().learnLang, ...filters };
   const options = { ...useRefetchOnFocusOptions(), keepsPreviousData: true };
   return useEndpointPages(listClipsEndpoint, { query }, options);
 }

@@ -38,7 +38,7 @@ function createFormat(language: InterfaceLanguage): Format {
   return {
     language,
     formatNumber: (value) => numberFormat.format(value),
-    formatBytes: (byteCount) => prettyBytes(byteCount),
+    formatBytes: (byteCount) => prettyBytes(byteCount, { nonBreakingSpace: true }),
     formatDurationMs: (durationMs) => formatDuration(durationMs),
     formatDate,
     formatTimeAgo(isoInstant) {

@@ -15,8 +15,8 @@ const MAX_CLIP_COUNT = 8;
 export function RelatedClips({ clip }: { clip: ClipSummary }): ReactElement | null {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
-  const { data: clips = [] } = useClipPages({ kind: clip.kind });
-  const otherClips = clips.filter(({ id, lang }) => id !== clip.id && lang === clip.lang);
+  const { data: clips = [] } = useClipPages({ lang: clip.lang, kind: clip.kind });
+  const otherClips = clips.filter(({ id }) => id !== clip.id);
   const relatedClips = sortBy(otherClips, [({ series }) => series?.id !== clip.series?.id]);
   if (relatedClips.length === 0) return null;
   return (

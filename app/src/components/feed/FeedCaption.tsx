@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // The scrim would otherwise darken the speaker's mouth.
-  shortCaption: { paddingTop: SPACING.xl },
+  shortCaption: { paddingTop: 40 },
   content: { width: '100%', maxWidth: 640, paddingHorizontal: SPACING.lg },
 });

@@ -13,6 +13,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { ClipRow } from './ClipRow';
 import { FeedRow } from './FeedRow';
+import { LessonLinks } from './LessonLinks';
 import { SeriesRow } from './SeriesRow';
 
 type RowKind = ClipKind | 'liked';
@@ -73,6 +74,7 @@ export function HomeRows({ home }: { home: Home }): ReactElement {
         style={styles.browseButton}
         onPress={() => navigation.navigate('Browse')}
       />
+      <LessonLinks />
     </>
   );
 }
