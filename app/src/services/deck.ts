@@ -4,7 +4,7 @@ import { getLocalDate } from '@cuebird/domain/localDate';
 import { STUDY_PROGRESS_ENDPOINTS } from '@cuebird/domain/study-plan/endpoints';
 import { listBookWordsEndpoint, listWordBooksEndpoint } from '@cuebird/domain/word-books/endpoints';
 import { buildDayQueue, isDayComplete } from '@cuebird/domain/word-plan/dayQueue';
-import { applyDeckChanges, type DeckChanges } from '@cuebird/domain/word-plan/deck';
+import { applyDeckChanges, type DeckChanges, type DeckScope } from '@cuebird/domain/word-plan/deck';
 import { getDeckEndpoint, MAX_PLAN_EVENT_BATCH_SIZE } from '@cuebird/domain/word-plan/endpoints';
 import type { CardEvent } from '@cuebird/domain/word-plan/planEvent';
 import { replayWordEvents, type WordProgress } from '@cuebird/domain/word-plan/wordProgress';
@@ -79,10 +79,28 @@ function recordDayIfComplete(account: Account): void {
   changesStore.setState(({ completedDates }) => ({ completedDates: [...completedDates, today] }));
 }
 
-/** Replaces the device's deck with the server's, which has the answers of every device. */
+/**
+ * Replaces the device's deck with the server's, which has the answers of every device.
+ * A device without a deck gets today's cards first, because the learner is waiting for them.
+ */
 export async function downloadDeck(
   account: Account,
   lang: LearningLanguage,
+  signal: AbortSignal,
+): Promise<void> {
+  if (!hasDeck(account, lang)) await replaceDeck(account, lang, 'today', signal);
+  if (hasDeck(account, lang)) await replaceDeck(account, lang, 'offlineDays', signal);
+}
+
+function hasDeck(account: Account, lang: LearningLanguage): boolean {
+  const state = account.getStore(downloadedDeckStore).getState();
+  return state.lang === lang && state.deck !== null;
+}
+
+async function replaceDeck(
+  account: Account,
+  lang: LearningLanguage,
+  scope: DeckScope,
   signal: AbortSignal,
 ): Promise<void> {
   const changesStore = account.getStore(deckChangesStore);
@@ -92,7 +110,7 @@ export async function downloadDeck(
   for (const batch of chunk(pendingEvents, MAX_PLAN_EVENT_BATCH_SIZE)) {
     await wordPlanEvent.send(account, batch);
   }
-  const query = { lang, localDate: getLocalDate(new Date()) };
+  const query = { lang, scope, localDate: getLocalDate(new Date()) };
   const { deck } = await account.api.call(getDeckEndpoint, { query });
   if (signal.aborted) return;
 

@@ -1,5 +1,5 @@
 import { addDays, type LocalDate } from '@cuebird/domain/localDate';
-import type { Deck, DeckCard } from '@cuebird/domain/word-plan/deck';
+import type { Deck, DeckCard, DeckScope } from '@cuebird/domain/word-plan/deck';
 import { getReviewLimit } from '@cuebird/domain/word-plan/pace';
 import { and, count, desc, getTableColumns, gte, lt, not, sql } from 'drizzle-orm';
 import { clamp, omit } from 'es-toolkit';
@@ -35,13 +35,15 @@ export async function findDeck(
   context: ServerContext,
   learner: Learner,
   today: LocalDate,
+  scope: DeckScope,
 ): Promise<Deck | null> {
   const { database } = context;
   const plan = await findWordPlan(database, getPlanOwner(learner));
   if (!plan) return null;
 
+  const dayCount = scope === 'today' ? 1 : countOfflineDays(plan.dailyCount);
   const [cards, book, scheduledReviewCounts, completedDays] = await Promise.all([
-    loadCards(context, learner, plan, today),
+    loadCards(context, learner, plan, today, dayCount),
     getBookProgress(database, learner.id, plan.bookId),
     countScheduledReviews(database, plan, today),
     database
@@ -60,17 +62,17 @@ export async function findDeck(
   };
 }
 
+function countOfflineDays(dailyCount: number): number {
+  return clamp(Math.ceil(DECK_NEW_WORD_COUNT / dailyCount), MIN_DECK_DAY_COUNT, MAX_DECK_DAY_COUNT);
+}
+
 async function loadCards(
   context: ServerContext,
   learner: Learner,
   plan: WordPlanRow,
   today: LocalDate,
+  dayCount: number,
 ): Promise<DeckCard[]> {
-  const dayCount = clamp(
-    Math.ceil(DECK_NEW_WORD_COUNT / plan.dailyCount),
-    MIN_DECK_DAY_COUNT,
-    MAX_DECK_DAY_COUNT,
-  );
   const [startedStates, newWordIds] = await Promise.all([
     listStartedCardStates(context.database, plan, today, dayCount),
     listUnlearnedWordIds(context.database, plan, {

@@ -25,8 +25,8 @@ export const wordPlanFeature: Feature = {
       setWordPlanPaused(context, getPlanOwner(learner), body),
     ),
     defineRoute(getDeckEndpoint, async (context, { learner, query }) => {
-      const learnLang = query.lang ?? learner.learnLang;
-      return { deck: await findDeck(context, { ...learner, learnLang }, query.localDate) };
+      const { localDate, lang: learnLang = learner.learnLang, scope } = query;
+      return { deck: await findDeck(context, { ...learner, learnLang }, localDate, scope) };
     }),
     defineRoute(recordPlanEventsEndpoint, ({ database }, { learner, body }) =>
       recordPlanEvents(database, learner.id, body.events),

@@ -77,6 +77,15 @@ it('opens a deck that version 1.0.0 stored without pastPauses', () => {
   expect(downloadedDeckStore.schema.parse(storedState).deck).toEqual(DECK);
 });
 
+it("keeps today's cards when the download of the next days fails", async () => {
+  account.getStore(downloadedDeckStore).setState(downloadedDeckStore.initialState);
+  respondWithDeck = jest.fn().mockReturnValueOnce(DECK).mockReturnValue('invalid');
+
+  await expect(download()).rejects.toThrow();
+
+  expect(getDeck()).toEqual(DECK);
+});
+
 it('keeps an answer that is given while the deck downloads', async () => {
   respondWithDeck = () => {
     recordAnswer(account, 'en:ferry', 'gotIt');

@@ -45,6 +45,10 @@ export const deckSchema = z.object({
 });
 export type Deck = z.infer<typeof deckSchema>;
 
+/** The cards of today alone, or also those of the next days. */
+export const deckScopeSchema = z.enum(['today', 'offlineDays']);
+export type DeckScope = z.infer<typeof deckScopeSchema>;
+
 export function countRemainingWords(book: WordBook): number {
   return book.wordCount - book.learningCount - book.masteredCount;
 }

@@ -5,7 +5,7 @@ import { wordIdSchema } from '../dictionary/word';
 import { learningLanguageSchema } from '../languages';
 import { localDateSchema } from '../localDate';
 import { MAX_BOOK_WORD_COUNT } from '../word-books/wordBook';
-import { deckSchema, wordPlanSchema } from './deck';
+import { deckSchema, deckScopeSchema, wordPlanSchema } from './deck';
 import { planEventSchema } from './planEvent';
 import { MAX_QUICK_CHECK_QUESTION_COUNT, quickCheckSchema } from './quickCheck';
 
@@ -44,7 +44,11 @@ export const getDeckEndpoint = defineEndpoint({
   path: '/plans/words/deck',
   summary: 'Get the word plan with the cards of localDate and the next days; null without a plan',
   access: 'learner',
-  query: z.object({ localDate: localDateSchema, lang: learningLanguageSchema.optional() }),
+  query: z.object({
+    localDate: localDateSchema,
+    lang: learningLanguageSchema.optional(),
+    scope: deckScopeSchema.default('offlineDays'),
+  }),
   response: z.object({ deck: deckSchema.nullable() }),
 });
 

@@ -147,6 +147,17 @@ describe('deck', () => {
     expect(reviewCards.map((card) => card.isInBook)).toContain(false);
   });
 
+  it("gives the same queue from today's cards alone as from the whole deck", async () => {
+    await studyOnline();
+    const localDate = '2027-01-12';
+
+    const { deck } = await learner.call(getDeckEndpoint, { query: { localDate, scope: 'today' } });
+
+    const wholeDeck = await getDeck(localDate);
+    expect(deck.cards.length).toBeLessThan(wholeDeck.cards.length);
+    expect(buildDayQueue(deck, localDate)).toEqual(buildDayQueue(wholeDeck, localDate));
+  });
+
   it('lasts a week without a connection', async () => {
     let deck = await getDeck();
 
