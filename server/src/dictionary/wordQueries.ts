@@ -9,8 +9,6 @@ import { equalsAny } from './equalsAny';
 import { loadScenes } from './sceneQueries';
 import { words, type WordRow } from './tables';
 
-export { equalsAny };
-
 const SUMMARY_COLUMN_NAMES = [
   'id',
   'headword',

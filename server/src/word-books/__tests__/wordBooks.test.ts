@@ -103,7 +103,8 @@ describe('a word', () => {
     ['en:record', 'noun', 'ˈrekərd'],
     ['en:produce', 'verb', 'prəˈduːs'],
     ['en:emotion', 'noun', 'ɪˈmoʊʃən'],
-  ])('%s has the stress of a %s', async (id, partOfSpeech, phonetic) => {
+    ['en:unable', 'adjective', 'ʌnˈeɪbəl'],
+  ])('%s is pronounced as the %s', async (id, partOfSpeech, phonetic) => {
     expect(await getWord(american, id)).toMatchObject({ partOfSpeech, phonetic });
   });
 

@@ -10,6 +10,7 @@ import { convertToIpa } from './ipa';
 
 export const GENERATED_PHONETICS_PATH = 'english/generated-phonetics.tsv';
 const OWN_PHONETICS_PATH = 'english/phonetics.tsv';
+const PREFIXED_WORD_PATTERN = /^u[np](?!less$|til$|on$)/;
 
 const phoneticsRowSchema = z.object({
   headword: z.string(),
@@ -74,6 +75,11 @@ export async function transcribeHeadword(
   return { american: formatAccent('en-US'), british: formatAccent('en-GB') };
 }
 
+/** CMUdict has one symbol for /ə/ and for the unstressed /ʌ/ of "un-" and "up-". */
+function restorePrefixVowel(headword: string, ipa: string): string {
+  return PREFIXED_WORD_PATTERN.test(headword) ? ipa.replace(/^ə(ˈ?)(.)/, 'ʌ$2$1') : ipa;
+}
+
 /** Sets the phonetics of entries from our own file, else the generated one, else CMUdict. */
 export async function addPhonetics(entries: DictionaryEntry[]): Promise<void> {
   const storedRows = [
@@ -85,7 +91,8 @@ export async function addPhonetics(entries: DictionaryEntry[]): Promise<void> {
     const { american, british } =
       storedByHeadword.get(entry.headword) ??
       (await transcribeHeadword(entry, pronounceFromDictionary));
-    entry.phonetic = american;
-    entry.britishPhonetic = british === american ? undefined : british;
+    entry.phonetic = restorePrefixVowel(entry.headword, american);
+    entry.britishPhonetic =
+      british === american ? undefined : restorePrefixVowel(entry.headword, british);
   }
 }
