@@ -38,7 +38,7 @@ test('setup derives the count from days and the book from both', async ({ openAp
   await expect(getCountField(page)).toHaveValue('9');
   await expect(page.getByText('so you finish in 334 days')).toBeVisible();
 
-  await page.getByRole('radio', { name: '60 days' }).click();
+  await page.getByRole('radio', { name: '60', exact: true }).click();
   await pressButton(page, 'Increase: Days to finish');
   await expect(getDaysField(page)).toHaveValue('62');
 

@@ -9,11 +9,14 @@ import { Row } from '@/components/ui/Row';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { BookCover } from '@/components/word-books/BookCover';
+import { useLayout } from '@/hooks/useLayout';
 import { useFormat } from '@/i18n/useFormat';
 
 export function BookResult({ planDay }: { planDay: PlanDay }): ReactElement {
   const { t } = useTranslation('cards');
   const { formatNumber, language } = useFormat();
+  const { isTablet, isSplit } = useLayout();
+  const isTall = isTablet && !isSplit;
   const { book, plan, completedDates } = planDay.deck;
   const dayCount = completedDates.filter((date) => date >= plan.startDate).length;
 
@@ -21,8 +24,8 @@ export function BookResult({ planDay }: { planDay: PlanDay }): ReactElement {
     <>
       <Card>
         <Row gap="lg" justify="center">
-          <Mascot pose="cheering" size={140} />
-          <BookCover book={book} width={96} />
+          <Mascot pose="cheering" size={isTall ? 280 : 140} />
+          <BookCover book={book} width={isTall ? 192 : 96} />
         </Row>
         <Text role="heading" variant="title" align="center">
           {t('book.title')}

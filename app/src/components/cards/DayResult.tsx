@@ -16,7 +16,8 @@ import { useLayout } from '@/hooks/useLayout';
 export function DayResult({ planDay }: { planDay: PlanDay }): ReactElement {
   const { t } = useTranslation('cards');
   const formatPlanDate = usePlanDateFormat();
-  const { isShort } = useLayout();
+  const { isShort, isTablet, isSplit } = useLayout();
+  const regularMascotSize = isTablet && !isSplit ? 260 : 128;
   const streak = useStudyStatusQuery().data?.streak ?? 0;
   const { queue, schedule } = planDay;
   const knownCount = queue.answeredCards.filter(
@@ -26,7 +27,7 @@ export function DayResult({ planDay }: { planDay: PlanDay }): ReactElement {
   return (
     <>
       <Column gap="xs" align="center">
-        <Mascot pose="cheering" size={isShort ? 96 : 128} />
+        <Mascot pose="cheering" size={isShort ? 96 : regularMascotSize} />
         <Text role="heading" variant="title" align="center">
           {t('summary.title', { day: schedule.dayNumber })}
         </Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { PracticeButtons } from '@/components/dictionary/PracticeButtons';
 import { SayItSheet } from '@/components/dictionary/SayItSheet';
+import { WordExample } from '@/components/dictionary/WordExample';
 import { WordHeading } from '@/components/dictionary/WordHeading';
 import { WordMeaning } from '@/components/dictionary/WordMeaning';
 import { WordSceneVideo } from '@/components/dictionary/WordSceneVideo';
@@ -59,7 +60,7 @@ export function WordCard({ word, kind, isRevealed }: Props): ReactElement {
         <View style={styles.divider} />
         {isRevealed ? (
           <>
-            <WordMeaning word={scene ? word : { ...word, example: null }} />
+            <WordMeaning word={{ ...word, example: null }} />
             {sentenceTranslation ? (
               <Text variant="caption" color="muted">
                 {t(scene ? 'sceneTranslation' : 'exampleTranslation', {
@@ -67,6 +68,7 @@ export function WordCard({ word, kind, isRevealed }: Props): ReactElement {
                 })}
               </Text>
             ) : null}
+            {scene && <WordExample word={word} />}
             <Row gap="sm" wrap>
               <PracticeButtons word={word} onSayIt={() => setIsSayItVisible(true)} />
             </Row>
@@ -85,7 +87,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   splitCard: { flexDirection: 'row', marginTop: SPACING.xl },
   splitMedia: {
     width: '62%',
-    minHeight: 400,
+    minHeight: 480,
     justifyContent: 'center',
     backgroundColor: colors.soft,
   },

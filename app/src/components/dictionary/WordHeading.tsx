@@ -9,10 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { useWordAudio, type PlayableWord } from '@/hooks/useWordAudio';
 import type { TextVariant } from '@/theme/tokens';
 
+const DOUBLE_WIDTH_PATTERN = /[\u3040-\u9fff]/g;
+
 /** A word cannot wrap, so a long one is set smaller. */
 export function getHeadwordVariant(headword: string): TextVariant {
-  if (headword.length <= 8) return 'display';
-  return headword.length <= 12 ? 'title' : 'headline';
+  const width = headword.length + (headword.match(DOUBLE_WIDTH_PATTERN)?.length ?? 0);
+  if (width <= 8) return 'display';
+  return width <= 12 ? 'title' : 'headline';
 }
 
 export function WordHeading({ word }: { word: PlayableWord }): ReactElement {

@@ -1,4 +1,3 @@
-import { findHeadwordRange } from '@cuebird/domain/dictionary/headwordRange';
 import type { Word } from '@cuebird/domain/dictionary/word';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 
-import { Quotation } from './Quotation';
 import { SenseView } from './SenseView';
+import { WordExample } from './WordExample';
 
 export function WordMeaning({ word }: { word: Omit<Word, 'scene'> }): ReactElement {
   const { t } = useTranslation('wordBooks');
@@ -16,13 +15,7 @@ export function WordMeaning({ word }: { word: Omit<Word, 'scene'> }): ReactEleme
     <Column gap="md">
       {hasMeaning ? <SenseView sense={word} /> : <Text color="muted">{t('word.noMeaning')}</Text>}
       {word.secondSense && <SenseView sense={word.secondSense} />}
-      {word.example && (
-        <Quotation
-          label={t('word.example')}
-          sentence={word.example}
-          highlight={findHeadwordRange(word.example.text, word.headword)}
-        />
-      )}
+      <WordExample word={word} />
     </Column>
   );
 }

@@ -62,7 +62,9 @@ export function WordSearchScreen(): ReactElement {
             emptyState={<NoMatchState search={search} onClear={() => setTypedText('')} />}
           />
         ) : (
-          <EmptyState title={t('search.invitation')} message={t(`search.hints.${hintKey}`)} />
+          <View style={styles.invitation}>
+            <EmptyState title={t('search.invitation')} message={t(`search.hints.${hintKey}`)} />
+          </View>
         )}
       </Screen>
     </WordListLayout>
@@ -71,4 +73,5 @@ export function WordSearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  invitation: { flex: 1, paddingHorizontal: SPACING.lg },
 });

@@ -67,7 +67,13 @@ export function WordBookShelfScreen(): ReactElement {
           </QueryView>
         </Screen>
       }
-      detail={selectedBook && <BookContents key={selectedBook.id} book={selectedBook} />}
+      detail={
+        selectedBook ? (
+          <BookContents key={selectedBook.id} book={selectedBook} />
+        ) : (
+          <Screen>{!query.error && <SkeletonList heights={[168, 44, 64, 64, 64, 64]} />}</Screen>
+        )
+      }
     />
   );
 }

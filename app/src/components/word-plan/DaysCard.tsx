@@ -78,7 +78,7 @@ export function DaysCard({
           />
           <ChipGroup
             isOnCard
-            options={presets.map((count) => ({ value: count, label: t('dayCount', { count }) }))}
+            options={presets.map((value) => ({ value, label: String(value) }))}
             value={requestedDays ?? pace.days}
             onChange={selectDays}
           />

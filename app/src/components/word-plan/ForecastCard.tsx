@@ -32,7 +32,8 @@ export function ForecastCard({ forecast, today }: Props): ReactElement {
   const { colors } = useTheme();
   const formatPlanDate = usePlanDateFormat();
   const { isTablet, isSplit } = useLayout();
-  const height = isTablet && !isSplit ? 240 : 72;
+  const tabletHeight = isSplit ? 120 : 240;
+  const height = isTablet ? tabletHeight : 72;
   const { dayLoads } = forecast;
   const bars = chunk(dayLoads, Math.ceil(dayLoads.length / MAX_BAR_COUNT)).map((loads) => ({
     newCount: meanBy(loads, (load) => load.newCount),

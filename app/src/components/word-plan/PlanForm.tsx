@@ -139,6 +139,7 @@ export function PlanForm({ books, planDay, initialBookId, onSaved }: Props): Rea
           />
         )}
       </ColumnPair>
+      <ForecastCard forecast={forecast} today={today} />
       {remainingWordCount > 0 && (
         <ExamDateField examDate={examDate} finishDate={finishDate} onChange={changeExamDate} />
       )}
@@ -151,7 +152,6 @@ export function PlanForm({ books, planDay, initialBookId, onSaved }: Props): Rea
           })}
         />
       )}
-      <ForecastCard forecast={forecast} today={today} />
     </Screen>
   );
 }

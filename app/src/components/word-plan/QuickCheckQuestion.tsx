@@ -1,4 +1,3 @@
-import { formatPhonetic } from '@cuebird/domain/dictionary/wordText';
 import type { QuickCheck } from '@cuebird/domain/word-plan/quickCheck';
 import { getMaskedMeaning } from '@cuebird/domain/word-tests/distractors';
 import type { ReactElement } from 'react';
@@ -11,8 +10,9 @@ import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { MeaningPrompt } from '@/components/word-tests/MeaningPrompt';
+import { OptionGrid } from '@/components/word-tests/OptionGrid';
 import { useFormat } from '@/i18n/useFormat';
-import { SPACING } from '@/theme/tokens';
 
 interface Props {
   question: QuickCheck['questions'][number];
@@ -30,31 +30,28 @@ export function QuickCheckQuestion({
   return (
     <Screen
       headerKind="close"
-      contentWidth="narrow"
       headerCenter={<ProgressBar label={t('quickCheck.title')} progress={progress} />}
       footer={
         <Button label={t('quickCheck.unknown')} variant="soft" onPress={() => onAnswer(false)} />
       }
     >
-      <Column gap="xs" align="center" style={styles.prompt}>
+      <Card style={styles.growing}>
         <Text variant="label" color="accent">
           {t('quickCheck.prompt')}
         </Text>
-        <Text role="heading" variant="title" align="center">
-          {word.headword}
-        </Text>
-        <Text color="muted">{formatPhonetic(word)}</Text>
-      </Column>
-      {options.map((option) => {
-        const meaning = getMaskedMeaning(option, language);
-        return (
-          <Card key={option.id} label={meaning} onPress={() => onAnswer(option.id === word.id)}>
-            <Text>{meaning}</Text>
-          </Card>
-        );
-      })}
+        <Column gap="sm" align="center" justify="center" style={styles.growing}>
+          <MeaningPrompt word={word} />
+        </Column>
+      </Card>
+      <OptionGrid
+        options={options.map((option) => ({
+          id: option.id,
+          label: getMaskedMeaning(option, language),
+        }))}
+        onChoose={(id) => onAnswer(id === word.id)}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ prompt: { paddingVertical: SPACING.xl } });
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

@@ -53,7 +53,7 @@ export function LetterSlots({ text, slotCount, color }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch', paddingVertical: SPACING.xs },
+  row: { alignSelf: 'stretch', paddingVertical: SPACING.sm },
   slot: { height: 44, alignItems: 'center', borderBottomWidth: 3 },
   letter: { lineHeight: 40 },
 });

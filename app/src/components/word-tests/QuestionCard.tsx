@@ -1,4 +1,3 @@
-import { formatPhonetic } from '@cuebird/domain/dictionary/wordText';
 import type { StudyLanguage } from '@cuebird/domain/languages';
 import type { TestAction, TestPhase } from '@cuebird/domain/word-tests/testSession';
 import type { Question } from '@cuebird/domain/word-tests/wordTest';
@@ -6,12 +5,11 @@ import type { Dispatch, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getHeadwordVariant } from '@/components/dictionary/WordHeading';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
-import { Text } from '@/components/ui/Text';
 
 import { ListeningPrompt } from './ListeningPrompt';
+import { MeaningPrompt } from './MeaningPrompt';
 import { QuestionTimer } from './QuestionTimer';
 import { SpellingPrompt } from './SpellingPrompt';
 
@@ -36,16 +34,7 @@ export function QuestionCard({ question, durationMs, ...promptProps }: Props): R
     <Card style={styles.card}>
       <QuestionTimer label={t(`question.${instruction}`)} phase={phase} durationMs={durationMs} />
       <Column align="center" justify="center" gap="sm" style={styles.prompt}>
-        {question.type === 'meaning' && (
-          <>
-            <Text role="heading" variant={getHeadwordVariant(word.headword)} align="center">
-              {word.headword}
-            </Text>
-            <Text variant="row" weight="regular" color="muted">
-              {formatPhonetic(word)}
-            </Text>
-          </>
-        )}
+        {question.type === 'meaning' && <MeaningPrompt word={word} />}
         {question.type === 'listening' && <ListeningPrompt word={word} dispatch={dispatch} />}
         {question.type === 'spelling' && <SpellingPrompt question={question} {...promptProps} />}
       </Column>

@@ -33,6 +33,7 @@ export function WordsScreen(): ReactElement {
   const booksQuery = useWordBooksQuery();
   const planDay = planQuery.data;
   const plan = planDay?.deck.plan;
+  const hasLoadFailed = planDay === undefined && Boolean(planQuery.error) && !booksQuery.data;
   const suggestsQuickCheck =
     planDay?.schedule.dayNumber === 1 &&
     planDay.deck.skippedCount === 0 &&
@@ -75,7 +76,7 @@ export function WordsScreen(): ReactElement {
             <NotebookTile />
             <WordTestTile />
           </Row>
-          <BookShelfRow />
+          {!hasLoadFailed && <BookShelfRow />}
           {planDay && isTablet && !isSplit && <WordPlanCalendar planDay={planDay} />}
         </Screen>
       }

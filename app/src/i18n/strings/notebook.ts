@@ -4,7 +4,7 @@ export const notebook = {
   title: { en: 'Notebook', zh: '生词本' },
   tileCount_one: { en: '{{count, number}} saved word', zh: '已收藏 {{count, number}} 个词' },
   tileCount_other: { en: '{{count, number}} saved words', zh: '已收藏 {{count, number}} 个词' },
-  tileEmpty: { en: 'Save words from scenes', zh: '收藏场景中的生词' },
+  tileEmpty: { en: 'No words yet', zh: '还没有生词' },
   added: { en: 'Added “{{text}}” to your notebook', zh: '已将“{{text}}”加入生词本' },
   addedMany: { en: 'Added {{count}} words to your notebook', zh: '已将 {{count}} 个词加入生词本' },
   duplicate: { en: '“{{text}}” is already in your notebook', zh: '“{{text}}”已在生词本中' },

@@ -114,7 +114,10 @@ export const wordPlan = {
   plan: {
     title: { en: 'Your word plan', zh: '我的单词计划' },
     open: { en: 'Open your word plan', zh: '打开单词计划' },
-    dayOf: { en: 'Day {{day}} of {{total}}', zh: '第 {{day}} 天 / 共 {{total}} 天' },
+    dayOf: {
+      en: 'Day {{day, number}} of {{total, number}}',
+      zh: '第 {{day, number}} 天 / 共 {{total, number}} 天',
+    },
     paused: { en: 'Paused', zh: '已暂停' },
     bookFinished: { en: 'Book finished', zh: '词书已学完' },
     learned: { en: '{{learned}} of {{total}} learned', zh: '已学 {{learned}} / {{total}}' },
