@@ -2,39 +2,44 @@ import { sum } from 'es-toolkit';
 
 import { markInteraction, startActivityTimer } from '../activityTimer';
 
-let reportedDurations;
+let spansMs;
 let stopTimer;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  reportedDurations = [];
-  stopTimer = startActivityTimer((durationMs) => reportedDurations.push(durationMs));
+  spansMs = [];
+  stopTimer = startActivityTimer((durationMs) => spansMs.push(durationMs));
 });
 
-function stopAndSumMs() {
+afterEach(() => jest.useRealTimers());
+
+it('reports a span every 30 seconds, and the rest when it stops', () => {
+  jest.advanceTimersByTime(45_000);
   stopTimer();
-  return sum(reportedDurations);
-}
 
-it('stops counting 60 seconds after the last touch', () => {
-  jest.advanceTimersByTime(300_000);
-
-  expect(stopAndSumMs()).toBe(60_000);
+  expect(spansMs).toEqual([30_000, 15_000]);
 });
 
-it('counts again after the next touch', () => {
+it('stops counting 60 seconds after the last interaction', () => {
+  jest.advanceTimersByTime(300_000);
+  stopTimer();
+
+  expect(sum(spansMs)).toBe(60_000);
+});
+
+it('counts again from the next interaction', () => {
   jest.advanceTimersByTime(300_000);
 
   markInteraction();
   jest.advanceTimersByTime(10_000);
+  stopTimer();
 
-  expect(stopAndSumMs()).toBe(70_000);
+  expect(sum(spansMs)).toBe(70_000);
 });
 
-it('does not count the time during which the app was suspended', () => {
-  jest.advanceTimersByTime(5_000);
+it('does not count the time that the app was suspended', () => {
+  jest.setSystemTime(Date.now() + 20_000);
+  stopTimer();
 
-  jest.setSystemTime(Date.now() + 30_000);
-
-  expect(stopAndSumMs()).toBe(5_000);
+  expect(spansMs).toEqual([]);
 });
