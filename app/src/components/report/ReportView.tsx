@@ -2,6 +2,7 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -18,8 +19,6 @@ import { ReportActions } from './ReportActions';
 import { ReportContent } from './ReportContent';
 import { ShareMixButton } from './ShareMixButton';
 
-const SKELETON = <SkeletonList heights={[156, 76, 230]} />;
-
 export function ReportView({ workId }: { workId: string }): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const { outbox } = useAccount();
@@ -34,23 +33,32 @@ export function ReportView({ workId }: { workId: string }): ReactElement {
   const query = useReportQuery(workId, !isFinishUnsent);
   const report = isFinishUnsent ? undefined : query.data;
 
-  if (isFinishUnsent) {
-    const action = { label: t('common:retry'), onPress: () => outbox.retryPendingEvents() };
+  const skeleton = (
+    <ColumnPair isSideBySide={hasTwoColumns}>
+      <SkeletonList heights={[156, hasTwoColumns ? 350 : 80]} />
+      <SkeletonList heights={[230, 230]} />
+    </ColumnPair>
+  );
+
+  function renderContent(): ReactElement {
+    if (!isFinishUnsent) {
+      return (
+        <QueryView query={query} skeleton={skeleton}>
+          {(loadedReport) => <ReportContent report={loadedReport} hasTwoColumns={hasTwoColumns} />}
+        </QueryView>
+      );
+    }
+    if (!hasDeliveryFailed) return skeleton;
     return (
-      <Screen headerKind="close" title={t('title')}>
-        {hasDeliveryFailed ? (
-          <EmptyState
-            pose="listening"
-            title={t('unsent.title')}
-            message={t('unsent.message')}
-            action={action}
-          />
-        ) : (
-          SKELETON
-        )}
-      </Screen>
+      <EmptyState
+        pose="listening"
+        title={t('unsent.title')}
+        message={t('unsent.message')}
+        action={{ label: t('common:retry'), onPress: () => outbox.retryPendingEvents() }}
+      />
     );
   }
+
   return (
     <Screen
       headerKind="close"
@@ -60,9 +68,7 @@ export function ReportView({ workId }: { workId: string }): ReactElement {
       footer={report && report.work.overall !== null && <ReportActions report={report} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={SKELETON}>
-        {(loadedReport) => <ReportContent report={loadedReport} hasTwoColumns={hasTwoColumns} />}
-      </QueryView>
+      {renderContent()}
     </Screen>
   );
 }
