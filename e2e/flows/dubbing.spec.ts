@@ -5,6 +5,7 @@ import { getWorkEndpoint } from '@cuebird/domain/works/endpoints';
 import { minBy, range } from 'es-toolkit';
 
 import { disconnectFromApi, reconnectToApi } from '../support/device';
+import { listVideos } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { answerOnboarding, createWrongCode, requestEmailCode } from '../support/signIn';
 import { finishDub, readLineScore, recordLastLine, recordTake } from '../support/studio';
@@ -90,6 +91,7 @@ test('a dub that is finished offline survives a restart and is scored once', asy
     await submitTake(learner, id, lineIndex, await createLineAudio(HARBOUR_CLIP_ID, lineIndex));
   const page = await openApp({ learner, path: `/studio/${HARBOUR_CLIP_ID}?speaker=Ben` });
   await expect(page.getByLabel('Line 2, score')).toBeVisible();
+  await expect.poll(async () => (await listVideos(page))[0].positionMs).toBeGreaterThan(1500);
   await disconnectFromApi(page);
 
   await microphone.feedLine(HARBOUR_CLIP_ID, 1);

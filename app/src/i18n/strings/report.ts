@@ -169,15 +169,15 @@ export const report = {
   unsent: {
     title: { en: 'Your dub is saved', zh: '配音已保存' },
     message: {
-      en: "It will be scored and mixed when you're back online. You'll find it in Works and drafts.",
-      zh: '联网后会自动评分和合成，可在「作品与草稿」中查看。',
+      en: "It will be scored and mixed when you're back online. You'll find it in My works.",
+      zh: '联网后会自动评分和合成，可在「我的作品」中查看。',
     },
   },
   scoring: {
     title: { en: 'Still listening…', zh: '还在评分…' },
     message: {
-      en: 'Some lines are waiting for their score. You can leave: the report will be in Works and drafts.',
-      zh: '还有几句在等待评分。你可以先离开，稍后在「作品与草稿」中查看报告。',
+      en: 'Some lines are waiting for their score. You can leave: the report will be in My works.',
+      zh: '还有几句在等待评分。你可以先离开，稍后在「我的作品」中查看报告。',
     },
   },
   reopened: {
@@ -189,7 +189,7 @@ export const report = {
     action: { en: 'Back to the Studio', zh: '返回配音' },
   },
   works: {
-    title: { en: 'Works and drafts', zh: '作品与草稿' },
+    title: { en: 'My works', zh: '我的作品' },
     drafts: { en: 'Drafts', zh: '草稿' },
     finished: { en: 'Finished', zh: '已完成' },
     draftProgress: {
