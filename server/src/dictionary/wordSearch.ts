@@ -1,7 +1,7 @@
 import { splitGlosses } from '@cuebird/domain/dictionary/searchKeys';
 import type { ListedWord } from '@cuebird/domain/dictionary/word';
 import { getStudyLanguage } from '@cuebird/domain/languages';
-import { and, arrayOverlaps, desc, eq, like, notLike, or, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, like, notLike, or, sql } from 'drizzle-orm';
 
 import type { Learner } from '../accounts/learners';
 import type { Database } from '../database/connection';

@@ -2,7 +2,6 @@ import { normalizeWordText } from '@cuebird/domain/dictionary/wordText';
 import type { StudyLanguage } from '@cuebird/domain/languages';
 import {
   MAX_NOTEBOOK_SIZE,
-  type EntryState,
   type Notebook,
 } from '@cuebird/domain/notebook/notebookEntry';
 import { applyNotebookEvents, type NotebookEvent } from '@cuebird/domain/notebook/notebookEvent';
