@@ -1,9 +1,6 @@
 import { normalizeWordText } from '@cuebird/domain/dictionary/wordText';
 import type { StudyLanguage } from '@cuebird/domain/languages';
-import {
-  MAX_NOTEBOOK_SIZE,
-  type Notebook,
-} from '@cuebird/domain/notebook/notebookEntry';
+import { MAX_NOTEBOOK_SIZE, type Notebook } from '@cuebird/domain/notebook/notebookEntry';
 import { applyNotebookEvents, type NotebookEvent } from '@cuebird/domain/notebook/notebookEvent';
 import { and, eq } from 'drizzle-orm';
 

@@ -14,6 +14,8 @@ import {
 
 /** Stressed vowels that the rules may miss, as "derived vowel>British vowel". */
 const REGULAR_VOWEL_CHANGES = 'AA>AO AA>OH AO>OH OH>AO OH>AA EH>AE IY>IH AE>AA'.split(' ');
+/** Sounds that espeak-ng inserts wrongly, as in "drawing" and "sociable". */
+const INSERTION_PATTERN = /AO\d R IH0 NG|SH (IY|IH)0 AH0 B/;
 
 function getStressedVowel(arpabet: string): string | undefined {
   return /(\w+)1(?!.*1)/.exec(arpabet)?.[1];
@@ -32,6 +34,7 @@ function isRegularDifference(derived: string, guessed: string): boolean {
   return (
     getStressIndex(derived) === getStressIndex(guessed) &&
     hasVerbEnding(derived) === hasVerbEnding(guessed) &&
+    INSERTION_PATTERN.test(derived) === INSERTION_PATTERN.test(guessed) &&
     listConsonants(derived) === listConsonants(guessed) &&
     (derivedVowel === guessedVowel ||
       REGULAR_VOWEL_CHANGES.includes(`${derivedVowel}>${guessedVowel}`))
