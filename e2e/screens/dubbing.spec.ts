@@ -5,6 +5,8 @@ import {
   submitTake,
 } from '@cuebird/dev/server/testing/dubbing';
 import { createLineAudio } from '@cuebird/dev/server/testing/lineAudio';
+import { works } from '@cuebird/server/works/tables';
+import { eq } from 'drizzle-orm';
 
 import { captureScreen } from '../support/captureScreen';
 import { disconnectFromApi } from '../support/device';
@@ -131,6 +133,19 @@ test('a dub that is finished offline', async ({ openApp, server }) => {
   await page.getByRole('button', { name: 'Finish' }).click();
   await expect(page.getByText('Your dub is saved')).toBeVisible();
   await captureScreen(page, 'report-unsent');
+});
+
+test('a report without a score', async ({ openApp, server }) => {
+  const learner = await server.createLearner();
+  const { id } = await startWork(learner);
+  const page = await openApp({ learner, path: `/reports/${id}` });
+  await expect(page.getByText('A line needs another take')).toBeVisible();
+  await captureScreen(page, 'report-reopened');
+
+  await server.context.database.update(works).set({ status: 'scoring' }).where(eq(works.id, id));
+  await page.reload();
+  await expect(page.getByText('Still listening…')).toBeVisible();
+  await captureScreen(page, 'report-scoring');
 });
 
 for (const isMember of [true, false]) {

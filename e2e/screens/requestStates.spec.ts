@@ -47,3 +47,16 @@ test('a server error', async ({ openApp, server }) => {
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
   await captureScreen(page, 'server-error');
 });
+
+test('a screen that throws', async ({ openApp, server }) => {
+  const page = await openApp({
+    learner: await server.createLearner(),
+    path: '/words/plan/setup',
+    beforeLoad: (newPage) =>
+      newPage.addInitScript(() =>
+        Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined }),
+      ),
+  });
+  await expect(page.getByText('Cuebird lost its place')).toBeVisible();
+  await captureScreen(page, 'recovery');
+});

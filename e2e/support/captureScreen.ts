@@ -6,6 +6,8 @@ import { VIEWPORTS } from './browserOptions';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../.cache/screenshots');
 const LAYOUT_DELAY_MS = 350;
+/** Imitates a phone's text size setting: it scales each outermost Text, but no icon. */
+const LARGE_TEXT_STYLE = '[dir="auto"]:not([style*="ionicons"], input, textarea) { zoom: 1.3 }';
 
 interface Variant {
   viewport: keyof typeof VIEWPORTS;
@@ -42,7 +44,10 @@ async function applyVariant(page: Page, { viewport, colorScheme, language }: Var
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-/** Saves the current state of the app in every variant, or in four when SCREENSHOTS=sample. */
+/**
+ * Saves the current state of the app in every variant, or in four when SCREENSHOTS=sample, and once
+ * with large text.
+ */
 export async function captureScreen(page: Page, name: string) {
   const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
   for (const variant of process.env.SCREENSHOTS === 'sample' ? SAMPLE_VARIANTS : ALL_VARIANTS) {
@@ -52,5 +57,9 @@ export async function captureScreen(page: Page, name: string) {
     });
   }
   await applyVariant(page, DEFAULT_VARIANT);
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${name}.large-text.png`),
+    style: LARGE_TEXT_STYLE,
+  });
   await page.setViewportSize(initialViewport);
 }

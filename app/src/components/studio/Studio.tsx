@@ -23,7 +23,7 @@ import { StudioControls } from './StudioControls';
 import { StudioVideo } from './StudioVideo';
 import { useStudio } from './useStudio';
 
-const VIDEO_HEIGHT_SHARES = { phone: 0.26, tablet: 0.36 };
+const VIDEO_HEIGHT_SHARES = { regular: 0.26, tall: 0.35 };
 
 interface Props {
   source: DraftSource;
@@ -33,9 +33,10 @@ interface Props {
 export function Studio({ source, initialLineIndex }: Props): ReactElement {
   const { t } = useTranslation('studio');
   const navigation = useNavigation();
-  const { isSplit, isTablet } = useLayout();
+  const { isSplit, isTablet, isShort } = useLayout();
+  const hasTallVideo = isTablet || (source.clip.aspectRatio < 1 && !isShort);
   const videoHeight =
-    useWindowDimensions().height * VIDEO_HEIGHT_SHARES[isTablet ? 'tablet' : 'phone'];
+    useWindowDimensions().height * VIDEO_HEIGHT_SHARES[hasTallVideo ? 'tall' : 'regular'];
   const studio = useStudio(source, initialLineIndex);
   const remainingCount = studio.unrecordedLines.length;
   useActivityTimer('pronunciation');
