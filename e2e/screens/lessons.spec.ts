@@ -34,7 +34,7 @@ test('grammar lesson', async ({ openApp, server }) => {
   await captureScreen(page, 'lessons-grammar');
 
   await pressButton(page, 'Open the lesson');
-  await expect(page.getByText('Remember', { exact: true })).toBeVisible();
+  await expect(page.getByText('Remember', { exact: true }).last()).toBeVisible();
   await captureScreen(page, 'lesson-grammar');
 
   await pressButton(page, 'Start practice');
@@ -70,7 +70,7 @@ test('pronunciation lesson', async ({ openApp, server, microphone }) => {
   await captureScreen(page, 'lessons-pronunciation');
 
   await pressButton(page, 'Open the lesson');
-  await expect(page.getByText('How to make it')).toBeVisible();
+  await expect(page.getByText('How to make it').last()).toBeVisible();
   await captureScreen(page, 'lesson-sound');
 
   await pressButton(page, 'Start practice');

@@ -33,7 +33,10 @@ test('level test', async ({ openApp, server }) => {
   await reconnectToApi(page);
   await expect(page.getByText('7 of 12 correct')).toBeVisible();
   await captureScreen(page, 'level-test-result');
-  await page.getByText(/^10 · /).scrollIntoViewIfNeeded();
+  await page
+    .getByText(/^10 · /)
+    .first()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'level-test-corrections');
 
   await page.goto('/level-test');

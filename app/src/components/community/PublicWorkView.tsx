@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClipCover } from '@/components/clips/ClipCover';
+import { ClipLeaderboard } from '@/components/rankings/ClipLeaderboard';
 import { ScoreRing } from '@/components/scoring/ScoreRing';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -22,8 +23,8 @@ import { useProfile } from '@/data/profile';
 import { usePublicWorkQuery } from '@/data/publications';
 import { useFormat } from '@/i18n/useFormat';
 
-import { ClipLeaderboard } from '@/components/rankings/ClipLeaderboard';
 import { ReportContentButton } from './ReportContentButton';
+import { SceneCard } from './SceneCard';
 import { useOpenCommunityItem } from './useOpenCommunityItem';
 import { WorkLikeButton } from './WorkLikeButton';
 
@@ -75,6 +76,7 @@ function WorkDetail({ work }: { work: PublicWork }): ReactElement {
         ))}
       </ListCard>
       <ClipLeaderboard clipId={work.clip.id} />
+      <SceneCard clip={work.clip} />
     </>
   );
 }

@@ -23,7 +23,7 @@ interface Props {
   ownSpeaker?: string;
 }
 
-/** The clip of a contest or joint dub, with the lines that the learner is asked to record. */
+/** The clip of a contest, joint dub or published work, with its lines. */
 export function SceneCard({ clip, showsLines = true, ownSpeaker }: Props): ReactElement {
   const navigation = useNavigation();
   const { isTablet } = useLayout();

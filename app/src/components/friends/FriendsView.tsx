@@ -2,7 +2,6 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ColumnPair } from '@/components/ui/ColumnPair';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +13,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { AddFriendForm } from './AddFriendForm';
 import { FriendCodeCard } from './FriendCodeCard';
 import { FriendRow } from './FriendRow';
+import { NoFriendsView } from './NoFriendsView';
 
 const LISTED_RELATIONS = ['requestReceived', 'friend', 'requestSent', 'blocked'] as const;
 
@@ -30,13 +30,7 @@ export function FriendsView({ linkedCode = '' }: { linkedCode?: string }): React
               <FriendCodeCard friendCode={friendCode} />
               <AddFriendForm key={linkedCode} initialCode={linkedCode} />
             </ColumnPair>
-            {learners.length === 0 && (
-              <EmptyState
-                pose="cheering"
-                title={t('friends.emptyTitle')}
-                message={t('friends.emptyMessage')}
-              />
-            )}
+            {learners.length === 0 && <NoFriendsView />}
             {LISTED_RELATIONS.filter((relation) =>
               learners.some((learner) => learner.relation === relation),
             ).map((relation) => (

@@ -10,6 +10,8 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/i18n/useFormat';
+import { createStylesHook } from '@/theme/theme';
+import { RADIUS } from '@/theme/tokens';
 
 import { RelationButtons } from './RelationButtons';
 
@@ -19,10 +21,13 @@ export function ProfileSummaryCard({ profile }: { profile: PublicProfile }): Rea
   const { t } = useTranslation(['community', 'common']);
   const { formatNumber } = useFormat();
   const findSceneAction = useFindSceneAction();
+  const styles = useStyles();
   return (
     <Card tint="primary">
       <Column gap="xs" align="center">
-        <Avatar avatarId={profile.avatarId} size={88} />
+        <Column style={styles.ring}>
+          <Avatar avatarId={profile.avatarId} size={88} />
+        </Column>
         <Text role="heading" variant="headline" align="center">
           {profile.displayName}
         </Text>
@@ -55,3 +60,7 @@ export function ProfileSummaryCard({ profile }: { profile: PublicProfile }): Rea
     </Card>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  ring: { borderWidth: 3, borderRadius: RADIUS.pill, borderColor: colors.card },
+}));

@@ -50,7 +50,9 @@ function JointDubDetail({ jointDub }: { jointDub: JointDub }): ReactElement {
         separator="&"
         sides={[createSide(own), createSide(other)]}
       />
-      <Notice tint="teal" icon="people" message={t('jointDubs.rules')} />
+      {jointDub.mixUrl === null && (
+        <Notice tint="teal" icon="people" message={t('jointDubs.rules')} />
+      )}
       <SceneCard clip={jointDub.clip} ownSpeaker={own.speaker} />
     </>
   );

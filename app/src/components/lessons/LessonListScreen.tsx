@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { PanePlaceholder } from '@/components/ui/PanePlaceholder';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -85,7 +85,7 @@ export function LessonListScreen({ route, navigation }: ScreenProps<'LessonList'
             onPractise={() => openPractice(selectedId)}
           />
         ) : (
-          <EmptyState pose="reading" title={t('noSelection')} />
+          <PanePlaceholder icon="school-outline" message={t('noSelection')} />
         )
       }
     />

@@ -5,7 +5,7 @@ export const membership = {
       title: { en: 'Hear every detail', zh: '听清每一处细节' },
       message: {
         en: 'Full reports, every scene, and a bigger audience for your dubs.',
-        zh: '完整报告、全部片段，让更多人听到你的配音。',
+        zh: '完整报告、全部片段，还有更多听众。',
       },
       summary: { en: 'Full reports and every scene', zh: '完整报告，全部片段' },
     },
@@ -60,7 +60,7 @@ export const membership = {
     scoring: { en: 'Line scores and tips', zh: '逐句评分与建议' },
     learning: { en: 'Plans, lessons, contests', zh: '单词计划、课程与比赛' },
     overall: { en: 'Your top 3 weak points', zh: '前 3 个薄弱点' },
-    detail: { en: 'Every weak sound, in depth', zh: '全部薄弱音的深入分析' },
+    detail: { en: 'Every weak sound, in depth', zh: '全部薄弱音详解' },
     intonation: { en: 'Sub-scores and intonation', zh: '分项得分与语调评分' },
     content: { en: 'Every scene and episode', zh: '会员专属片段和节目' },
     exposure: { en: 'A boost in the works feed', zh: '作品获得更多曝光' },
@@ -78,7 +78,7 @@ export const membership = {
     title: { en: 'Purchases are not open yet', zh: '暂未开放购买' },
     message: {
       en: 'Everything marked Free is yours to use in the meantime.',
-      zh: '在此之前，标有「免费」的功能都可以正常使用。',
+      zh: '标有「免费」的功能都可以正常使用。',
     },
   },
   storeUnreachable: {
