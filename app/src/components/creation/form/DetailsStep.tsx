@@ -14,13 +14,13 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column } from '@/components/ui/Column';
 import { ColumnPair } from '@/components/ui/ColumnPair';
 import { ListCard } from '@/components/ui/ListCard';
-import { OptionCard } from '@/components/ui/OptionCard';
 import { useLayout } from '@/hooks/useLayout';
 
 import { ChoiceField } from './ChoiceField';
 import { FormTextField } from './FormTextField';
 import { MediaField } from './MediaField';
 import { OptionalFiles } from './OptionalFiles';
+import { RightsField } from './RightsField';
 import { SubtitlesField } from './SubtitlesField';
 import type { UploadFormValues } from './uploadFormValues';
 import { useSubtitleImport } from './useSubtitleImport';
@@ -29,9 +29,9 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
   const { t } = useTranslation(['uploads', 'common']);
   const { isSplit } = useLayout();
   const { control, getValues, setValue, clearErrors } = useFormContext<UploadFormValues>();
-  const [type, lang, level, needsFiles, hasRights] = useWatch({
+  const [type, lang, level, needsFiles] = useWatch({
     control,
-    name: ['type', 'lang', 'level', 'needsFiles', 'hasRights'],
+    name: ['type', 'lang', 'level', 'needsFiles'],
   });
   const subtitleImport = useSubtitleImport();
 
@@ -94,15 +94,7 @@ export function DetailsStep({ currentCoverUri }: { currentCoverUri: string | nul
               onChange={(newLevel) => setValue('level', newLevel, { shouldDirty: true })}
             />
           </Card>
-          {needsFiles && (
-            <OptionCard
-              role="checkbox"
-              title={t('form.rights')}
-              subtitle={t('form.rightsHint')}
-              isSelected={hasRights}
-              onPress={() => setValue('hasRights', !hasRights, { shouldValidate: true })}
-            />
-          )}
+          {needsFiles && <RightsField />}
         </Column>
       </ColumnPair>
     </>
