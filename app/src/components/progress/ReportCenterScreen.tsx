@@ -33,7 +33,7 @@ export function ReportCenterScreen(): ReactElement {
   const query = useWeeklyReportQuery(weekStart);
 
   return (
-    <Screen title={t('title')} onRefresh={query.refetch}>
+    <Screen title={t('title')} contentWidth="wide" onRefresh={query.refetch}>
       <PeriodSwitcher
         title={`${formatDate(weekStart)} – ${formatPlanDate(addDays(weekStart, DAYS_PER_WEEK - 1))}`}
         previousLabel={t('previousWeek')}
