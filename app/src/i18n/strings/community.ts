@@ -164,8 +164,8 @@ export const community = {
   withdraw: { en: 'Withdraw', zh: '撤回' },
   withdrawTitle: { en: 'Withdraw this invitation?', zh: '撤回这个邀请？' },
   withdrawMessage: {
-    en: 'Anything that you have recorded stays in Works and drafts.',
-    zh: '你已录制的内容会保留在「作品与草稿」中。',
+    en: 'Anything that you have recorded stays in My works.',
+    zh: '你已录制的内容会保留在「我的作品」中。',
   },
   report: { en: 'Report', zh: '举报' },
   seeReport: { en: 'My report', zh: '我的报告' },

@@ -12,7 +12,7 @@ export const me = {
   rows: {
     ReportCenter: { en: 'Report Center', zh: '学习报告' },
     StudyPlan: { en: 'Study plan', zh: '学习计划' },
-    MyWorks: { en: 'Works and drafts', zh: '作品与草稿' },
+    MyWorks: { en: 'My works', zh: '我的作品' },
     Notebook: { en: 'Notebook', zh: '生词本' },
     CreationCenter: { en: 'Creation Center', zh: '创作中心' },
     Friends: { en: 'Friends', zh: '好友' },
