@@ -24,8 +24,8 @@ export function BookResult({ planDay }: { planDay: PlanDay }): ReactElement {
     <>
       <Card>
         <Row gap="lg" justify="center">
-          <Mascot pose="cheering" size={isTall ? 280 : 140} />
-          <BookCover book={book} width={isTall ? 192 : 96} />
+          <Mascot pose="cheering" size={isTall ? 220 : 140} />
+          <BookCover book={book} width={isTall ? 150 : 96} />
         </Row>
         <Text role="heading" variant="title" align="center">
           {t('book.title')}

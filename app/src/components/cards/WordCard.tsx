@@ -84,10 +84,10 @@ export function WordCard({ word, kind, isRevealed }: Props): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.card },
-  splitCard: { flexDirection: 'row', marginTop: SPACING.xl },
+  splitCard: { flexDirection: 'row', marginTop: 3 * SPACING.xl },
   splitMedia: {
     width: '62%',
-    minHeight: 480,
+    minHeight: 400,
     justifyContent: 'center',
     backgroundColor: colors.soft,
   },
