@@ -4,6 +4,7 @@ import { listFeedEndpoint } from '@cuebird/domain/discovery/endpoints';
 import type { Page } from '@playwright/test';
 
 import { VIEWPORTS } from '../support/browserOptions';
+import { getButton } from '../support/controls';
 import { disconnectFromApi } from '../support/device';
 import { blockVideos, listPlayingUrls, listVideos, scrollFeed } from '../support/feed';
 import { test as baseTest, expect } from '../support/fixtures';
@@ -14,10 +15,6 @@ const test = baseTest.extend<{ openPath(path: string): Promise<Page> }>({
       openApp({ learner: await server.createLearner({ learnLang: 'en-GB' }), path }),
     ),
 });
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function expectOnlyPlaying(page: Page, urlPart: string) {
   return expect.poll(() => listPlayingUrls(page)).toEqual([expect.stringContaining(urlPart)]);

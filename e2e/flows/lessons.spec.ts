@@ -1,14 +1,10 @@
 import { listLessonsEndpoint } from '@cuebird/domain/lessons/endpoints';
 
+import { pressButton } from '../support/controls';
 import { disconnectFromApi, reconnectToApi } from '../support/device';
+import { installDeviceVoice } from '../support/deviceVoice';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseOption,
-  completeExercise,
-  installVoices,
-  listExercises,
-  pressButton,
-} from '../support/lessons';
+import { chooseOption, completeExercise, listExercises } from '../support/lessons';
 
 test('a lesson survives a lost connection and a restart', async ({ openApp, server }) => {
   const learner = await server.createLearner();
@@ -39,7 +35,7 @@ test('a pronunciation lesson plays minimal pairs and leads to the next lesson', 
   const page = await openApp({
     learner,
     path: '/lesson/pronunciation-IY',
-    beforeLoad: installVoices,
+    beforeLoad: installDeviceVoice,
   });
   await pressButton(page, 'Start practice');
 

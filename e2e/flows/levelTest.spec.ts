@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
+import { pressButton } from '../support/controls';
 import { disconnectFromApi, reconnectToApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { answerItem, chooseOption, pressButton } from '../support/lessons';
+import { answerItem, chooseOption } from '../support/lessons';
 
 test('7 of 12 correct answers show B2, and Me then shows B2', async ({ openApp, server }) => {
   const page = await openApp({ learner: await server.createLearner(), path: '/me' });

@@ -1,9 +1,10 @@
 import { seedStudyHistory } from '@cuebird/dev/server/testing/studyHistory';
 
+import { pressButton } from '../support/controls';
 import { disconnectFromApi } from '../support/device';
 import { blockVideos } from '../support/feed';
 import { expect, test } from '../support/fixtures';
-import { answerCards, createLearnerWithPlan, pressButton } from '../support/wordCards';
+import { answerCards, createLearnerWithPlan } from '../support/wordCards';
 
 test("offline time on cards fills the study plan's words task", async ({ openApp, server }) => {
   const learner = await createLearnerWithPlan(server);

@@ -2,6 +2,7 @@ import { truncate, writeFile } from 'node:fs/promises';
 
 import { listClipsEndpoint } from '@cuebird/domain/clips/endpoints';
 
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   chooseFiles,
@@ -9,7 +10,6 @@ import {
   fillVideoForm,
   loadCreatorFiles,
   padVideo,
-  pressButton,
   PROCESSING_TIMEOUT,
   seedUpload,
 } from '../support/uploadFiles';

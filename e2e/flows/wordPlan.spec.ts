@@ -2,10 +2,11 @@ import { addDays, getLocalDate } from '@cuebird/domain/localDate';
 import { getDeckEndpoint } from '@cuebird/domain/word-plan/endpoints';
 import { saveLevel } from '@cuebird/server/accounts/learners';
 
+import { pressButton } from '../support/controls';
 import { disconnectFromApi, reconnectToApi } from '../support/device';
 import { blockVideos } from '../support/feed';
 import { expect, test } from '../support/fixtures';
-import { answerCards, createLearnerWithPlan, pressButton } from '../support/wordCards';
+import { answerCards, createLearnerWithPlan } from '../support/wordCards';
 
 const DAY_MS = 86_400_000;
 const today = getLocalDate(new Date());

@@ -6,15 +6,11 @@ import { addDays, getLocalDate } from '@cuebird/domain/localDate';
 import { dailySoundScores } from '@cuebird/server/scoring/tables';
 
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { disconnectFromApi } from '../support/device';
+import { installDeviceVoice } from '../support/deviceVoice';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseOption,
-  completeExercise,
-  installVoices,
-  listExercises,
-  pressButton,
-} from '../support/lessons';
+import { chooseOption, completeExercise, listExercises } from '../support/lessons';
 
 const localDate = addDays(getLocalDate(new Date()), -1);
 
@@ -29,7 +25,7 @@ async function recordScores(learner, lang, module, scores) {
 test('grammar lesson', async ({ openApp, server }) => {
   const learner = await server.createLearner();
   await recordScores(learner, 'en-US', 'grammar', [100, 71]);
-  const page = await openApp({ learner, path: '/lessons/grammar', beforeLoad: installVoices });
+  const page = await openApp({ learner, path: '/lessons/grammar', beforeLoad: installDeviceVoice });
   await expect(page.getByText('Up next')).toBeVisible();
   await captureScreen(page, 'lessons-grammar');
 
@@ -64,7 +60,7 @@ test('pronunciation lesson', async ({ openApp, server, microphone }) => {
   const page = await openApp({
     learner,
     path: '/lessons/pronunciation',
-    beforeLoad: installVoices,
+    beforeLoad: installDeviceVoice,
   });
   await expect(page.getByText('Your weak sounds')).toBeVisible();
   await captureScreen(page, 'lessons-pronunciation');
@@ -103,7 +99,7 @@ test('kana lesson without a voice', async ({ openApp, server }) => {
 test('review, loading and offline', async ({ openApp, server }) => {
   const learner = await server.createLearner({ learnLang: 'zh' });
   await recordScores(learner, 'zh', 'phonics', [52, 75, 100, 90, 86, 100, 95]);
-  const page = await openApp({ learner, path: '/lessons/phonics', beforeLoad: installVoices });
+  const page = await openApp({ learner, path: '/lessons/phonics', beforeLoad: installDeviceVoice });
   await expect(page.getByText('Review your weakest')).toBeVisible();
   await captureScreen(page, 'lessons-review');
 

@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit';
 
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { disconnectFromApi, reconnectToApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { answerItem, chooseOption, getShownItem, pressButton } from '../support/lessons';
+import { answerItem, chooseOption, getShownItem } from '../support/lessons';
 
 test('level test', async ({ openApp, server }) => {
   const page = await openApp({

@@ -1,8 +1,9 @@
 import { createReportEndpoint, decideUploadEndpoint } from '@cuebird/domain/moderation/endpoints';
 
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { loadCreatorFiles, pressButton, seedUpload } from '../support/uploadFiles';
+import { loadCreatorFiles, seedUpload } from '../support/uploadFiles';
 
 test('moderation', async ({ openApp, server }) => {
   const moderator = await server.createLearner({ role: 'moderator', displayName: 'Noor' });

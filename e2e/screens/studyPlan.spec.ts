@@ -3,9 +3,9 @@ import { recordActivityEndpoint } from '@cuebird/domain/activity/endpoints';
 import { getLocalDate } from '@cuebird/domain/localDate';
 
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { disconnectFromApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/wordCards';
 
 test('before any study', async ({ openApp, server }) => {
   const page = await openApp({ learner: await server.createLearner(), path: '/study-plan' });

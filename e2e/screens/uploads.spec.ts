@@ -2,6 +2,7 @@ import { decideUploadEndpoint } from '@cuebird/domain/moderation/endpoints';
 import { shiftLines } from '@cuebird/domain/subtitles/lineEditing';
 
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { disconnectFromApi } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
@@ -10,7 +11,6 @@ import {
   cutAfterFirstChunk,
   loadCreatorFiles,
   padVideo,
-  pressButton,
   PROCESSING_TIMEOUT,
   seedUpload,
 } from '../support/uploadFiles';

@@ -5,10 +5,11 @@ import { saveWordPlanEndpoint, skipEasyWordsEndpoint } from '@cuebird/domain/wor
 import { getMaskedMeaning } from '@cuebird/domain/word-tests/distractors';
 
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { disconnectFromApi } from '../support/device';
 import { blockVideos } from '../support/feed';
 import { expect, test } from '../support/fixtures';
-import { answerCards, createLearnerWithPlan, pressButton } from '../support/wordCards';
+import { answerCards, createLearnerWithPlan } from '../support/wordCards';
 
 function skipWords(learner, passedWordCount) {
   const body = {

@@ -4,9 +4,7 @@ import type { LearningLanguage } from '@cuebird/domain/languages';
 import type { Exercise } from '@cuebird/domain/lessons/lesson';
 import { expect, type Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './controls';
 
 export function chooseOption(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).click();
@@ -35,7 +33,7 @@ export function listExercises(lang: LearningLanguage, lessonId: string) {
   return loadLessons(lang).flatMap((lesson) => (lesson.id === lessonId ? lesson.exercises : []));
 }
 
-/** Answers a question correctly, or skips a spoken exercise. Listening needs installVoices. */
+/** Answers a question correctly, or skips a spoken exercise. Listening needs installDeviceVoice. */
 export async function completeExercise(page: Page, exercise: Exercise) {
   if (exercise.type === 'speak') return pressButton(page, "Can't speak now");
   if (exercise.type === 'order') {
@@ -53,23 +51,4 @@ export async function completeExercise(page: Page, exercise: Exercise) {
   }
   await expect(page.getByText('Correct!')).toBeVisible();
   return pressButton(page, 'Continue');
-}
-
-/** Headless Chromium has no voices. This stand-in notes on the body what it was asked to say. */
-export function installVoices(page: Page) {
-  return page.addInitScript(() => {
-    const voices = ['en-US', 'ja-JP', 'zh-CN'].map((lang) => ({
-      lang,
-      name: lang,
-      voiceURI: lang,
-    }));
-    Object.defineProperty(SpeechSynthesisUtterance.prototype, 'voice', { writable: true });
-    Object.assign(speechSynthesis, {
-      getVoices: () => voices,
-      speak(utterance: SpeechSynthesisUtterance) {
-        document.body.dataset.spokenText = utterance.text;
-        utterance.dispatchEvent(new Event('end'));
-      },
-    });
-  });
 }

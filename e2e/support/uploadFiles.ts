@@ -38,10 +38,6 @@ export async function loadCreatorFiles(clipId: string) {
   };
 }
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Presses the button that opens a picker, and chooses files in it. */
 export async function chooseFiles(page: Page, buttonName: string | RegExp, files) {
   const fileChooser = page.waitForEvent('filechooser');

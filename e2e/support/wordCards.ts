@@ -3,15 +3,13 @@ import { getLocalDate } from '@cuebird/domain/localDate';
 import { saveWordPlanEndpoint } from '@cuebird/domain/word-plan/endpoints';
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './controls';
+
 export async function createLearnerWithPlan(server: TestServer, plan = {}, seed = {}) {
   const learner = await server.createLearner(seed);
   const body = { bookId: 'everyday-english', dailyCount: 5, localDate: getLocalDate(new Date()) };
   await learner.call(saveWordPlanEndpoint, { body: { ...body, ...plan } });
   return learner;
-}
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function answerCards(page: Page, cardCount: number, grade = 'Got it') {
