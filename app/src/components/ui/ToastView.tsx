@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { hideToast, type Toast } from '@/services/toasts';
@@ -9,17 +9,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TOAST_DURATION_MS = 5_000;
-
-/** Hides itself after TOAST_DURATION_MS, or when its message is tapped. */
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { title, message, action } = toast;
-
-  useEffect(() => {
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   return (
     <Row role="status" style={styles.toast}>
