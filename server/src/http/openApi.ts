@@ -29,7 +29,7 @@ function describeMultipartBody({ fields, fileField }: MultipartBody): FastifySch
 export async function registerOpenApi(server: FastifyInstance): Promise<void> {
   await server.register(swagger, {
     openapi: {
-      info: { title: 'Cuebird API', version: '1.0.0' },
+      info: { title: 'Cuebird API', version: '1.1.0' },
       components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform(input) {
