@@ -13,6 +13,10 @@ describe('convertToIpa', () => {
     ['AH2 N D ER0 S T AE1 N D', 'ˌʌndərˈstænd'],
     ['K AH0 M P Y UW1 T ER0', 'kəmˈpjuːtər'],
     ['SH IH1 P', 'ʃɪp'],
+    ['K AH0 N T R IH1 B Y UW0 T', 'kənˈtrɪbjuːt'],
+    ['AE1 K CH UW0 AH0 L', 'ˈæktʃuəl'],
+    ['R EY1 L ER0 R IY0', 'ˈreɪləri'],
+    ['M EH2 R IH0 AH0 N EH1 T', 'ˌmeriəˈnet'],
   ])('writes %s as %s', (arpabet, expected) => {
     expect(convertToIpa(arpabet, 'en-US')).toBe(expected);
   });

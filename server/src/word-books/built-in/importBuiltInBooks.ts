@@ -20,7 +20,7 @@ import { bookWords, wordBooks } from '../tables';
 import type { ContentRequest, SerializedContent } from './languageContent';
 
 /** Increase this after changing a rule in dictionary/sources or upgrading a dictionary package. */
-const RULES_VERSION = 2;
+const RULES_VERSION = 3;
 
 /** With the default size, garbage collection takes a fifth of a thread's time. */
 const YOUNG_GENERATION_SIZE_MB = 96;

@@ -13,7 +13,7 @@ const SYMBOLS: Record<EnglishAccent, Record<string, string>> = {
 
 /** The longest run of consonants before a vowel that can begin an English syllable. */
 const ONSET_PATTERN =
-  /(?:^| )((?:S )?(?:[PK] [LRY]|[TK] [RW]|[PTKMNLWF])|[BGF] [LR]|(?:D|TH|SH) R|[DG] W|(?:S )?(?:[BDFGMNTV]|HH|TH) Y|(?!NG)[A-Z]+)$/;
+  /(?:^| )((?:S )?(?:[PK] [LRY]|[TK] [RW]|[PTKMNLWF])|[BGF] [LR]|(?:D|TH|SH) R|[DG] W|(?:S )?(?:[BDFGMNSTVZ]|HH|TH) Y|(?!NG)[A-Z]+)$/;
 
 function isVowel(symbol: string): boolean {
   return /\d$/.test(symbol);
@@ -28,11 +28,19 @@ function addBritishGlides(arpabet: string, accent: EnglishAccent): string {
   return accent === 'en-GB' ? arpabet.replace(/(UH[12]) R/g, '$1 AH0 R') : arpabet;
 }
 
+/** Unstressed /u/ is short only before a vowel, and American /ɪ/ before a vowel is /i/. */
+function adjustWeakVowels(ipa: string, accent: EnglishAccent): string {
+  const lengthenedIpa = ipa.replace(/u(?!ː|[ˈˌ]?[aeiouæɑɒɔəɜɪʊʌ])/g, 'uː');
+  return accent === 'en-US'
+    ? lengthenedIpa.replace(/(?<![aeɔ])ɪ(?=[ˈˌ]?[aeoæɑɔə])/g, 'i')
+    : lengthenedIpa;
+}
+
 /** Converts the ARPAbet of one word to IPA, with stress marks at the start of their syllables. */
 export function convertToIpa(arpabet: string, accent: EnglishAccent): string {
   // The r of "around" begins the next syllable. CMUdict stresses "-y" and "im-" more than we do.
   const symbols = addBritishGlides(arpabet, accent)
-    .replace(/ER0(?= [AEIOU])/g, 'AH0 R')
+    .replace(/ER0( R)?(?= [AEIOU])/g, 'AH0 R')
     .replace(/IY2$/, 'IY0')
     .replace(/^(IH2|EH[02])(?=\D+1)/, 'IH0')
     .split(' ');
@@ -53,5 +61,5 @@ export function convertToIpa(arpabet: string, accent: EnglishAccent): string {
       ipaSymbols[markIndex] = mark + ipaSymbols[markIndex];
     }
   }
-  return ipaSymbols.join('');
+  return adjustWeakVowels(ipaSymbols.join(''), accent);
 }
