@@ -7,7 +7,6 @@ import type { LocalDate } from '@cuebird/domain/localDate';
 import {
   and,
   arrayOverlaps,
-  desc,
   eq,
   gt,
   inArray,
@@ -15,7 +14,7 @@ import {
   lte,
   or,
   sql,
-  type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
@@ -34,9 +33,10 @@ import {
   selectDubbedClipIds,
   subqueryBuilder,
 } from './clipConditions';
+import { CATALOGUE_ORDER, selectLeadingClipIds } from './leadingClips';
 import { clipLikes, clipRecommendations, clipSounds } from './tables';
 
-const MAX_CANDIDATE_COUNT = 100;
+const MAX_CANDIDATE_COUNT = 50;
 const REPEAT_INTERVAL_MS = 12 * 60 * 60 * 1000;
 
 type ShortlistedClip = Omit<ClipCandidate, 'dueHeadwords'>;
@@ -59,12 +59,26 @@ async function listFollowingEpisodeIds(database: Database, learner: Learner): Pr
   return rows.map((row) => row.id);
 }
 
-function isLikedBy(learner: Learner): SQL<boolean> {
-  const likedIds = subqueryBuilder
+function selectLikedClipIds(learner: Learner): SQLWrapper {
+  return subqueryBuilder
     .select({ clipId: clipLikes.clipId })
     .from(clipLikes)
     .where(eq(clipLikes.userId, learner.id));
-  return sql`${inArray(clips.id, likedIds)}`;
+}
+
+/** Lists the clips that were recommended within REPEAT_INTERVAL_MS, the earliest first. */
+async function listRecentlyRecommendedIds(
+  { database, clock }: ServerContext,
+  learner: Learner,
+): Promise<string[]> {
+  const { userId, clipId, recommendedAt } = clipRecommendations;
+  const cutoff = new Date(clock.getNow().getTime() - REPEAT_INTERVAL_MS);
+  const rows = await database
+    .select({ clipId })
+    .from(clipRecommendations)
+    .where(and(eq(userId, learner.id), gt(recommendedAt, cutoff)))
+    .orderBy(recommendedAt);
+  return rows.map((row) => row.clipId);
 }
 
 /**
@@ -72,19 +86,44 @@ function isLikedBy(learner: Learner): SQL<boolean> {
  * recommended clips are left out; when no other remains, the one recommended first is returned.
  */
 async function loadShortlist(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   learner: Learner,
   profile: RankingProfile,
 ): Promise<ShortlistedClip[]> {
-  const { recommendedAt } = clipRecommendations;
-  const followingEpisodeIds = await listFollowingEpisodeIds(database, learner);
-  const followsDubbedEpisode = sql<boolean>`${equalsAny(clips.id, followingEpisodeIds)}`;
-  const isLiked = isLikedBy(learner);
+  const [followingIds, recentIds] = await Promise.all([
+    listFollowingEpisodeIds(context.database, learner),
+    listRecentlyRecommendedIds(context, learner),
+  ]);
+  const followsDubbedEpisode = sql<boolean>`${equalsAny(clips.id, followingIds)}`;
+  const isRecent = sql<boolean>`${equalsAny(clips.id, recentIds)}`;
+  const isLiked = sql<boolean>`${inArray(clips.id, selectLikedClipIds(learner))}`;
+  const isDubbed = isDubbedBy(learner);
+  const levelDistance = getLevelDistance(clips.level, profile.level);
+  const hasPreferredTag = arrayOverlaps(clips.tags, listPreferredTags(profile));
+
+  const canOpen = and(
+    isPublicIn(learner.learnLang),
+    learner.isMember ? undefined : eq(clips.membersOnly, false),
+    or(isNull(clips.seriesId), eq(clips.episodeNumber, 1), followsDubbedEpisode),
+  );
+  const order = sql`
+    case when ${isRecent} then array_position(${sql.param(recentIds)}::text[], ${clips.id}) else 0 end,
+    ${isDubbed}, ${followsDubbedEpisode} desc, ${levelDistance}, ${isLiked} desc,
+    ${hasPreferredTag} desc, ${CATALOGUE_ORDER}`;
+  const leadingIds = selectLeadingClipIds({
+    condition: canOpen,
+    isPoorFit: sql`(${isRecent} or ${isDubbed} or ${levelDistance} > 0 or not ${hasPreferredTag})`,
+    order,
+    limit: MAX_CANDIDATE_COUNT,
+  });
+  // A following episode or a liked clip can outrank every leading clip.
+  const candidateIds = sql`array${leadingIds} || array${selectLikedClipIds(learner)} || ${sql.param(followingIds)}::text[]`;
   const soundCounts = subqueryBuilder
     .select({ soundCounts: clipSounds.soundCounts })
     .from(clipSounds)
     .where(eq(clipSounds.clipId, clips.id));
-  const rows = await database
+
+  const rows = await context.database
     .select({
       id: clips.id,
       level: clips.level,
@@ -92,38 +131,15 @@ async function loadShortlist(
       lineCount: clips.lineCount,
       bestScore: getClipSummaryColumns(learner).bestScore,
       soundCounts: sql<Record<string, number>>`coalesce(${soundCounts}, '{}')`,
-      followsDubbedEpisode: followsDubbedEpisode.as('follows_dubbed_episode'),
-      isLiked: isLiked.as('is_liked'),
-      recommendedAt,
+      followsDubbedEpisode,
+      isLiked,
+      isRecent,
     })
     .from(clips)
-    .leftJoin(
-      clipRecommendations,
-      and(
-        eq(clipRecommendations.userId, learner.id),
-        eq(clipRecommendations.clipId, clips.id),
-        gt(recommendedAt, new Date(clock.getNow().getTime() - REPEAT_INTERVAL_MS)),
-      ),
-    )
-    .where(
-      and(
-        isPublicIn(learner.learnLang),
-        learner.isMember ? undefined : eq(clips.membersOnly, false),
-        or(isNull(clips.seriesId), eq(clips.episodeNumber, 1), followsDubbedEpisode),
-      ),
-    )
-    .orderBy((columns) => [
-      sql`${recommendedAt} nulls first`,
-      isDubbedBy(learner),
-      desc(columns.followsDubbedEpisode),
-      getLevelDistance(clips.level, profile.level),
-      desc(columns.isLiked),
-      desc(arrayOverlaps(clips.tags, listPreferredTags(profile))),
-      clips.sortOrder,
-      clips.id,
-    ])
+    .where(and(canOpen, sql`${clips.id} = any(${candidateIds})`))
+    .orderBy(order)
     .limit(MAX_CANDIDATE_COUNT);
-  const unrecommendedRows = rows.filter((row) => row.recommendedAt === null);
+  const unrecommendedRows = rows.filter((row) => !row.isRecent);
   return unrecommendedRows.length > 0 ? unrecommendedRows : rows.slice(0, 1);
 }
 

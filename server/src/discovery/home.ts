@@ -1,13 +1,14 @@
 import type { ClipKind, ClipSummary } from '@cuebird/domain/clips/clip';
 import type { Home } from '@cuebird/domain/discovery/endpoints';
 import type { LearningLanguage } from '@cuebird/domain/languages';
-import { gt, not, sql, type SQL } from 'drizzle-orm';
+import { and, gt, sql } from 'drizzle-orm';
 
 import type { Learner } from '../accounts/learners';
 import { convertToClipSummary, getClipSummaryColumns } from '../clips/clipSummaries';
 import { clips } from '../clips/tables';
 import type { ServerContext } from '../context';
 import { getLearnerLevel, getLevelDistance, isDubbedBy, isPublicIn } from './clipConditions';
+import { CATALOGUE_ORDER, selectLeadingClipIds } from './leadingClips';
 import { listLikedClips } from './likes';
 import { listSeriesSummaries } from './seriesQueries';
 
@@ -23,20 +24,15 @@ async function listRowClips(
   const isDubbed = isDubbedBy(learner);
   const isLocked = sql`(${clips.membersOnly} and ${!learner.isMember})`;
   const isOutsideLevelRange = gt(getLevelDistance(clips.level, getLearnerLevel(learner, lang)), 1);
-  const isPoorFit = sql`(${isDubbed} or ${isLocked} or ${isOutsideLevelRange})`;
-  const catalogueOrder = sql`${clips.sortOrder}, ${clips.id}`;
-  const rowOrder = sql`${isDubbed}, ${isLocked}, ${isOutsideLevelRange}, ${catalogueOrder}`;
-  const selectRowIds = (condition: SQL, order: SQL): SQL => sql`(
-    select ${clips.id} from ${clips}
-    where ${isPublicIn(lang)} and ${clips.kind} = row_kind and ${condition}
-    order by ${order} limit ${ROW_LENGTH})`;
-
-  // The good fits are read in index order. The others are sorted only when those leave a row short.
+  const rowOrder = sql`${isDubbed}, ${isLocked}, ${isOutsideLevelRange}, ${CATALOGUE_ORDER}`;
+  const idsOfKind = selectLeadingClipIds({
+    condition: and(isPublicIn(lang), sql`${clips.kind} = row_kind`),
+    isPoorFit: sql`(${isDubbed} or ${isLocked} or ${isOutsideLevelRange})`,
+    order: rowOrder,
+    limit: ROW_LENGTH,
+  });
   const rowClipIds = sql`
-    select id from unnest(${sql.param(ROW_KINDS)}::text[]) as row_kind, lateral (
-      ${selectRowIds(not(isPoorFit), catalogueOrder)}
-      union all ${selectRowIds(isPoorFit, rowOrder)}
-      limit ${ROW_LENGTH}) as row_clips`;
+    select id from unnest(${sql.param(ROW_KINDS)}::text[]) as row_kind, lateral ${idsOfKind} as ids`;
   const rows = await context.database
     .select(getClipSummaryColumns(learner))
     .from(clips)
