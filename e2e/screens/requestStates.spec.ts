@@ -53,9 +53,7 @@ test('a screen that throws', async ({ openApp, server }) => {
     learner: await server.createLearner(),
     path: '/words/plan/setup',
     beforeLoad: (newPage) =>
-      newPage.addInitScript(() =>
-        Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined }),
-      ),
+      newPage.addInitScript(() => Reflect.deleteProperty(Date.prototype, 'toLocaleDateString')),
   });
   await expect(page.getByText('Cuebird lost its place')).toBeVisible();
   await captureScreen(page, 'recovery');
