@@ -17,7 +17,11 @@ interface Props extends Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'bo
 }
 
 /** One block of a loading screen's layout. */
-export function Skeleton({ borderRadius = RADIUS.card, color = 'border', ...size }: Props): ReactElement {
+export function Skeleton({
+  borderRadius = RADIUS.card,
+  color = 'border',
+  ...size
+}: Props): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
