@@ -4,14 +4,13 @@ import { groupBy, meanBy } from 'es-toolkit';
 
 import { convertIpaToArpabet } from '../src/text/english/espeak';
 import { listPronunciations } from '../src/text/english/lexicon';
+import { getPathArgument } from './pathArgument';
 
 function removeStress(arpabet: string): string {
   return arpabet.replace(/\d/g, '');
 }
 
-const csvPath = process.argv.at(2);
-if (!csvPath) throw new Error('Usage: npm run scorer:britfone -- <britfone.main.csv>');
-
+const csvPath = getPathArgument('scorer:britfone', 'britfone.main.csv');
 const entries = [...(await readFile(csvPath, 'utf8')).matchAll(/^([A-Z']+)(?:\(\d\))?, (.+)$/gm)];
 const matchIndexes = await Promise.all(
   Object.entries(groupBy(entries, ([, word]) => word.toLowerCase())).map(async ([word, rows]) => {

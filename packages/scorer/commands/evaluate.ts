@@ -1,21 +1,25 @@
 import { createScorer } from '../src/createScorer';
+import { listExcerpts } from '../training/corpus/excerpts';
 import { loadCorpus } from '../training/corpus/loadCorpus';
-import { readCachedSamples } from '../training/corpus/sampleCache';
+import { reportErrorDetection } from '../training/evaluation/errorDetection';
 import { reportExpertAgreement } from '../training/evaluation/expertAgreement';
-import { reportNativeSpeech } from '../training/evaluation/nativeSpeech';
 import { reportRobustness } from '../training/evaluation/robustness';
-import { type ScoredRecording, scoreSamples } from '../training/evaluation/scoreRecording';
+import { scoreRecordings } from '../training/evaluation/scoreRecording';
+import { reportTextMatching } from '../training/evaluation/textMatching';
 import { getPathArgument } from './pathArgument';
 
 const dataDirectory = getPathArgument('scorer:evaluate', 'data directory');
 const scorer = await createScorer();
-const recordings: ScoredRecording[] = [];
-for (const recording of await loadCorpus(dataDirectory, 'heldOut')) {
-  const samples = await readCachedSamples(recording);
-  const scores = await scoreSamples(scorer, samples, recording.preparedText);
-  recordings.push({ ...recording, samples, scores });
-}
+const sentences = await scoreRecordings(scorer, await loadCorpus(dataDirectory, 'heldOut'));
+const excerpts = sentences.flatMap((sentence) =>
+  listExcerpts(
+    sentence,
+    sentence.scores.wordScores.map(({ timeRange }) => timeRange),
+  ),
+);
 
-reportExpertAgreement(recordings);
-await reportNativeSpeech(scorer, recordings);
-await reportRobustness(scorer, recordings);
+reportExpertAgreement(sentences);
+await reportTextMatching(scorer, sentences);
+await reportErrorDetection(scorer, sentences, 'sentences');
+await reportErrorDetection(scorer, await scoreRecordings(scorer, excerpts), 'single words');
+await reportRobustness(scorer, sentences);

@@ -1,19 +1,28 @@
-import { copyFile, mkdir, rm } from 'node:fs/promises';
+import { copyFile } from 'node:fs/promises';
 
 import { MODEL_PATHS } from '../src/models/loadModels';
-import { trainAcousticModels } from '../training/acoustic/recipe';
-import { STAGE_DIRECTORY } from '../training/acoustic/trainAcousticModel';
+import { alignCorpus } from '../training/acoustic/alignCorpus';
+import { pretrainModel, trainFinalModel } from '../training/acoustic/recipe';
 import { loadCorpus } from '../training/corpus/loadCorpus';
+import { collectHeadExamples } from '../training/head/collectExamples';
 import { trainHead } from '../training/head/trainHead';
+import { removeStages, runStage } from '../training/stageCache';
 import { trainToneModel } from '../training/tone/trainToneModel';
 import { getPathArgument } from './pathArgument';
 
-const recordings = await loadCorpus(getPathArgument('scorer:train', 'data directory'), 'training');
+const dataDirectory = getPathArgument('scorer:train', 'data directory');
+const recordings = await runStage('corpus', () => loadCorpus(dataDirectory, 'training'));
+const corpus = await alignCorpus(recordings);
+const [tonePath] = await Promise.all([
+  trainToneModel(recordings, corpus.alignerPath),
+  pretrainModel(corpus.utterances),
+]);
+const [acousticPath, headPath] = await Promise.all([
+  trainFinalModel(corpus.utterances),
+  collectHeadExamples(recordings, corpus).then(trainHead),
+]);
 
-// An interrupted run resumes from the stages in this directory; a finished run removes them.
-await mkdir(STAGE_DIRECTORY, { recursive: true });
-const acousticModelPaths = await trainAcousticModels(recordings);
-await trainToneModel(recordings, acousticModelPaths.aligner);
-await trainHead(recordings, acousticModelPaths);
-await copyFile(acousticModelPaths.final, MODEL_PATHS.acoustic);
-await rm(STAGE_DIRECTORY, { recursive: true });
+await copyFile(acousticPath, MODEL_PATHS.acoustic);
+await copyFile(headPath, MODEL_PATHS.head);
+await copyFile(tonePath, MODEL_PATHS.tone);
+await removeStages();

@@ -1,8 +1,8 @@
-import { type AlignedTake, alignRecording } from './alignment/alignTake';
+import { type AlignedTake, alignRecording, restoreSkippedWord } from './alignment/alignTake';
 import { assessTake } from './assessment/assessTake';
 import type { JudgedPhoneme } from './assessment/phonemeScores';
 import { findSpeechRange, findSpeechRuns } from './assessment/speechRange';
-import { selectSaidWords } from './assessment/wordScores';
+import { selectSaidWords } from './assessment/saidWords';
 import { collectPhonemeEvidence } from './evidence/phonemeEvidence';
 import { getOriginalTimings, type OriginalTimings } from './evidence/timing';
 import { collectToneEvidence } from './evidence/toneEvidence';
@@ -36,15 +36,16 @@ export async function scoreTake(models: Models, request: ScoringRequest): Promis
   if (preparedText.words.length === 0) {
     throw new RangeError(`text has nothing to pronounce in ${preparedText.lang}`);
   }
-  const take = await alignRecording(models, request);
-  if (take === null) return { status: 'noSpeech' };
+  const alignedTake = await alignRecording(models, request);
+  if (alignedTake === null) return { status: 'noSpeech' };
+  const take = restoreSkippedWord(alignedTake);
   const pitch = trackPitch(take.features);
-  const speechRuns = findSpeechRuns(take, pitch);
-  if (speechRuns.length === 0) return { status: 'noSpeech' };
-
   const originalTimings = getOriginalTimings(preparedText, reference);
   const saidWords = selectSaidWords(take, await judgeTake(models, take, pitch, originalTimings));
-  if (saidWords.length === 0 && take.speechShare < MIN_SPEECH_SHARE) return { status: 'noSpeech' };
+  const speechRuns = findSpeechRuns(take, pitch);
+  // A word needs no voiced run, since a creaky third tone has no measurable pitch.
+  const hasOtherSpeech = speechRuns.length > 0 && take.speechShare >= MIN_SPEECH_SHARE;
+  if (saidWords.length === 0 && !hasOtherSpeech) return { status: 'noSpeech' };
 
   const speechRange = findSpeechRange(take, [...speechRuns, ...saidWords]);
   const analysis = { take, pitch, saidWords, speechRange, originalTimings };

@@ -6,6 +6,15 @@ function measureRms(samples: Float32Array): number {
   return Math.sqrt(squareSum / samples.length);
 }
 
+export function addBackground(
+  samples: Float32Array,
+  background: Float32Array,
+  snrDb: number,
+): Float32Array {
+  const gain = (measureRms(samples) / measureRms(background)) * 10 ** (-snrDb / 20);
+  return samples.map((sample, index) => sample + gain * background[index]);
+}
+
 interface NoiseOptions {
   /** The ratio of the whole recording's power to that of the noise. */
   snrDb: number;
@@ -20,8 +29,7 @@ export function addNoise(
 ): Float32Array {
   let previous = 0;
   const noise = samples.map(() => (previous = smoothing * previous + random.drawNumber(-1, 1)));
-  const gain = (measureRms(samples) / measureRms(noise)) * 10 ** (-snrDb / 20);
-  return samples.map((sample, index) => sample + gain * noise[index]);
+  return addBackground(samples, noise, snrDb);
 }
 
 /** Changes tempo, pitch and formants together, which sounds like another speaker. */

@@ -1,7 +1,11 @@
 import type { StudyLanguage } from '@cuebird/domain/languages';
 import { isVowel, PHONEMES } from '@cuebird/domain/sounds/inventories';
 
-import type { ExpectedPhoneme, PreparedWord } from '../src/text/preparedText';
+import {
+  type ExpectedPhoneme,
+  formatPronunciation,
+  type PreparedWord,
+} from '../src/text/preparedText';
 import type { Random } from './random';
 
 /** Contrasts that learners commonly miss (model-written). */
@@ -43,18 +47,15 @@ export const listInsertions: ListEdits = (phoneme, language) => {
   return consonants.filter((other) => other !== phoneme).map((other) => [other, phoneme]);
 };
 
-function spellPronunciation(pronunciation: ExpectedPhoneme[]): string {
-  return pronunciation.map(({ phoneme }) => phoneme).join(' ');
-}
-
 /** Returns null when the change gives another accepted pronunciation of the same word. */
 function createAlteredWord(
   word: PreparedWord,
   pronunciations: ExpectedPhoneme[][],
   wrongPhoneme: ExpectedPhoneme,
 ): AlteredWord | null {
-  const accepted = word.pronunciations.map(spellPronunciation);
-  if (pronunciations.some((variant) => accepted.includes(spellPronunciation(variant)))) return null;
+  const accepted = word.pronunciations.map(formatPronunciation);
+  if (pronunciations.some((variant) => accepted.includes(formatPronunciation(variant))))
+    return null;
   return { word: { ...word, pronunciations }, wrongPhoneme };
 }
 

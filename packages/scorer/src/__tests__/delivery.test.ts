@@ -43,6 +43,12 @@ describe('completeness', () => {
     expect(accuracy).toBeGreaterThanOrEqual(80);
   });
 
+  it('gives a failing overall score for two words of nine', async () => {
+    const { overall } = await getAssessment(take, { samples: cutAfter('think') });
+
+    expect(overall).toBeLessThan(60);
+  });
+
   it("is 0 with less than 30% of the original's speech", async () => {
     const { completeness } = await getAssessment(take, { samples: cutAfter('think'), reference });
 

@@ -54,17 +54,21 @@ describe('a wrong sound', () => {
   it('marks a short Japanese vowel where the text has a long one', async () => {
     const take = await loadTake('obasan', JAPANESE_TEXT.replace('おばさん', 'おばあさん'), 'ja');
 
-    expect(listWeakPhonemes(await getAssessment(take))).toContainEqual(
-      expect.objectContaining({ phoneme: 'a:', heardAs: 'a' }),
-    );
+    const weakPhonemes = listWeakPhonemes(await getAssessment(take));
+
+    expect(weakPhonemes.filter(({ word }) => word === 'おばあさん')).toMatchObject([
+      { phoneme: 'a:', heardAs: 'a' },
+    ]);
   });
 
   it('lowers the final of a Mandarin syllable that has the wrong tone', async () => {
     const take = await loadTake('mai-shu', MANDARIN_TEXT.replace('买', '卖'), 'zh');
 
-    expect(listWeakPhonemes(await getAssessment(take))).toContainEqual(
-      expect.objectContaining({ phoneme: 'ai', tone: expect.objectContaining({ expected: 4 }) }),
-    );
+    // 想 is wrong too: it has the second tone that only a following third tone causes.
+    expect(listWeakPhonemes(await getAssessment(take))).toMatchObject([
+      { phoneme: 'iang', tone: { expected: 3 } },
+      { phoneme: 'ai', tone: { expected: 4 } },
+    ]);
   });
 });
 
@@ -82,6 +86,12 @@ describe('a single word', () => {
     const assessment = await getAssessment(await loadTake('light', 'late'));
 
     expect(listWeakPhonemes(assessment)).toMatchObject([{ phoneme: 'EY' }]);
+  });
+
+  it('marks the R when "light" is said for "right"', async () => {
+    const assessment = await getAssessment(await loadTake('light', 'right'));
+
+    expect(listWeakPhonemes(assessment)).toMatchObject([{ phoneme: 'R' }]);
   });
 
   it('names the first tone when mā is said for mǎ', async () => {

@@ -14,7 +14,7 @@ import { listWordDelaysMs, type TakeAnalysis } from './takeAnalysis';
 import { averagePhonemeScores, scoreWords } from './wordScores';
 
 /** Stored with every score. Change it whenever a model or a scoring rule changes. */
-const SCORER_VERSION = '1.1.0';
+const SCORER_VERSION = '2.0.0';
 /** A take with less than this share of the original's speech is incomplete, whatever matched. */
 const MIN_DURATION_SHARE = 0.3;
 

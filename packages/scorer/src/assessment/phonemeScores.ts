@@ -1,61 +1,35 @@
 import type { PhonemeScore } from '@cuebird/domain/scoring/assessment';
-import { PHONEMES } from '@cuebird/domain/sounds/inventories';
-import { sumBy } from 'es-toolkit';
+import { FAIR_SCORE_MIN } from '@cuebird/domain/scoring/scoreRules';
+import { isVowel } from '@cuebird/domain/sounds/inventories';
 
 import type { AlignedTake } from '../alignment/alignTake';
 import type { PhonemeEvidence } from '../evidence/phonemeEvidence';
-import { hasPair, LANGUAGE_PROFILES } from '../languageProfiles';
 import type { PhonemeJudgement } from '../models/headModel';
 import type { ExpectedPhoneme } from '../text/preparedText';
 import { getAccuracyRating } from './expertRatings';
-import { toProbability, toScore } from './scales';
+import { findHeardPhoneme } from './heardPhonemes';
+import { getIdentityThreshold } from './identityThresholds';
+import { applyScale, MAX_SCORE, toProbability, toScore } from './scales';
+import { scoreTone } from './toneScores';
 
 /** The experts give even the weakest learners 70% of the marks, so their scale is stretched. */
 const QUALITY_EXPONENT = 2.5;
-/** How far under the threshold an identity logit must lie for the error to be certain. */
-const CERTAIN_ERROR_MARGIN = 5;
 /** What every phoneme loses in a take that the experts would find hard to understand. */
 const MAX_ACCENT_LOSS = 0.15;
 /** Singing blurs sounds, so it takes more evidence to mark one. */
-const SONG_LOGIT_BONUS = 1.5;
+const SONG_LOGIT_BONUS = 1;
 
-const MAX_MISHEARD_MARGIN = -1;
-const MIN_HEARD_RATIO = 12;
-const MIN_HEARD_LEAD = 8;
+const FAIR_RATING = FAIR_SCORE_MIN / MAX_SCORE;
+const MARKED_RATING = (FAIR_SCORE_MIN - 1) / MAX_SCORE;
+// A margin is the distance of an identity logit from its threshold.
+const CERTAIN_ERROR_MARGIN = -12;
+const FULL_RATING_MARGIN = 0.5;
 
-const NEUTRAL_TONE = 5;
-/** The probability of the expected tone that scores 50. */
-const TONE_MIDPOINT_PROBABILITY = 0.03;
-const MIN_HEARD_TONE_PROBABILITY = 0.85;
+const MAX_MISHEARD_MARGIN = -1.5;
 
 export interface JudgedPhoneme extends PhonemeEvidence, PhonemeJudgement {
   /** Present on a spoken Mandarin final. */
   toneProbabilities?: number[];
-}
-
-function scoreTone(acceptedTones: number[], probabilities: number[]): PhonemeScore['tone'] {
-  const probability = sumBy(acceptedTones, (tone) => probabilities[tone - 1]);
-  // Speakers often give a neutral syllable some of its full tone.
-  const midpoint = TONE_MIDPOINT_PROBABILITY / (acceptedTones[0] === NEUTRAL_TONE ? 5 : 1);
-  const bestProbability = Math.max(...probabilities);
-  const isConfident = probability < midpoint && bestProbability >= MIN_HEARD_TONE_PROBABILITY;
-  return {
-    expected: acceptedTones[0],
-    heardAs: isConfident ? probabilities.indexOf(bestProbability) + 1 : null,
-    score: toScore((probability * (1 + midpoint)) / (probability + midpoint)),
-  };
-}
-
-/** Names the best rival only when it clearly beats both the expected phoneme and the next rival. */
-function findHeardPhoneme({ language }: AlignedTake, judged: JudgedPhoneme): string | null {
-  const [best, second] = judged.rivals;
-  const heard = PHONEMES[language][best.phonemeId];
-  const expected = PHONEMES[language][judged.phonemeId];
-  const isConfident =
-    best.ratio >= MIN_HEARD_RATIO &&
-    best.ratio - Math.max(second.ratio, judged.deletionRatio) >= MIN_HEARD_LEAD &&
-    !hasPair(LANGUAGE_PROFILES[language].uncertainPairs, expected, heard);
-  return isConfident ? heard : null;
 }
 
 export function scoreOmittedPhoneme(expected: ExpectedPhoneme): PhonemeScore {
@@ -63,25 +37,34 @@ export function scoreOmittedPhoneme(expected: ExpectedPhoneme): PhonemeScore {
   return { phoneme: soundId ?? phoneme, score: 0, startOffset, endOffset, heardAs: null };
 }
 
-/** A likely error loses half, which is enough to be marked, and a certain one loses the rest. */
+/** A likely error scores just under fair, which marks it, and a certain one scores 0. */
 function rateIdentity(margin: number): number {
-  return (toProbability(2 * margin) + toProbability(margin + CERTAIN_ERROR_MARGIN)) / 2;
+  return margin < 0
+    ? MARKED_RATING * applyScale(margin, [CERTAIN_ERROR_MARGIN, 0])
+    : FAIR_RATING + (1 - FAIR_RATING) * applyScale(margin, [0, FULL_RATING_MARGIN]);
 }
 
 /** A phoneme scores the lowest of its quality, its identity and its tone. */
 export function scorePhoneme(
   take: AlignedTake,
-  expected: ExpectedPhoneme,
+  pronunciation: ExpectedPhoneme[],
+  position: number,
   judged: JudgedPhoneme,
 ): PhonemeScore {
+  const expected = pronunciation[position];
   const bonus = take.mode === 'song' ? SONG_LOGIT_BONUS : 0;
   const quality = toProbability(judged.qualityLogit + bonus) ** QUALITY_EXPONENT;
-  const margin = judged.identityLogit + bonus - LANGUAGE_PROFILES[take.language].identityThreshold;
   const accentLoss = MAX_ACCENT_LOSS * (1 - (getAccuracyRating(take, judged) ?? 1));
+  const precedesVowel = isVowel(take.language, pronunciation.at(position + 1)?.phoneme ?? '');
+  const heard = findHeardPhoneme(take, judged, precedesVowel);
+  const isUsualError = heard?.isUsualError && take.mode === 'speech';
+  const margin = judged.identityLogit + bonus - getIdentityThreshold(take.preparedText);
+  const identity = Math.min(rateIdentity(margin), isUsualError ? MARKED_RATING : 1);
+  const isNamed = isUsualError || (heard?.isUnambiguous && margin <= MAX_MISHEARD_MARGIN);
   const soundScore = {
     ...scoreOmittedPhoneme(expected),
-    score: toScore((1 - accentLoss) * Math.min(quality, rateIdentity(margin))),
-    heardAs: margin <= MAX_MISHEARD_MARGIN ? findHeardPhoneme(take, judged) : null,
+    score: toScore(Math.min((1 - accentLoss) * quality, identity)),
+    heardAs: isNamed ? heard.phoneme : null,
   };
   const tone =
     expected.tones &&

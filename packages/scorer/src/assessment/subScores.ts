@@ -14,6 +14,8 @@ import { averagePhonemeScores } from './wordScores';
 const RATING_WEIGHT = 0.7;
 /** When little of the text was said and little of the speech is the text, matches are chance. */
 const MATCH_SCALE: Scale = [0.3, 0.75];
+/** A few words of a line are too little to earn its whole accuracy and fluency. */
+const COMPLETENESS_SCALE: Scale = [0, 0.45];
 
 function rateAccuracy({ take, saidWords }: TakeAnalysis, wordScores: WordScore[]): number {
   const saidScores = wordScores.filter(({ timeRange }) => timeRange !== null);
@@ -30,11 +32,14 @@ export function calculateSubScores(analysis: TakeAnalysis, wordScores: WordScore
   const completeness = saidWords.length / wordScores.length;
   const speechFrameCount = take.frameStates.filter((state) => state !== SILENCE_STATE).length;
   const matchedShare = sumBy(saidWords, countFrames) / speechFrameCount;
-  const match = applyScale(Math.max(completeness, matchedShare), MATCH_SCALE);
+  const credit = Math.min(
+    applyScale(Math.max(completeness, matchedShare), MATCH_SCALE),
+    applyScale(completeness, COMPLETENESS_SCALE),
+  );
 
   return {
-    accuracy: toScore(match * rateAccuracy(analysis, wordScores)),
-    fluency: toScore(match * rateFluency(analysis)),
+    accuracy: toScore(credit * rateAccuracy(analysis, wordScores)),
+    fluency: toScore(credit * rateFluency(analysis)),
     completeness: toScore(completeness),
   };
 }

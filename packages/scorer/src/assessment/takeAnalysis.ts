@@ -4,7 +4,7 @@ import type { AlignedTake } from '../alignment/alignTake';
 import type { OriginalTimings } from '../evidence/timing';
 import { toTimeRange } from '../features/extractFeatures';
 import type { PitchTrack } from '../features/pitch';
-import type { SaidWord } from './wordScores';
+import type { SaidWord } from './saidWords';
 
 /** Everything measured in a take, before the scoring rules are applied. */
 export interface TakeAnalysis {

@@ -21,12 +21,16 @@ const MARGIN_FRAME_COUNT = 24;
 /** The acoustic model reads this many frames a step. */
 const FRAME_STRIDE = 3;
 
-/** The audible part of a recording. All frame indexes in the scorer count from its start. */
-export interface AudioFeatures extends LevelSummary {
+/** Where the audible part lies in its recording. */
+export interface Timeline {
   /** The frame of the recording at which the part starts; negative when silence was prepended. */
   originFrame: number;
   /** The duration of the whole recording. */
   durationMs: number;
+}
+
+/** The audible part of a recording. All frame indexes in the scorer count from its start. */
+export interface AudioFeatures extends Timeline, LevelSummary {
   /** The level that separates sound from the background. */
   audibleLevelDb: number;
   samples: Float32Array;
@@ -72,10 +76,7 @@ export function extractFeatures(recording: Float32Array): AudioFeatures | null {
 }
 
 /** Converts frame indexes to times in the whole recording. */
-export function toTimeRange(
-  { originFrame, durationMs }: AudioFeatures,
-  frames: FrameRange,
-): TimeRange {
+export function toTimeRange({ originFrame, durationMs }: Timeline, frames: FrameRange): TimeRange {
   const toMs = (frame: number): number => clamp(FRAME_MS * (originFrame + frame), 0, durationMs);
   return { startMs: toMs(frames.startFrame), endMs: toMs(frames.endFrame) };
 }

@@ -3,28 +3,23 @@ import { range } from 'es-toolkit';
 import { extractFeatures } from '../../src/features/extractFeatures';
 import { MEL_BAND_COUNT } from '../../src/features/logMel';
 import { SCORER_SAMPLE_RATE_HZ } from '../../src/scorerTypes';
+import type { SetName } from '../corpus/recording';
 import { synthesizeMusic } from '../music';
-import { type Table, writeTable } from '../pythonJob';
 import { createRandom } from '../random';
-import type { Utterance } from './utterances';
+import { getTable, type Table, writeTable } from '../tables';
 
 const MUSIC_CLIP_COUNT = 300;
 const MUSIC_CLIP_SAMPLE_COUNT = 3 * SCORER_SAMPLE_RATE_HZ;
 
-/** Log-mel frames that every stage of training reads. */
-export interface FeatureTables {
-  speech: Table;
-  music: Table;
+/** The log-mel frames of one set, or of the music that training mixes into speech. */
+export function getFeatureTable(name: SetName | 'music'): Table {
+  return getTable(`${name}-features`, MEL_BAND_COUNT);
 }
 
-export async function writeFeatureTables(utterances: Utterance[]): Promise<FeatureTables> {
+export function writeMusicFeatures(): Promise<Table> {
   const random = createRandom('music');
-  const speech = utterances.map(({ logMel }) => logMel.values);
-  const music = range(MUSIC_CLIP_COUNT).flatMap(
+  const clips = range(MUSIC_CLIP_COUNT).flatMap(
     () => extractFeatures(synthesizeMusic(MUSIC_CLIP_SAMPLE_COUNT, random))?.logMel.values ?? [],
   );
-  return {
-    speech: await writeTable('speech-features', speech, MEL_BAND_COUNT),
-    music: await writeTable('music-features', music, MEL_BAND_COUNT),
-  };
+  return writeTable(getFeatureTable('music'), clips);
 }

@@ -8,14 +8,15 @@ import type { Utterance } from './utterances';
 export const LABEL_COLUMN_COUNT = 8;
 
 /** Silence further than this from speech is left out, or it would dominate training. */
-const SILENCE_MARGIN_FRAME_COUNT = 22;
+const SILENCE_MARGIN_FRAME_COUNT = 15;
 /** Only phonemes that the experts accept teach the model how a phoneme should sound. */
 const MIN_MODEL_QUALITY = 0.85;
 const LEARNER_WEIGHT = 0.5;
 
 /** Returns one row for each training frame, in the columns that train_acoustic_model.py names. */
 export function createFrameLabels(utterance: Utterance): Float32Array {
-  const { language, labels, firstFeatureRow, frameStates, frameQualities } = utterance;
+  const { recording, firstFeatureRow, frameStates, frameQualities } = utterance;
+  const { language, labels } = recording;
   const vowelCentres = new Set(
     VOWELS[language].map((vowel) => getPhonemeStates(PHONEMES[language].indexOf(vowel))[1]),
   );

@@ -1,21 +1,30 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { studyLanguageSchema } from '@cuebird/domain/languages';
 import { sumBy } from 'es-toolkit';
 
 import { countStates } from '../../src/alignment/states';
 import { getOutputRange } from '../../src/models/acousticModel';
 import type { SetName } from '../corpus/recording';
-import { runPythonJob, writeTable } from '../pythonJob';
-import { WORK_DIRECTORY } from '../workDirectory';
-import type { FeatureTables } from './featureTables';
+import { runPythonJob } from '../pythonJob';
+import { getStagePath } from '../stageCache';
+import { getTable, writeTable } from '../tables';
+import { getFeatureTable } from './featureTables';
 import { createFrameLabels, LABEL_COLUMN_COUNT } from './frameLabels';
-import type { Utterance } from './utterances';
+import { splitBySet, type Utterance } from './utterances';
 
-export const STAGE_DIRECTORY = join(WORK_DIRECTORY, 'stages');
+/** How far a chunk may be slowed. Learners, and words said alone, are slower than native sentences. */
+const MAX_STRETCHES: Record<SetName, number> = {
+  'en-learners': 1.2,
+  'en-native': 1.5,
+  'en-excerpts': 1.9,
+  'ja-sentences': 1.4,
+  'ja-words': 1.3,
+  'ja-excerpts': 1.7,
+  'zh-sentences': 1.35,
+  'zh-syllables': 1.1,
+  'zh-excerpts': 2,
+};
 
-export interface Stage {
+export interface AcousticStage {
   name: string;
   /** The stage whose weights this one starts from. */
   initialStageName?: string;
@@ -26,6 +35,8 @@ export interface Stage {
   /** The share of chunks whose vowels are held, and the share of those that get sung notes. */
   heldVowelProbability: number;
   noteProbability: number;
+  /** The weight of the experts' ratings in the loss, relative to the HMM states. */
+  ratingWeight: number;
   stepCount: number;
   learningRate: number;
   /** The exponent of the state priors by which the posteriors are divided. */
@@ -34,35 +45,31 @@ export interface Stage {
   maxPrior: number;
 }
 
-/** Resolves to the path of the stage's ONNX model. A stage that has a model is not trained again. */
+/** Resolves to the path of the stage's ONNX model. */
 export async function trainAcousticModel(
-  stage: Stage,
-  getUtterances: () => Utterance[] | Promise<Utterance[]>,
-  features: FeatureTables,
+  stage: AcousticStage,
+  utterances: Utterance[],
 ): Promise<string> {
   const { name, initialStageName, chunkCounts } = stage;
-  const modelPath = join(STAGE_DIRECTORY, `${name}.onnx`);
-  if (existsSync(modelPath)) return modelPath;
-
-  const utterances = await getUtterances();
-  const sources = await Promise.all(
-    Object.entries(chunkCounts).map(async ([setName, chunkCount]) => {
-      const setUtterances = utterances.filter((utterance) => utterance.setName === setName);
-      const rows = setUtterances.map(createFrameLabels);
-      const labels = await writeTable(`${name}-${setName}`, rows, LABEL_COLUMN_COUNT);
-      return { labels, chunkCount, outputRange: getOutputRange(setUtterances[0].language) };
-    }),
-  );
-  await runPythonJob('train_acoustic_model.py', name, {
+  const sources: object[] = [];
+  for (const set of splitBySet(utterances)) {
+    const { setName, language } = set[0].recording;
+    if (!chunkCounts[setName]) continue;
+    const labelTable = getTable(`${name}-${setName}`, LABEL_COLUMN_COUNT);
+    sources.push({
+      features: getFeatureTable(setName),
+      labels: await writeTable(labelTable, set.map(createFrameLabels)),
+      chunkCount: chunkCounts[setName],
+      maxStretch: MAX_STRETCHES[setName],
+      outputRange: getOutputRange(language),
+    });
+  }
+  return runPythonJob('train_acoustic_model.py', name, {
     ...stage,
-    features,
     sources,
+    music: getFeatureTable('music'),
     stateCount: sumBy(studyLanguageSchema.options, countStates),
-    initialCheckpointPath: initialStageName
-      ? join(STAGE_DIRECTORY, `${initialStageName}.pt`)
-      : null,
-    checkpointPath: join(STAGE_DIRECTORY, `${name}.pt`),
-    modelPath,
+    initialCheckpointPath: initialStageName ? getStagePath(`${initialStageName}.pt`) : null,
+    checkpointPath: getStagePath(`${name}.pt`),
   });
-  return modelPath;
 }

@@ -1,4 +1,5 @@
 import type { StudyLanguage } from '@cuebird/domain/languages';
+import type { TimeRange } from '@cuebird/domain/scoring/assessment';
 import { z } from 'zod';
 
 import type { PreparedText } from '../../src/text/preparedText';
@@ -12,7 +13,8 @@ export const SET_NAMES = [
   'zh-sentences',
   'zh-syllables',
 ] as const;
-export type SetName = (typeof SET_NAMES)[number];
+/** A set of the data directory, or the words that are cut from a language's sentences. */
+export type SetName = (typeof SET_NAMES)[number] | `${StudyLanguage}-excerpts`;
 
 export const MAX_SENTENCE_RATING = 10;
 export const MAX_PHONEME_RATING = 2;
@@ -45,4 +47,6 @@ export interface Recording extends CorpusRow {
   preparedText: PreparedText;
   /** Decides which models may train on the recording; see speakerGroups.ts. */
   speakerGroup: number;
+  /** Present when the recording is one word of the recording sourceId. */
+  excerpt?: TimeRange & { sourceId: string };
 }

@@ -54,11 +54,13 @@ export function getPhonemeTargets(phoneme: LabelledPhoneme): Target[] {
 }
 
 /** Returns the targets of the accuracy and fluency logits. */
-export function getTakeTargets({ labels }: Recording, words: LabelledWord[]): Target[] {
+export function getTakeTargets({ labels, excerpt }: Recording, words: LabelledWord[]): Target[] {
   if (words.every(({ kind }) => kind === 'absent')) return [UNKNOWN, UNKNOWN];
   const [accuracy, fluency] = [labels?.accuracy, labels?.fluency].map((rating) =>
     rating === undefined ? NATIVE_SENTENCE : { value: rating / MAX_SENTENCE_RATING, weight: 1 },
   );
   const isAltered = words.some(({ kind }) => kind === 'altered');
-  return isAltered ? [UNKNOWN, UNKNOWN] : [accuracy, fluency];
+  if (isAltered) return [UNKNOWN, UNKNOWN];
+  // A learner's fluency in a sentence does not apply to one word of it.
+  return [accuracy, labels && excerpt ? UNKNOWN : fluency];
 }

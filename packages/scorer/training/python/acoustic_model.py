@@ -7,7 +7,10 @@ from torch.nn import functional
 MEL_BAND_COUNT = 48
 FRAME_STRIDE = 3
 WIDTH = 192
-RATING_COUNT = 3
+ENGLISH_PHONEME_COUNT = 39
+# Quality, accuracy and fluency, then a correction of the quality for each expected phoneme.
+GENERAL_RATING_COUNT = 3
+RATING_COUNT = GENERAL_RATING_COUNT + ENGLISH_PHONEME_COUNT
 
 
 def create_layer(convolution: nn.Conv2d) -> nn.Sequential:
@@ -33,6 +36,8 @@ class AcousticModel(nn.Module):
         self.normalization = nn.BatchNorm2d(WIDTH)
         self.states = nn.ModuleList(nn.Linear(WIDTH, state_count) for _ in range(FRAME_STRIDE))
         self.ratings = nn.Linear(WIDTH, RATING_COUNT)
+        nn.init.zeros_(self.ratings.weight)
+        nn.init.zeros_(self.ratings.bias)
 
     def encode_frames(self, log_mel: Tensor) -> Tensor:
         """Maps (batch, frames, bands) to (batch, frames / FRAME_STRIDE, WIDTH)."""

@@ -27,9 +27,9 @@ def sample_equalizer(deviation: float, chunk_count: int) -> Tensor:
 
 
 def warp_frequencies(log_mel: Tensor) -> Tensor:
-    """Shifts the formants, as a longer or shorter vocal tract does."""
+    """Shifts the formants, as a longer vocal tract or a child's shorter one does."""
     shape = torch.sin(BANDS * torch.pi / (MEL_BAND_COUNT + 6)).sqrt()
-    sources = (BANDS + sample_uniform(-2.5, 2.5, len(log_mel)) * shape).clamp(0, BANDS[-1])
+    sources = (BANDS + sample_uniform(-3.3, 2.5, len(log_mel)) * shape).clamp(0, BANDS[-1])
     return log_mel @ (1 - (sources - BANDS[:, None]).abs()).clamp(min=0)
 
 

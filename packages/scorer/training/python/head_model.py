@@ -4,16 +4,25 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-WIDTH = 48
-EMBEDDING_WIDTH = 8
+WIDTH = 64
+PAIR_WIDTH = 2
+DROPOUT = 0.1
 LANGUAGE_COUNT = 3
-MAX_PHONEME_COUNT = 64
-RIVAL_COUNT = 4
-# The columns of a row, as in createHeadRow.
+ENGLISH = 0
+MAX_PHONEME_COUNT = 59
+# The columns of a row, as in createHeadRows.
 WORD, LANGUAGE, PHONEME = range(3)
-RIVALS = slice(3, 7)
-TIMING = slice(7, 11)
-SOUND = slice(11, None)
+RATIOS = slice(3, 3 + MAX_PHONEME_COUNT)
+COVERAGE = slice(RATIOS.stop, RATIOS.stop + 2)
+TIMING = slice(COVERAGE.stop, COVERAGE.stop + 4)
+SOUND = slice(TIMING.stop, None)
+# A gain sets how fast its weights learn. A small one keeps rare phonemes close to their language.
+PRIOR_GAIN, HEARD_GAIN, EXPECTED_GAIN = 3, 0.15, 0.3
+
+
+def get_phoneme_indexes(rows: Tensor) -> Tensor:
+    """Returns an index for each expected phoneme that is unique across the languages."""
+    return (MAX_PHONEME_COUNT * rows[:, LANGUAGE] + rows[:, PHONEME]).long()
 
 
 def average_groups(values: Tensor, groups: Tensor, weights: Tensor) -> Tensor:
@@ -33,40 +42,55 @@ def join_neighbours(values: Tensor, takes: Tensor) -> Tensor:
     return torch.cat([previous, values, following], 1)
 
 
-def create_layer(input_width: int, output_width: int = WIDTH) -> nn.Sequential:
+def count_columns(columns: slice) -> int:
+    return columns.stop - columns.start
+
+
+def create_layer(input_width: int, output_width: int) -> nn.Sequential:
     return nn.Sequential(nn.Linear(input_width, output_width), nn.SiLU())
+
+
+def create_embedding(count: int, width: int) -> nn.Embedding:
+    return nn.Embedding.from_pretrained(torch.zeros(count, width), freeze=False)
 
 
 class Head(nn.Module):
     def __init__(self, training_rows: Tensor) -> None:
         super().__init__()
+        phoneme_count = LANGUAGE_COUNT * MAX_PHONEME_COUNT
         self.mean = nn.Buffer(training_rows[:, SOUND].mean(0))
         self.deviation = nn.Buffer(training_rows[:, SOUND].std(0).clamp(min=0.3))
-        self.language = nn.Embedding(LANGUAGE_COUNT, 2 * WIDTH)
-        self.expected = nn.Embedding(LANGUAGE_COUNT * MAX_PHONEME_COUNT, 2 * WIDTH)
-        self.heard = nn.Embedding(LANGUAGE_COUNT * MAX_PHONEME_COUNT, EMBEDDING_WIDTH)
-        for embedding in (self.language, self.expected, self.heard):
-            nn.init.zeros_(embedding.weight)
-        self.input = nn.Linear(len(self.mean) + EMBEDDING_WIDTH, WIDTH)
-        self.neighbourhood = create_layer(3 * WIDTH)
-        self.presence = nn.Sequential(create_layer(2 * WIDTH, 24), nn.Linear(24, 1))
-        self.context = create_layer(3 * WIDTH)
+        self.language = create_embedding(LANGUAGE_COUNT, 2 * WIDTH)
+        self.expected = create_embedding(phoneme_count, 2 * WIDTH)
+        self.pair_priors = create_embedding(phoneme_count, PAIR_WIDTH * MAX_PHONEME_COUNT)
+        self.heard = nn.Linear(MAX_PHONEME_COUNT, WIDTH, bias=False)
+        nn.init.zeros_(self.heard.weight)
+        self.input = nn.Linear(len(self.mean) + PAIR_WIDTH, WIDTH)
+        self.dropout = nn.Dropout(DROPOUT)
+        self.neighbourhood = create_layer(3 * WIDTH, WIDTH)
+        self.presence = nn.Sequential(
+            create_layer(2 * WIDTH + count_columns(COVERAGE), 24), nn.Linear(24, 1)
+        )
+        self.context = create_layer(3 * WIDTH, WIDTH)
         self.phoneme = nn.Linear(WIDTH, 2)
         self.take = nn.Linear(2 * WIDTH, 2)
-        self.timing = nn.Sequential(create_layer(TIMING.stop - TIMING.start, 16), nn.Linear(16, 1))
+        self.timing = nn.Sequential(create_layer(count_columns(TIMING), 16), nn.Linear(16, 1))
 
     def encode_phonemes(self, rows: Tensor) -> Tensor:
         languages = rows[:, LANGUAGE].long()
-        offsets = MAX_PHONEME_COUNT * languages
-        sound = rows[:, SOUND]
-        # The padded zero is the ratio of the expected phoneme, which outweighs unlikely rivals.
-        shares = functional.pad(2 * sound[:, :RIVAL_COUNT], (0, 1)).softmax(1)[:, :-1, None]
-        heard = (shares * self.heard(rows[:, RIVALS].long() + offsets[:, None])).sum(1)
-        # A small factor keeps rare phonemes close to the behaviour of their language.
-        expected = 0.3 * self.expected(rows[:, PHONEME].long() + offsets)
-        scale, shift = (self.language(languages) + expected).chunk(2, 1)
-        hidden = self.input(torch.cat([(sound - self.mean) / self.deviation, heard], 1))
-        return functional.silu(hidden * (1 + scale) + shift)
+        phonemes = get_phoneme_indexes(rows)
+        ratios = rows[:, RATIOS]
+        priors = self.pair_priors(phonemes).reshape(-1, PAIR_WIDTH, MAX_PHONEME_COUNT)
+        # A soft maximum over the rivals, weighted by how often each one means an error.
+        pairs = (1.5 * ratios[:, None] + PRIOR_GAIN * priors).logsumexp(2) / 2
+        # Which rivals come close reveals an accent. Only English has ratings to learn that from.
+        close_rivals = (ratios + 2).clamp(min=0) * (languages == ENGLISH)[:, None]
+        sound = (rows[:, SOUND] - self.mean) / self.deviation
+        hidden = self.input(torch.cat([sound, pairs], 1)) + HEARD_GAIN * self.heard(close_rivals)
+        scale, shift = (self.language(languages) + EXPECTED_GAIN * self.expected(phonemes)).chunk(
+            2, 1
+        )
+        return self.dropout(functional.silu(hidden * (1 + scale) + shift))
 
     def forward(self, rows: Tensor, words: Tensor, takes: Tensor) -> Tensor:
         """words and takes give each row's group, as an index below len(rows)."""
@@ -75,7 +99,8 @@ class Head(nn.Module):
 
         ones = torch.ones_like(hidden[:, :1])
         word = average_groups(hidden, words, ones)
-        presence = self.presence(torch.cat([word, average_groups(hidden, takes, ones)], 1))
+        aligned = average_groups(hidden, takes, ones)
+        presence = self.presence(torch.cat([word, aligned, rows[:, COVERAGE]], 1))
 
         # Words that were not said must not lower the ratings of those that were.
         said = presence.detach().sigmoid() + 0.01

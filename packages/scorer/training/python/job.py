@@ -2,6 +2,7 @@
 
 import json
 import sys
+import zlib
 from pathlib import Path
 from typing import Any
 
@@ -12,13 +13,19 @@ from torch import Tensor, nn
 Job = dict[str, Any]
 
 
+def set_seed(name: str) -> None:
+    torch.manual_seed(zlib.crc32(name.encode()))
+
+
 def load_job() -> Job:
     """Parses the JSON file named by the first argument, and makes the run repeatable."""
     job = json.loads(Path(sys.argv[1]).read_text())
     # The models are too small to gain much from a second thread.
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
-    torch.manual_seed(0)
+    torch.use_deterministic_algorithms(True)
+    torch.utils.deterministic.fill_uninitialized_memory = False
+    set_seed(job["name"])
     return job
 
 

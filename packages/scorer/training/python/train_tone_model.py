@@ -7,6 +7,7 @@ POINT_COUNT points in time its pitch in semitones, clarity, level in dB and lowe
 import torch
 from torch import Tensor, nn
 
+from cross_validation import Fold, list_folds
 from job import Job, export_model, load_job, load_table
 from optimization import fit_model
 
@@ -23,6 +24,7 @@ BATCH_SYLLABLE_COUNT = 192
 # Short excerpts teach the model single words, where the speaker's pitch range is unknown.
 EXCERPT_LENGTHS = [1, 2, 2, 3, 4, 6, 8, 8, 10, 10, 12, 12]
 MAX_WORD_LENGTH = 4
+REPORTED_THRESHOLDS = [0.02, 0.03, 0.04, 0.05, 0.07]
 
 
 def split_rows(rows: Tensor) -> tuple[Tensor, Tensor]:
@@ -88,6 +90,9 @@ def augment_excerpts(rows: Tensor) -> Tensor:
         points[..., PITCH] -= centre[:, None, None]
         points[..., LEVEL] -= points[..., LEVEL].amax((1, 2), keepdim=True) - 1.5
         scalars[:, 0, PAUSE_BEFORE] = scalars[:, -1, PAUSE_AFTER] = 1
+        # A word on its own is said more slowly, and with a wider pitch range.
+        scalars[..., DURATIONS] += 0.3 * torch.rand(count, 1, 1)
+        points[..., PITCH] *= 1 + 0.3 * torch.rand(count, 1, 1)
     points[..., PITCH] *= (0.25 * torch.randn(count, 1, 1)).exp()
     points[..., PITCH] += 0.6 * torch.randn(count, 1, 1) + 0.3 * torch.randn(count, length, 1)
     points[..., PITCH] += 0.5 * torch.randn(count, length, 1) * torch.linspace(-1, 1, POINT_COUNT)
@@ -100,14 +105,14 @@ def augment_excerpts(rows: Tensor) -> Tensor:
     return torch.cat([scalars, points.flatten(2)], 2).flatten(0, 1)
 
 
-def list_excerpts(take_rows: tuple[Tensor, ...], length: int) -> Tensor:
+def list_excerpts(take_rows: list[Tensor], length: int) -> Tensor:
     """Returns the row indexes of each run of length syllables. A word is the end of a take."""
     runs = [take.unfold(0, length, 1) for take in take_rows if len(take) >= length]
     return torch.cat([take_runs[-length:] if length <= 2 else take_runs for take_runs in runs])
 
 
 def fit_tone_model(
-    rows: Tensor, accepted: Tensor, take_rows: tuple[Tensor, ...], step_count: int
+    rows: Tensor, accepted: Tensor, take_rows: list[Tensor], step_count: int
 ) -> ToneModel:
     excerpts = [list_excerpts(take_rows, length) for length in EXCERPT_LENGTHS]
     # Adding the priors in training leaves logits that favour no tone.
@@ -127,14 +132,34 @@ def fit_tone_model(
     return model
 
 
+@torch.no_grad()
+def report_validation(
+    models: list[ToneModel], folds: list[Fold], rows: Tensor, accepted: Tensor
+) -> None:
+    """Prints how many right and wrong full tones each probability threshold would mark."""
+    takes = [
+        (model, take)
+        for model, fold in zip(models, folds, strict=True)
+        for take in fold.validation_takes
+    ]
+    probabilities = torch.cat([model(rows[take], 1) for model, take in takes]).softmax(1)
+    is_accepted = torch.cat([accepted[take] for _, take in takes]) > 0
+    has_full_tone = is_accepted[:, :-1].any(1)
+    right = (probabilities * is_accepted).sum(1)[has_full_tone]
+    wrong = probabilities[:, :-1][~is_accepted[:, :-1] & has_full_tone[:, None]]
+    for threshold in REPORTED_THRESHOLDS:
+        right_rate, wrong_rate = ((values < threshold).float().mean() for values in (right, wrong))
+        print(f"  under {threshold}: {wrong_rate:.1%} of wrong and {right_rate:.1%} of right tones")
+
+
 def train_model(job: Job) -> None:
     rows, accepted = load_table(job["rows"]), load_table(job["accepted"])
-    take_rows = torch.arange(len(rows)).split(job["takeLengths"])
+    folds = list_folds(job)
     models = [
-        fit_tone_model(rows, accepted, take_rows, job["stepCount"])
-        for _ in range(job["modelCount"])
+        fit_tone_model(rows, accepted, fold.training_takes, job["stepCount"]) for fold in folds
     ]
-    export_model(ToneEnsemble(models), {"rows": rows[take_rows[0]]}, ["logits"], job["modelPath"])
+    export_model(ToneEnsemble(models), {"rows": rows[:2]}, ["logits"], job["modelPath"])
+    report_validation(models, folds, rows, accepted)
 
 
 if __name__ == "__main__":

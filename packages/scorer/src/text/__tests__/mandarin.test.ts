@@ -34,6 +34,7 @@ describe('words', () => {
     ['我得走', 'wǒ děi zǒu'],
     ['慢慢地走', 'màn màn de zǒu'],
     ['名字', 'míng zi'],
+    ['穿着衬衫', 'chuān zhe chèn shān'],
     ['对不起', 'duì bu qǐ'],
     ['女儿', 'nǚ ér'],
     ['流水', 'liú shuǐ'],

@@ -18,6 +18,7 @@ export const COMMON_READINGS = parsePairs(`
   还是:háishi/háishì 老是:lǎoshì/lǎoshi 道理:dàolǐ/dàoli 好处:hǎochù/hǎochu 坏处:huàichù/huàichu
   活泼:huópō/huópo 价钱:jiàqian/jiàqián 力量:lìliàng/lìliang 记住:jìzhù/jìzhu 值得:zhídé/zhíde
   熟悉:shúxī/shúxi 老婆:lǎopo/lǎopó 小朋友:xiǎopéngyǒu/xiǎopéngyou 得出:déchū 变为:biànwéi
+  穿着:chuānzhe/chuānzhuó
   谁:shéi/shuí 这个:zhège/zhègè/zhèige 那个:nàge/nàgè/nèige 哪个:nǎge/nǎgè/něige
   喂:wèi/wéi 嗯:èn 呣:èn 哟:yō 哦:ò 了:le 着:zhe/zháo 呢:ne 吧:ba 吗:ma 啦:la 嘛:ma 啊:a 呀:ya
 `);
