@@ -68,7 +68,7 @@
       expression: happy
       prop: sun
     - speaker: sam
-      text: Then the rain will come.
+      text: Then it will start to rain.
       translations: { zh: 然后就要下雨。 }
       expression: worried
       prop: rain
