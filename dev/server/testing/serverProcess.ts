@@ -7,7 +7,7 @@ import type { Config } from '@cuebird/server/config';
 import { pickBy, retry } from 'es-toolkit';
 
 const ENTRY_DIRECTORY = path.resolve(import.meta.dirname, '../../../server/src/entries');
-const HEALTH_POLLING = { delay: 250, retries: 480 };
+const HEALTH_POLLING = { delay: 100, retries: 1200 };
 
 /** Starts a production entry point as a process of its own, on the database and media of config. */
 export function spawnServerProcess(

@@ -8,9 +8,9 @@ import { checkDatabase, checkFfmpeg, runMain, waitForShutdownSignal } from './pr
 
 await runMain(async () => {
   const context = await createContext(parseConfig(readEnvironment()));
-  await Promise.all([checkFfmpeg(), checkDatabase(context)]);
+  await checkDatabase(context);
   await migrateDatabase(context);
-  await importContent(context);
+  await Promise.all([checkFfmpeg(), importContent(context)]);
   const server = await buildServer(context);
   await startListening(server, context.config);
   await context.scorer.start();

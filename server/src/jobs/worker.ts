@@ -10,6 +10,8 @@ import {
 
 import type { ServerContext } from '../context';
 import { redactError } from '../logger';
+// mixWorkJob imports this on demand. Loading it here keeps that delay out of the first mix.
+import '../mix/mixWorks';
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat } from './heartbeat';
 import type { Job } from './job';
 import { createJobLogger } from './jobLogger';
