@@ -101,6 +101,7 @@ test('a lively Community', async ({ openApp, server }) => {
 
   await pressButton(page, /^Back$/);
   await selectSection(page, 'Works');
+  await expect(page.getByRole('status')).toBeHidden();
   await captureWhenVisible(page, 'Aya', 'community-works');
   await pressButton(page, 'by Aya');
   await captureWhenVisible(page, 'Dub this too', 'community-work');
